@@ -1,0 +1,44 @@
+/** The one complaint validator, used by the form and the service. Issue messages are error codes. */
+import { z } from 'zod';
+import { idSchema, kmMarkerSchema } from '../schemas';
+import { complaintCategorySchema } from './schemas';
+
+export const COMPLAINT_LIMITS = {
+  minDescriptionLength: 20,
+  maxDescriptionLength: 1000,
+  maxPhotoCount: 3,
+  maxPhotoBytes: 2 * 1024 * 1024,
+  maxPhotoSidePx: 1600,
+  photoQuality: 0.7,
+  /** Days that the service keeps a complaint after it is closed. */
+  retentionDays: 180,
+} as const;
+
+/** Counts the code points of the trimmed `text`. */
+export function countCharacters(text: string): number {
+  return [...text.trim()].length;
+}
+
+export function normalizeContactPhone(text: string): string {
+  return text.replace(/[\s()-]/g, '');
+}
+
+export const complaintSubmissionSchema = z.object({
+  localId: z.uuid(),
+  roadId: idSchema,
+  kmMarker: kmMarkerSchema.nullable().default(null),
+  category: complaintCategorySchema,
+  description: z
+    .string()
+    .trim()
+    .refine((text) => countCharacters(text) >= COMPLAINT_LIMITS.minDescriptionLength, 'too_short')
+    .refine((text) => countCharacters(text) <= COMPLAINT_LIMITS.maxDescriptionLength, 'too_long'),
+  contactPhone: z
+    .string()
+    .overwrite(normalizeContactPhone)
+    .regex(/^(\+62|08)\d{8,12}$/, 'invalid_phone')
+    .nullable()
+    .default(null),
+  revision: z.int().min(0).max(1_000_000).default(0),
+});
+export type ComplaintSubmission = z.infer<typeof complaintSubmissionSchema>;

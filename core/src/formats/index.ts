@@ -1,0 +1,4 @@
+export * from './kmMarker';
+export * from './links';
+export * from './numbers';
+export * from './timeZones';

@@ -1,0 +1,5 @@
+export * from './chainage';
+export * from './collections';
+export * from './roads';
+export * from './tariffRows';
+export * from './tollNetwork';

@@ -1,0 +1,46 @@
+/** Lookups on one road: its phone numbers, its direction labels and search by name. */
+import { matchSorter } from 'match-sorter';
+import type { Direction, Road } from '../schemas';
+import type { TollNetwork } from './tollNetwork';
+
+export interface RoadContact {
+  label: string;
+  number: string;
+}
+
+/** Returns distinct numbers, most specific first: the road's own, the operator's lines, its general number. */
+export function listRoadContacts(network: TollNetwork, road: Road): RoadContact[] {
+  const operator = network.operatorsById.get(road.operatorId);
+  const contacts: RoadContact[] = [
+    ...network.callCentres.filter((centre) => centre.roadIds.includes(road.id)),
+    ...network.callCentres.filter(
+      (centre) => centre.operatorId === road.operatorId && !centre.roadIds.length,
+    ),
+    ...(operator?.callCentre ? [{ label: operator.name, number: operator.callCentre }] : []),
+  ];
+  return contacts
+    .filter((contact, index) => contacts.findIndex((other) => other.number === contact.number) === index)
+    .map(({ label, number }) => ({ label, number }));
+}
+
+/** Returns the destination that `direction` leads to, if it is one carriageway and the road names it. */
+export function getDestination(road: Road, direction: Direction | undefined): string | undefined {
+  if (direction === 'A') return road.towardsA;
+  if (direction === 'B') return road.towardsB;
+  return undefined;
+}
+
+/** Replaces dashes with spaces, because keyboards have no en dash and "jakarta cikampek" must match. */
+export function toSearchText(text: string): string {
+  return text.replace(/[\s–—-]+/g, ' ').trim();
+}
+
+/** Returns the roads whose name or alias contains `query`, best match first; all of them by name if it is blank. */
+export function searchRoads(roads: readonly Road[], query: string): Road[] {
+  return matchSorter(roads, toSearchText(query), {
+    keys: [(road) => toSearchText(road.name), (road) => (road.aliases ?? []).map(toSearchText)],
+    threshold: matchSorter.rankings.CONTAINS,
+    keepDiacritics: true,
+    baseSort: (left, right) => (left.item.name < right.item.name ? -1 : 1),
+  });
+}
