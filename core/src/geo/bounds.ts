@@ -1,0 +1,62 @@
+/** Bounding boxes in degrees. Indonesia does not cross the antimeridian, so neither do they. */
+import { memoizeByObject } from '../network';
+import type { Position, Road } from '../schemas';
+import { getLngScale, KM_PER_DEGREE } from './positions';
+import type { LngLat } from './positions';
+
+export interface Bounds {
+  west: number;
+  south: number;
+  east: number;
+  north: number;
+}
+
+/** Returns null for empty `coordinates`. */
+export function getBounds(coordinates: readonly LngLat[]): Bounds | null {
+  let west = Infinity;
+  let south = Infinity;
+  let east = -Infinity;
+  let north = -Infinity;
+  coordinates.forEach((point) => {
+    const lng = point[0];
+    const lat = point[1];
+    if (lng < west) west = lng;
+    if (lng > east) east = lng;
+    if (lat < south) south = lat;
+    if (lat > north) north = lat;
+  });
+  return coordinates.length ? { west, south, east, north } : null;
+}
+
+export function getBoundsAround({ lat, lng }: Position, radiusKm: number): Bounds {
+  const latRadius = radiusKm / KM_PER_DEGREE;
+  const lngRadius = latRadius / getLngScale(lat);
+  return { west: lng - lngRadius, south: lat - latRadius, east: lng + lngRadius, north: lat + latRadius };
+}
+
+export function getBoundsCentre({ west, south, east, north }: Bounds): Position {
+  return { lat: (south + north) / 2, lng: (west + east) / 2 };
+}
+
+function areOverlapping(left: Bounds, right: Bounds): boolean {
+  return (
+    left.west <= right.east &&
+    left.east >= right.west &&
+    left.south <= right.north &&
+    left.north >= right.south
+  );
+}
+
+// A scan of one box per road costs less than building a spatial index, even at ten times the national network.
+const listRoadBounds = memoizeByObject((roads: readonly Road[]) =>
+  roads.map((road) => getBounds(road.geometry.coordinates)),
+);
+
+/** Returns the roads whose bounding box overlaps `bounds`. */
+export function listRoadsInBounds(roads: readonly Road[], bounds: Bounds): Road[] {
+  const roadBounds = listRoadBounds(roads);
+  return roads.filter((_road, index) => {
+    const box = roadBounds[index];
+    return box && areOverlapping(box, bounds);
+  });
+}
