@@ -1,0 +1,106 @@
+/** The gates that a driver can choose, listed by road or found by name, alias, city or road. */
+import { groupBy, memoizeByObject, toSearchText } from '../network';
+import type { TollNetwork } from '../network';
+import type { Gate, Road } from '../schemas';
+import { getPlaceId } from './places';
+
+/** The network name of roads that have none. */
+export const UNNAMED_NETWORK = '';
+
+export interface RoadGates {
+  road: Road;
+  /** In km order, without junctions. */
+  gates: Gate[];
+}
+
+/** Each text is lower case with a space before every word, so `includes(' bek')` tests for a word prefix. */
+interface SearchEntry {
+  gate: Gate;
+  nameText: string;
+  aliasText: string;
+  cityText: string;
+  allText: string;
+}
+
+export function getNetworkName(road: Road): string {
+  return road.network ?? UNNAMED_NETWORK;
+}
+
+const getRoadGatesByNetworkName = memoizeByObject((network: TollNetwork): Map<string, RoadGates[]> => {
+  const roadGates = network.roads
+    .filter((road) => road.status !== 'construction')
+    .sort((left, right) => (left.name < right.name ? -1 : 1))
+    .map((road) => ({
+      road,
+      gates: (network.gatesByRoadId.get(road.id) ?? []).filter((gate) => gate.placement !== 'junction'),
+    }))
+    .filter(({ gates }) => gates.length > 0);
+  return groupBy(roadGates, ({ road }) => getNetworkName(road));
+});
+
+/** Returns the road networks that have a gate to choose, the one with the most roads first. */
+export function listNetworkNames(network: TollNetwork): string[] {
+  return [...getRoadGatesByNetworkName(network)]
+    .sort(([, left], [, right]) => right.length - left.length)
+    .map(([networkName]) => networkName);
+}
+
+/** Returns the roads of `networkName` by name. */
+export function listGatesByRoad(network: TollNetwork, networkName: string): readonly RoadGates[] {
+  return getRoadGatesByNetworkName(network).get(networkName) ?? [];
+}
+
+function toWordText(text: string | undefined): string {
+  return text ? ` ${toSearchText(text).toLowerCase()}` : '';
+}
+
+const listSearchEntries = memoizeByObject(({ road, gates }: RoadGates): SearchEntry[] => {
+  const roadText = toWordText(road.name) + toWordText(road.aliases?.join(' '));
+  return gates.map((gate) => {
+    const nameText = toWordText(gate.name);
+    const aliasText = toWordText(gate.aliases?.join(' '));
+    const cityText = toWordText(gate.city);
+    return { gate, nameText, aliasText, cityText, allText: nameText + aliasText + cityText + roadText };
+  });
+});
+
+/** Lower is better. */
+function rankEntry(entry: SearchEntry, queryText: string): number {
+  if (entry.nameText === queryText) return 0;
+  if (entry.nameText.startsWith(queryText)) return 1;
+  if (entry.nameText.includes(queryText)) return 2;
+  if (entry.aliasText.includes(queryText)) return 3;
+  if (entry.cityText.includes(queryText)) return 4;
+  return entry.allText.includes(queryText) ? 5 : 6;
+}
+
+/**
+ * Returns one gate per place that has every word of `query` in its name, aliases, city or road, best match
+ * first. It searches every road network unless `networkName` is given.
+ */
+export function searchGates(network: TollNetwork, query: string, networkName?: string): Gate[] {
+  // Signs and maps write "GT Pasteur" or "Gerbang Tol Pasteur"; gate names omit the prefix.
+  const queryText = toWordText(query).replace(/^ (?:gt|gerbang tol|gerbang|tol)(?= )/, '');
+  const words = queryText.split(' ').filter(Boolean);
+  const gatesByRank: Gate[][] = [];
+  for (const name of networkName === undefined ? listNetworkNames(network) : [networkName]) {
+    for (const roadGates of listGatesByRoad(network, name)) {
+      let entries = listSearchEntries(roadGates);
+      for (const word of words) entries = entries.filter((entry) => entry.allText.includes(word));
+      for (const entry of entries) (gatesByRank[rankEntry(entry, queryText)] ??= []).push(entry.gate);
+    }
+  }
+
+  const seenPlaceIds = new Set<string>();
+  return gatesByRank.flat().filter((gate) => {
+    const placeId = getPlaceId(network, gate.id);
+    const isFirstOfPlace = !seenPlaceIds.has(placeId);
+    seenPlaceIds.add(placeId);
+    return isFirstOfPlace;
+  });
+}
+
+/** Returns one gate per place, without junctions and roads under construction. */
+export const listSelectableGates = memoizeByObject((network: TollNetwork): readonly Gate[] =>
+  searchGates(network, ''),
+);
