@@ -15,21 +15,34 @@ interface Anchor {
   chainageKm: number;
 }
 
-/** Returns the longest subsequence that rises in both measures, which excludes a misplaced or mistyped anchor. */
-function keepRisingAnchors(anchors: readonly Anchor[]): Anchor[] {
-  const chains: { last: Anchor; anchors: Anchor[] }[] = [];
-  let longest: Anchor[] = [];
+interface AnchorChain {
+  anchors: Anchor[];
+  score: number;
+}
+
+/** Returns 1 when the posted km and the line agree on the distance, and 0 unless both rise. */
+function getAgreement(from: Anchor, to: Anchor): number {
+  const lineKm = to.alongKm - from.alongKm;
+  const postedKm = to.chainageKm - from.chainageKm;
+  return lineKm > 0 && postedKm > 0 ? Math.min(lineKm / postedKm, postedKm / lineKm) : 0;
+}
+
+/** Returns the rising subsequence with the most agreement, which excludes a misplaced or mistyped anchor. */
+function keepConsistentAnchors(anchors: readonly Anchor[]): Anchor[] {
+  const emptyChain: AnchorChain = { anchors: [], score: 0 };
+  const chainsByLastAnchor = new Map<Anchor, AnchorChain>();
+  let bestChain = emptyChain;
   for (const anchor of anchors) {
-    let prefix: Anchor[] = [];
-    for (const chain of chains) {
-      const isRising = chain.last.alongKm < anchor.alongKm && chain.last.chainageKm < anchor.chainageKm;
-      if (isRising && chain.anchors.length > prefix.length) prefix = chain.anchors;
-    }
-    const extended = [...prefix, anchor];
-    chains.push({ last: anchor, anchors: extended });
-    if (extended.length > longest.length) longest = extended;
+    let prefix = emptyChain;
+    chainsByLastAnchor.forEach((chain, lastAnchor) => {
+      const score = chain.score + getAgreement(lastAnchor, anchor);
+      if (score > chain.score && score > prefix.score) prefix = { anchors: chain.anchors, score };
+    });
+    const chain = { anchors: [...prefix.anchors, anchor], score: prefix.score };
+    chainsByLastAnchor.set(anchor, chain);
+    if (chain.score >= bestChain.score) bestChain = chain;
   }
-  return longest;
+  return bestChain.anchors;
 }
 
 function getEndChainageKm(road: Road): number | undefined {
@@ -52,7 +65,7 @@ function computeAnchors(network: TollNetwork, road: Road): Anchor[] {
     { alongKm: 0, chainageKm: 0 },
     { alongKm: getLineLengthKm(coordinates), chainageKm: getEndChainageKm(road) ?? road.lengthKm },
   ];
-  return keepRisingAnchors(anchors.length ? anchors : lineEnds);
+  return keepConsistentAnchors(anchors.length ? anchors : lineEnds);
 }
 
 const getAnchorLookup = memoizeByObject((network: TollNetwork) =>

@@ -1,0 +1,69 @@
+/** Works out what to draw in a viewport. Map adapters only draw the result. */
+import { KM_PER_DEGREE, listRoadsInBounds, simplifyLine } from '../geo';
+import type { Bounds, LngLat } from '../geo';
+import { memoizeByObject } from '../network';
+import type { Road, RoadStatus } from '../schemas';
+import { listGroupedPins, listSinglePins } from './groupPins';
+import type { MapPin } from './groupPins';
+import type { PinLayer } from './pinLayers';
+import { getDegreesPerPixel, getZoom, padBounds } from './viewport';
+import type { Viewport } from './viewport';
+
+export const MAX_PIN_COUNT = 150;
+const CELL_SIZE_PX = 52;
+/** From this zoom pins are not grouped, so that sites at one position can be reached. */
+const UNGROUPED_ZOOM = 14;
+/** Lines keep every point from this zoom, where a pixel is under 20 m. */
+const FULL_DETAIL_ZOOM = 13;
+/** Drawn beyond each edge of the viewport, so that a short pan shows no empty border. */
+const MARGIN_FRACTION = 0.25;
+
+export interface MapLine {
+  roadId: string;
+  status: RoadStatus;
+  /** The same array for every view at one zoom level, so that adapters can skip unchanged lines. */
+  coordinates: readonly LngLat[];
+}
+
+export interface MapScene {
+  lines: MapLine[];
+  /** In the order of the layers. */
+  pins: MapPin[];
+}
+
+const getLinesByZoom = memoizeByObject<Road, Map<number, LngLat[]>>(() => new Map());
+
+function getThinnedLine(road: Road, zoom: number): readonly LngLat[] {
+  if (zoom >= FULL_DETAIL_ZOOM) return road.geometry.coordinates;
+  const linesByZoom = getLinesByZoom(road);
+  const line =
+    linesByZoom.get(zoom) ??
+    simplifyLine(road.geometry.coordinates, getDegreesPerPixel(zoom) * KM_PER_DEGREE);
+  linesByZoom.set(zoom, line);
+  return line;
+}
+
+function listPins(layers: readonly PinLayer[], bounds: Bounds, zoom: number): MapPin[] {
+  const cellDegrees = CELL_SIZE_PX * getDegreesPerPixel(zoom);
+  const pins = layers.flatMap((layer) =>
+    zoom >= UNGROUPED_ZOOM ? listSinglePins(layer, bounds) : listGroupedPins(layer, bounds, cellDegrees),
+  );
+  return pins.length <= MAX_PIN_COUNT ? pins : listPins(layers, bounds, zoom - 1);
+}
+
+export function buildMapScene(
+  roads: readonly Road[],
+  layers: readonly PinLayer[],
+  viewport: Viewport,
+): MapScene {
+  const zoom = getZoom(viewport);
+  const bounds = padBounds(viewport.bounds, MARGIN_FRACTION);
+  const lines = listRoadsInBounds(roads, bounds)
+    .filter((road) => road.geometry.coordinates.length > 1)
+    .map((road) => ({
+      roadId: road.id,
+      status: road.status,
+      coordinates: getThinnedLine(road, Math.ceil(zoom)),
+    }));
+  return { lines, pins: listPins(layers, bounds, zoom) };
+}
