@@ -1,0 +1,112 @@
+/** Presents a plan's changes with the old value beside the new, for the command line and the back office. */
+import { indexById } from '@lajur/core/network';
+import { VEHICLE_CLASSES } from '@lajur/core/schemas';
+import type { Content, ContentKind, ContentRecord } from '@lajur/core/schemas';
+import { toChangedContent } from './draft';
+import { formatCell } from './exportContent';
+import { COLUMNS, toHeading } from './tables/columns';
+import { buildTariffHistory } from './tariffs/tariffHistory';
+import type { PlannedChange } from './types';
+
+export interface FieldPreview {
+  heading: string;
+  before: string;
+  after: string;
+}
+
+export interface RecordPreview {
+  kind: ContentKind;
+  isAdded: boolean;
+  label: string;
+  fields: FieldPreview[];
+}
+
+export interface AmountPreview {
+  /** The amount that would apply on the same date without this import. */
+  before: number | null;
+  after: number;
+  approximate: boolean;
+}
+
+export interface TariffPreview {
+  isAdded: boolean;
+  road: string;
+  /** Null for a fare group's flat tariff. */
+  trip: string | null;
+  effectiveFrom: string;
+  /** Indexed like `VEHICLE_CLASSES`; null for a class that does not change. */
+  amounts: (AmountPreview | null)[];
+}
+
+export interface ImportPreview {
+  records: RecordPreview[];
+  tariffs: TariffPreview[];
+}
+
+function getLabel(record: ContentRecord): string {
+  if ('name' in record) return record.name;
+  if ('label' in record) return record.label;
+  if ('title' in record) return record.title;
+  if ('text' in record) return record.text;
+  return 'segment' in record ? `${record.segment} ${record.time}` : record.roadId;
+}
+
+function previewLine({ before, after }: PlannedChange): FieldPreview[] {
+  const [oldLine = [], newLine = []] = [before, after].map((road) =>
+    road && 'geometry' in road ? road.geometry.coordinates : [],
+  );
+  if (oldLine.join() === newLine.join()) return [];
+  return [{ heading: 'line_points', before: String(oldLine.length), after: String(newLine.length) }];
+}
+
+function previewRecord(change: PlannedChange): RecordPreview {
+  const { kind, before, after } = change;
+  const fields = COLUMNS[kind]
+    .filter(({ field }) => field !== 'updatedAt')
+    .map((column) => ({
+      heading: toHeading(column.field),
+      before: String((before && formatCell(before, column)) ?? ''),
+      after: String(formatCell(after, column) ?? ''),
+    }))
+    .filter((field) => field.before !== field.after);
+  return { kind, isAdded: !before, label: getLabel(after), fields: [...fields, ...previewLine(change)] };
+}
+
+function isTariffChange(change: PlannedChange): change is PlannedChange<'tariffs'> {
+  return change.kind === 'tariffs';
+}
+
+function previewTariffs(changes: PlannedChange[], current: Content): TariffPreview[] {
+  const history = buildTariffHistory(current.tariffs);
+  const changed = toChangedContent(changes);
+  const roadsById = indexById([...current.roads, ...changed.roads]);
+  const gatesById = indexById([...current.gates, ...changed.gates]);
+  const previewsByKey = new Map<string, TariffPreview>();
+  for (const { before, after } of changes.filter(isTariffChange)) {
+    const { roadId, fromGateId, toGateId, effectiveFrom } = after;
+    const key = `${roadId} ${fromGateId} ${toGateId} ${effectiveFrom}`;
+    const road = roadsById.get(roadId);
+    const gateNames = [...new Set([fromGateId, toGateId])].map((id) => gatesById.get(id)?.name);
+    const preview: TariffPreview = previewsByKey.get(key) ?? {
+      isAdded: !before,
+      road: road?.name ?? roadId,
+      trip: road?.fareGroup && fromGateId === toGateId ? null : gateNames.join(' → '),
+      effectiveFrom,
+      amounts: VEHICLE_CLASSES.map(() => null),
+    };
+    preview.amounts[VEHICLE_CLASSES.indexOf(after.class)] = {
+      before: history.findEffective(after)?.amountIdr ?? null,
+      after: after.amountIdr,
+      approximate: after.approximate ?? false,
+    };
+    previewsByKey.set(key, preview);
+  }
+  return [...previewsByKey.values()];
+}
+
+export function buildPreview(changes: PlannedChange[], current: Content): ImportPreview {
+  return {
+    records: changes.filter((change) => !isTariffChange(change)).map(previewRecord),
+    tariffs: previewTariffs(changes, current),
+  };
+}

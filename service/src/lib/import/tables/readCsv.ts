@@ -1,0 +1,42 @@
+/** Reads delimited text into rows that know their line numbers. */
+import Papa from 'papaparse';
+import { IMPORT_LIMITS } from '../limits';
+import { FileError } from '../problemLog';
+import { findHeader, MAX_HEADER_ROW_COUNT } from './header';
+import type { Row } from './header';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const SAMPLE_LENGTH = 64 * 1024;
+
+/** Title rows and decimal commas mislead a count of delimiters, so the one that reveals the headings wins. */
+function chooseDelimiter(text: string): string | undefined {
+  const knownCounts = DELIMITERS.map((delimiter) => {
+    const { data } = Papa.parse<string[]>(text.slice(0, SAMPLE_LENGTH), {
+      delimiter,
+      skipEmptyLines: 'greedy',
+    });
+    const rows = data.slice(0, MAX_HEADER_ROW_COUNT).map((cells) => ({ line: 0, cells }));
+    return findHeader(rows)?.knownCount ?? 0;
+  });
+  return DELIMITERS[knownCounts.indexOf(Math.max(...knownCounts))];
+}
+
+export function readCsvRows(file: string, fileText: string): Row[] {
+  const text = fileText.replace(/\r\n?/g, '\n');
+  const rows: Row[] = [];
+  let line = 1;
+  Papa.parse<string[]>(text, {
+    delimiter: chooseDelimiter(text),
+    newline: '\n',
+    step({ data, errors }) {
+      if (errors.length) throw new FileError({ file, line }, 'invalid_quotes');
+      if (rows.length > IMPORT_LIMITS.maxRowCount) {
+        throw new FileError({ file }, 'too_many_rows', { limit: IMPORT_LIMITS.maxRowCount });
+      }
+      const cells = data.map((cell) => cell.trim());
+      if (cells.some(Boolean)) rows.push({ line, cells });
+      line += data.join('').split('\n').length;
+    },
+  });
+  return rows;
+}
