@@ -3,6 +3,9 @@ import { memoizeByObject } from '../network';
 import type { Position, Road } from '../schemas';
 import { getLngScale, KM_PER_DEGREE } from './positions';
 import type { LngLat } from './positions';
+import { sampleLine } from './sampleLine';
+
+const ROAD_BOUNDS_STEP_KM = 10;
 
 export interface Bounds {
   west: number;
@@ -38,25 +41,28 @@ export function getBoundsCentre({ west, south, east, north }: Bounds): Position 
   return { lat: (south + north) / 2, lng: (west + east) / 2 };
 }
 
-function areOverlapping(left: Bounds, right: Bounds): boolean {
-  return (
-    left.west <= right.east &&
-    left.east >= right.west &&
-    left.south <= right.north &&
-    left.north >= right.south
-  );
-}
-
 // A scan of one box per road costs less than building a spatial index, even at ten times the national network.
 const listRoadBounds = memoizeByObject((roads: readonly Road[]) =>
-  roads.map((road) => getBounds(road.geometry.coordinates)),
+  roads.map((road) => getBounds(sampleLine(road.geometry.coordinates, ROAD_BOUNDS_STEP_KM))),
 );
 
-/** Returns the roads whose bounding box overlaps `bounds`. */
-export function listRoadsInBounds(roads: readonly Road[], bounds: Bounds): Road[] {
+/** Returns the roads that may cross `bounds`. Some of them only pass within a few km. */
+export function listRoadsInBounds(roads: readonly Road[], { west, south, east, north }: Bounds): Road[] {
   const roadBounds = listRoadBounds(roads);
+  const margin = ROAD_BOUNDS_STEP_KM / 2 / KM_PER_DEGREE;
   return roads.filter((_road, index) => {
     const box = roadBounds[index];
-    return box && areOverlapping(box, bounds);
+    return (
+      box &&
+      box.west - margin <= east &&
+      box.east + margin >= west &&
+      box.south - margin <= north &&
+      box.north + margin >= south
+    );
   });
+}
+
+/** Returns the approximate bounds of `roads`, or null when none has a line. */
+export function getRoadsBounds(roads: readonly Road[]): Bounds | null {
+  return getBounds(roads.flatMap((road) => sampleLine(road.geometry.coordinates, ROAD_BOUNDS_STEP_KM)));
 }

@@ -5,5 +5,6 @@ export * from './positions';
 export * from './restAreaLists';
 export type { RestAreaRelation, Travel } from './restAreaRelations';
 export * from './roadKm';
+export * from './sampleLine';
 export * from './simplifyLine';
 export * from './starterLines';

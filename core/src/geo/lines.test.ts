@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { toGridKm, toGridLine, toGridPosition } from '../../../dev/testing/straightRoads';
 import { getLineLengthKm, getPointAlong, projectOnLine, sliceLine } from './lines';
 import { getDistanceKm, toPosition } from './positions';
+import { sampleLine } from './sampleLine';
 import { simplifyLine } from './simplifyLine';
 
 const corner = toGridLine([0, 0], [10, 0], [10, 10]);
@@ -104,6 +105,38 @@ describe('simplifyLine', () => {
         const simplified = simplifyLine(line, toleranceKm);
         const offsetsKm = line.map((point) => projectOnLine(simplified, toPosition(point)).offsetKm);
         expect(Math.max(...offsetsKm)).toBeLessThanOrEqual(toleranceKm * 1.001);
+      }),
+    );
+  });
+});
+
+describe('sampleLine', () => {
+  it('keeps the corner between two long segments', () => {
+    expect(sampleLine(corner, 5)).toEqual(corner);
+  });
+
+  it('keeps a ring whose ends meet', () => {
+    const ring = toGridLine([0, 0], [10, 0], [10, 10], [0, 10], [0, 0]);
+    expect(sampleLine(ring, 5)).toEqual(ring);
+  });
+
+  it('stays within half a step of a winding road', () => {
+    const anyTurnsRad = fc.array(
+      fc.integer({ min: -30, max: 30 }).map((value) => value / 100),
+      { minLength: 50, maxLength: 400 },
+    );
+    fc.assert(
+      fc.property(anyTurnsRad, fc.integer({ min: 1, max: 10 }), (turnsRad, stepKm) => {
+        let [eastKm, northKm, courseRad] = [0, 0, 0];
+        const line = turnsRad.flatMap((turnRad) => {
+          courseRad += turnRad;
+          eastKm += 0.3 * Math.cos(courseRad);
+          northKm += 0.3 * Math.sin(courseRad);
+          return toGridLine([eastKm, northKm]);
+        });
+        const samples = sampleLine(line, stepKm);
+        const offsetsKm = line.map((point) => projectOnLine(samples, toPosition(point)).offsetKm);
+        expect(Math.max(...offsetsKm)).toBeLessThanOrEqual(stepKm / 2);
       }),
     );
   });

@@ -23,7 +23,7 @@ function countSitesPerPin(layers, viewport) {
 }
 
 describe('lines', () => {
-  const roads = [buildRoad('main', { status: 'partial' }, toGridLine([0, 0], [50, 0.2], [100, 0]))];
+  const roads = [buildRoad('main', { status: 'partial' }, toGridLine([48, 0], [50, 0.2], [52, 0]))];
 
   it('carries the status of each road in view', () => {
     expect(buildMapScene(roads, [], buildViewport(50, 10)).lines).toMatchObject([

@@ -1,5 +1,5 @@
 /** Works out what to draw in a viewport. Map adapters only draw the result. */
-import { KM_PER_DEGREE, listRoadsInBounds, simplifyLine } from '../geo';
+import { KM_PER_DEGREE, listRoadsInBounds, sampleLine } from '../geo';
 import type { Bounds, LngLat } from '../geo';
 import { memoizeByObject } from '../network';
 import type { Road, RoadStatus } from '../schemas';
@@ -11,10 +11,9 @@ import type { Viewport } from './viewport';
 
 export const MAX_PIN_COUNT = 150;
 const CELL_SIZE_PX = 52;
+const LINE_STEP_PX = 8;
 /** From this zoom pins are not grouped, so that sites at one position can be reached. */
 const UNGROUPED_ZOOM = 14;
-/** Lines keep every point from this zoom, where a pixel is under 20 m. */
-const FULL_DETAIL_ZOOM = 13;
 /** Drawn beyond each edge of the viewport, so that a short pan shows no empty border. */
 const MARGIN_FRACTION = 0.25;
 
@@ -34,11 +33,9 @@ export interface MapScene {
 const getLinesByZoom = memoizeByObject<Road, Map<number, LngLat[]>>(() => new Map());
 
 function getThinnedLine(road: Road, zoom: number): readonly LngLat[] {
-  if (zoom >= FULL_DETAIL_ZOOM) return road.geometry.coordinates;
   const linesByZoom = getLinesByZoom(road);
-  const line =
-    linesByZoom.get(zoom) ??
-    simplifyLine(road.geometry.coordinates, getDegreesPerPixel(zoom) * KM_PER_DEGREE);
+  const pixelKm = getDegreesPerPixel(zoom) * KM_PER_DEGREE;
+  const line = linesByZoom.get(zoom) ?? sampleLine(road.geometry.coordinates, LINE_STEP_PX * pixelKm);
   linesByZoom.set(zoom, line);
   return line;
 }
