@@ -9,7 +9,16 @@ import { listStretches } from './stretches';
 import type { Stretch, TariffSum } from './stretches';
 import { createTariffLookup, selectPrice } from './tariffIndex';
 import type { TariffLookup, TariffVersions } from './tariffIndex';
-import type { ByClass, FareQuote, FareRequest, Price, Route, RouteFailure, RouteFare } from './types';
+import type {
+  ByClass,
+  FareQuote,
+  FareRequest,
+  FareSection,
+  Price,
+  Route,
+  RouteFailure,
+  RouteFare,
+} from './types';
 
 const NO_CHARGE: Price = { amountIdr: 0, approximate: false, effectiveFrom: null };
 
@@ -143,4 +152,11 @@ export function quoteFare(network: TollNetwork, request: FareRequest): FareQuote
   const fare = priceRoute(network, route, request.nowMs);
   const hasTotal = VEHICLE_CLASSES.some((vehicleClass) => fare.totals[vehicleClass] !== null);
   return { status: hasTotal ? 'priced' : 'unpriced', ...fare };
+}
+
+export function listUnpricedSections(
+  sections: readonly FareSection[],
+  vehicleClass: VehicleClass,
+): FareSection[] {
+  return sections.filter((section) => section.prices[vehicleClass] === null);
 }
