@@ -1,0 +1,65 @@
+/** Joins a fare with everything along its route. */
+import { mapClasses, quoteFare } from '../fares';
+import type { FareTotals, RouteFare, RouteLeg } from '../fares';
+import { groupBy } from '../network';
+import type { TollNetwork } from '../network';
+import type { LiveItem } from '../schemas';
+import { findLongestGap } from './facilityGaps';
+import type { FacilityGap } from './facilityGaps';
+import { listLiveStops, listRestStops, sortByDistance } from './stops';
+import type { TripStop } from './stops';
+
+export const ENERGY_FACILITIES = ['fuel', 'ev_charging'] as const;
+export type EnergyFacility = (typeof ENERGY_FACILITIES)[number];
+
+export interface TripBalance {
+  outward: FareTotals;
+  inward: FareTotals;
+  roundTrip: FareTotals;
+}
+
+export interface TripSheet {
+  balance: TripBalance;
+  longestGaps: Record<EnergyFacility, FacilityGap>;
+  /** One per leg, in driving order. */
+  sections: { leg: RouteLeg; stops: TripStop[] }[];
+}
+
+/** The way back is priced by itself, because a road can charge its two directions differently. */
+function getBalance(network: TollNetwork, { route, totals: outward }: RouteFare, nowMs: number): TripBalance {
+  const { totals: inward } = quoteFare(network, {
+    entryGateId: route.exitGate.id,
+    exitGateId: route.entryGate.id,
+    roadIds: [...route.roadIds].reverse(),
+    nowMs,
+  });
+  const roundTrip = mapClasses((vehicleClass) => {
+    const outwardIdr = outward[vehicleClass];
+    const inwardIdr = inward[vehicleClass];
+    return outwardIdr === null || inwardIdr === null ? null : outwardIdr + inwardIdr;
+  });
+  return { outward, inward, roundTrip };
+}
+
+/** `liveItems` must hold only unexpired items. */
+export function buildTripSheet(
+  network: TollNetwork,
+  fare: RouteFare,
+  liveItems: readonly LiveItem[],
+  nowMs: number,
+): TripSheet {
+  const { route } = fare;
+  const restStops = listRestStops(network, route);
+  const stopsByLeg = groupBy(
+    sortByDistance([...listLiveStops(route, liveItems), ...restStops]),
+    (stop) => stop.leg,
+  );
+  return {
+    balance: getBalance(network, fare, nowMs),
+    longestGaps: {
+      fuel: findLongestGap(route, restStops, 'fuel'),
+      ev_charging: findLongestGap(route, restStops, 'ev_charging'),
+    },
+    sections: route.legs.map((leg) => ({ leg, stops: stopsByLeg.get(leg) ?? [] })),
+  };
+}
