@@ -1,6 +1,7 @@
 /** The `lajur` command. A command refuses by throwing: its message is printed and the exit code is 1. */
 import { Command } from 'commander';
 import { registerExportCommand } from './export';
+import { registerFareCommand } from './fare';
 import { registerImportCommand } from './import';
 import { registerMigrateCommand } from './migrate';
 import { registerStaffCommand } from './staff';
@@ -12,6 +13,7 @@ const program = new Command('lajur')
 registerMigrateCommand(program);
 registerImportCommand(program);
 registerExportCommand(program);
+registerFareCommand(program);
 registerStaffCommand(program);
 
 try {
