@@ -1,0 +1,99 @@
+/** One account: its access, its password, and whether it may sign in. */
+import { KeyRound, UserRound, UserX } from 'lucide-react';
+import { notFound } from 'next/navigation';
+import type { ReactNode } from 'react';
+import { passwordMessages } from '@/components/account/messages';
+import { ActionForm } from '@/components/forms/ActionForm';
+import { ConfirmAction } from '@/components/forms/ConfirmAction';
+import { SelectField, TextField } from '@/components/forms/Fields';
+import { HiddenFields } from '@/components/forms/HiddenFields';
+import { SubmitButton } from '@/components/forms/SubmitButton';
+import { findAccessLevel, listAccessLevels } from '@/components/staff/accessLevels';
+import { resetAccountPassword, setAccountDisabled, updateStaffAccount } from '@/components/staff/actions';
+import { staffMessages } from '@/components/staff/messages';
+import { Card, CardHeader } from '@/components/ui/Card';
+import { PageHeader } from '@/components/ui/PageHeader';
+import { requireAdministrator } from '@/lib/auth/access';
+import { PASSWORD_LENGTH } from '@/lib/auth/staff';
+import { findStaff } from '@/lib/auth/staffStore';
+import { commonMessages } from '@/lib/i18n/commonMessages';
+import { createTitleMetadata, getMessages } from '@/lib/i18n/server';
+import { getPool } from '@/lib/runtime';
+
+export const generateMetadata = createTitleMetadata(staffMessages);
+
+export default async function StaffAccountPage({
+  params,
+}: {
+  params: Promise<{ staffId: string }>;
+}): Promise<ReactNode> {
+  const administrator = await requireAdministrator();
+  const { staffId } = await params;
+  const account = (await findStaff(getPool(), staffId)) ?? notFound();
+  const text = await getMessages(staffMessages);
+  const { save } = await getMessages(commonMessages);
+  const { newPassword } = await getMessages(passwordMessages);
+  const accessLevels = await listAccessLevels();
+
+  return (
+    <>
+      <PageHeader
+        title={account.name}
+        description={account.email}
+        back={{ href: '/staff', label: text.title }}
+      >
+        {account.isDisabled ? (
+          <ActionForm action={setAccountDisabled}>
+            <HiddenFields values={{ staffId, isDisabled: 'false' }} />
+            <SubmitButton variant="outline">{text.enable}</SubmitButton>
+          </ActionForm>
+        ) : (
+          <ConfirmAction
+            action={setAccountDisabled}
+            values={{ staffId, isDisabled: 'true' }}
+            title={text.disableQuestion(account.name)}
+            description={text.disableHelp}
+          >
+            <UserX />
+            {text.disable}
+          </ConfirmAction>
+        )}
+      </PageHeader>
+      <div className="grid items-start gap-3 md:grid-cols-2">
+        <Card>
+          <CardHeader title={text.profile} icon={UserRound} />
+          <ActionForm action={updateStaffAccount} autoComplete="off" className="p-4">
+            <HiddenFields values={{ staffId }} />
+            <TextField name="name" label={text.name} defaultValue={account.name} />
+            <SelectField
+              name="access"
+              label={text.access}
+              hint={text.accessHint}
+              options={accessLevels}
+              defaultValue={findAccessLevel(accessLevels, account)?.value}
+            />
+            <SubmitButton className="self-start">{save}</SubmitButton>
+          </ActionForm>
+        </Card>
+        {account.id !== administrator.id && (
+          <Card>
+            <CardHeader title={text.resetPassword} icon={KeyRound} />
+            <ActionForm action={resetAccountPassword} className="p-4">
+              <HiddenFields values={{ staffId }} />
+              <TextField
+                name="password"
+                type="password"
+                label={newPassword}
+                hint={text.passwordHint(PASSWORD_LENGTH.min)}
+                autoComplete="new-password"
+              />
+              <SubmitButton variant="outline" className="self-start">
+                {text.resetPassword}
+              </SubmitButton>
+            </ActionForm>
+          </Card>
+        )}
+      </div>
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+@import 'tailwindcss' source('..');
+
+:root {
+  color-scheme: light dark;
+  --background: #f7f1e7;
+  --bar: #fffcf6;
+  --card: #fffdf9;
+  --muted: #efe5d5;
+  --foreground: #24180c;
+  --muted-foreground: #68583f;
+  --accent: #8f4f00;
+  --border: #e4d8c4;
+  --input: #94836a;
+  --good: #136c3e;
+  --caution: #7d5700;
+  --bad: #b3261e;
+  --info: #1a58b0;
+
+  @media (prefers-color-scheme: dark) {
+    --background: #130d08;
+    --bar: #1a120b;
+    --card: #221810;
+    --muted: #302317;
+    --foreground: #f3eadc;
+    --muted-foreground: #b3a48f;
+    --accent: #f2a93b;
+    --border: #382a1d;
+    --input: #7d6c57;
+    --good: #4cd08a;
+    --caution: #ffc857;
+    --bad: #ff8275;
+    --info: #7db5ff;
+  }
+}
+
+@theme inline {
+  --color-*: initial;
+  --color-background: var(--background);
+  --color-bar: var(--bar);
+  --color-card: var(--card);
+  --color-muted: var(--muted);
+  --color-foreground: var(--foreground);
+  --color-muted-foreground: var(--muted-foreground);
+  --color-accent: var(--accent);
+  --color-primary: #f2a93b;
+  --color-primary-foreground: #1d1203;
+  --color-border: var(--border);
+  --color-input: var(--input);
+  --color-good: var(--good);
+  --color-caution: var(--caution);
+  --color-bad: var(--bad);
+  --color-info: var(--info);
+  --color-scrim: #130d08b3;
+  --color-plate-road: #136c3e;
+  --color-plate-rest-area: #1a58b0;
+  --color-plate-foreground: #ffffff;
+  --font-sans: 'Plus Jakarta Sans Variable', system-ui, sans-serif;
+}
+
+/* As many equal columns as fit, each at least that many spacing units wide. Follows the text size. */
+@utility grid-fit-* {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, --spacing(--value(integer))), 1fr));
+}
+
+@layer base {
+  * {
+    @apply border-border;
+  }
+
+  body {
+    @apply bg-background text-foreground wrap-break-word antialiased;
+  }
+
+  :focus-visible {
+    @apply outline-accent outline-2 outline-offset-2;
+  }
+
+  button:enabled,
+  summary {
+    @apply cursor-pointer;
+  }
+}

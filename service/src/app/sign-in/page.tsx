@@ -1,0 +1,41 @@
+/** The only page that needs no session. */
+import { redirect } from 'next/navigation';
+import type { ReactNode } from 'react';
+import { signIn } from '@/components/account/actions';
+import { signInMessages } from '@/components/account/messages';
+import { ActionForm } from '@/components/forms/ActionForm';
+import { TextField } from '@/components/forms/Fields';
+import { SubmitButton } from '@/components/forms/SubmitButton';
+import { LanguageSwitch } from '@/components/frame/LanguageSwitch';
+import { frameMessages } from '@/components/frame/messages';
+import { Wordmark } from '@/components/frame/Wordmark';
+import { Card } from '@/components/ui/Card';
+import { PageHeader } from '@/components/ui/PageHeader';
+import { findSignedInStaff } from '@/lib/auth/access';
+import { createTitleMetadata, getMessages } from '@/lib/i18n/server';
+
+export const generateMetadata = createTitleMetadata(signInMessages);
+
+export default async function SignInPage(): Promise<ReactNode> {
+  if (await findSignedInStaff()) redirect('/');
+  const text = await getMessages(signInMessages);
+  const { backOffice } = await getMessages(frameMessages);
+
+  return (
+    <main className="mx-auto flex min-h-dvh max-w-md flex-col justify-center gap-4 px-[16px] py-8">
+      <div className="flex flex-wrap items-center justify-between gap-2">
+        <Wordmark caption={backOffice} />
+        <LanguageSwitch />
+      </div>
+      <Card className="space-y-5 border-t-2 border-t-primary p-4 sm:p-6">
+        <PageHeader title={text.title} description={text.description} />
+        <ActionForm action={signIn}>
+          <TextField name="email" type="email" label={text.email} autoComplete="username" />
+          <TextField name="password" type="password" label={text.password} autoComplete="current-password" />
+          <SubmitButton>{text.title}</SubmitButton>
+        </ActionForm>
+      </Card>
+      <p className="text-center text-sm text-balance text-muted-foreground">{text.help}</p>
+    </main>
+  );
+}

@@ -1,0 +1,60 @@
+/** Mounts the Next back office in a Fastify scope, with its own security headers. */
+import { randomBytes } from 'node:crypto';
+import helmet from '@fastify/helmet';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import next from 'next';
+import { BASE_PATH } from './lib/basePath';
+
+interface BackOfficeOptions {
+  /** The directory that holds `next.config.ts`. */
+  directory: string;
+  isDevelopment: boolean;
+}
+
+function createNonceSource(): string {
+  return `'nonce-${randomBytes(16).toString('base64')}'`;
+}
+
+export async function backOfficeRoutes(
+  scope: FastifyInstance,
+  { directory, isDevelopment }: BackOfficeOptions,
+): Promise<void> {
+  const nextServer = next({ dir: directory, dev: isDevelopment });
+  await nextServer.prepare();
+  const handleNextRequest = nextServer.getRequestHandler();
+  scope.addHook('onClose', () => nextServer.close());
+
+  await scope.register(helmet, {
+    // Under `no-referrer` a browser may send `Origin: null`, which fails the origin check of Server Actions.
+    referrerPolicy: { policy: 'same-origin' },
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        // React's development build uses eval to rebuild server stack traces.
+        scriptSrc: [createNonceSource, "'strict-dynamic'", ...(isDevelopment ? ["'unsafe-eval'"] : [])],
+        // Radix positions menus and locks scrolling with inline styles.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+  });
+
+  // Next reads the request stream itself.
+  scope.removeAllContentTypeParsers();
+  scope.addContentTypeParser('*', (_request, _payload, done) => done(null));
+
+  async function forwardRequest(request: FastifyRequest, reply: FastifyReply): Promise<void> {
+    // Next takes the nonce for its script tags from this request header.
+    request.raw.headers['content-security-policy'] = String(reply.raw.getHeader('content-security-policy'));
+    // The sign-in limit reads this header, so it holds only the address that Fastify trusts.
+    request.raw.headers['x-forwarded-for'] = request.ip;
+    reply.hijack();
+    await handleNextRequest(request.raw, reply.raw);
+  }
+
+  for (const url of [BASE_PATH, `${BASE_PATH}/*`]) scope.all(url, forwardRequest);
+}

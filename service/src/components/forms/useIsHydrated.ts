@@ -1,0 +1,14 @@
+/** False in the server's HTML, where a button has no event handlers yet. */
+import { useSyncExternalStore } from 'react';
+
+function subscribe(): () => void {
+  return () => undefined;
+}
+
+export function useIsHydrated(): boolean {
+  return useSyncExternalStore(
+    subscribe,
+    () => true,
+    () => false,
+  );
+}

@@ -1,0 +1,76 @@
+/** Text of the staff pages. */
+import { defineMessages } from '@/lib/i18n/defineMessages';
+
+export const staffMessages = defineMessages({
+  id: {
+    title: 'Petugas',
+    description: 'Siapa yang bisa masuk, dan data operator mana yang boleh mereka kelola.',
+    add: 'Tambah petugas',
+    profile: 'Nama dan akses',
+    name: 'Nama',
+    email: 'Email',
+    access: 'Akses',
+    accessHint:
+      'Petugas operator hanya melihat ruas dan pengaduan operatornya. Petugas nasional melihat semuanya. Administrator juga mengelola akun.',
+    administrator: 'Administrator',
+    national: 'Petugas nasional',
+    operatorStaff: (operatorName: string): string => `Petugas ${operatorName}`,
+    firstPassword: 'Kata sandi awal',
+    passwordHint: (min: number): string =>
+      `Minimal ${min} karakter. Sampaikan secara pribadi, dan minta petugas menggantinya.`,
+    resetPassword: 'Atur ulang kata sandi',
+    you: 'Anda',
+    disabled: 'Nonaktif',
+    disable: 'Nonaktifkan',
+    disableQuestion: (name: string): string => `Nonaktifkan ${name}?`,
+    disableHelp: 'Akun ini langsung keluar dari semua perangkat. Anda bisa mengaktifkannya lagi nanti.',
+    enable: 'Aktifkan lagi',
+    saved: 'Akun tersimpan.',
+    fieldErrors: {
+      name: 'Isi nama, paling banyak 200 karakter.',
+      email: 'Isi alamat email yang benar.',
+      access: 'Pilih akses.',
+    },
+    refusals: {
+      email_taken: 'Email ini sudah punya akun.',
+      unknown_operator: 'Operator ini sudah dihapus.',
+      unknown_staff: 'Akun ini tidak ditemukan.',
+      last_administrator: 'Ini satu-satunya administrator aktif. Tambahkan administrator lain dulu.',
+    },
+  },
+  en: {
+    title: 'Staff',
+    description: 'Who can sign in, and which operator’s data they may manage.',
+    add: 'Add staff',
+    profile: 'Name and access',
+    name: 'Name',
+    email: 'Email',
+    access: 'Access',
+    accessHint:
+      'An operator’s staff see only its roads and complaints. National staff see all of them. Administrators also manage accounts.',
+    administrator: 'Administrator',
+    national: 'National staff',
+    operatorStaff: (operatorName) => `${operatorName} staff`,
+    firstPassword: 'First password',
+    passwordHint: (min) => `At least ${min} characters. Pass it on privately, and ask them to change it.`,
+    resetPassword: 'Reset password',
+    you: 'You',
+    disabled: 'Disabled',
+    disable: 'Disable',
+    disableQuestion: (name) => `Disable ${name}?`,
+    disableHelp: 'The account is signed out on every device at once. You can enable it again later.',
+    enable: 'Enable again',
+    saved: 'Account saved.',
+    fieldErrors: {
+      name: 'Enter a name of at most 200 characters.',
+      email: 'Enter a valid email address.',
+      access: 'Choose the access.',
+    },
+    refusals: {
+      email_taken: 'This email already has an account.',
+      unknown_operator: 'This operator has been removed.',
+      unknown_staff: 'This account was not found.',
+      last_administrator: 'This is the only active administrator. Add another one first.',
+    },
+  },
+});

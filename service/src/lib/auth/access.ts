@@ -1,0 +1,81 @@
+/** The one access check: every page, server action and route handler starts with a function from here. */
+import { cookies } from 'next/headers';
+import { notFound, redirect } from 'next/navigation';
+import { cache } from 'react';
+import type { ActionResult } from '../actions/actionResult';
+import { publishContent } from '../db/publish';
+import type { PublishResult } from '../db/publishTypes';
+import { commonMessages } from '../i18n/commonMessages';
+import { getMessages } from '../i18n/server';
+import { getAuth, getPool } from '../runtime';
+import { findForbiddenChanges } from './scope';
+import type { Staff } from './staff';
+import { findStaff } from './staffStore';
+
+export const SIGN_IN_PATH = '/sign-in';
+
+/** Thrown inside `runStaffAction`, which turns it into a `forbidden` result. */
+export class AccessDeniedError extends Error {}
+
+/** Reads the session and the account from the database on every request, so a change applies at once. */
+export const findSignedInStaff = cache(async (): Promise<Staff | null> => {
+  // Unlike `headers()`, `cookies()` includes a session that an action has just replaced.
+  const headers = new Headers({ cookie: (await cookies()).toString() });
+  const session = await getAuth().api.getSession({ headers });
+  const staff = session && (await findStaff(getPool(), session.user.id));
+  return staff && !staff.isDisabled ? staff : null;
+});
+
+/** For pages and route handlers. */
+export async function requireStaff(): Promise<Staff> {
+  return (await findSignedInStaff()) ?? redirect(SIGN_IN_PATH);
+}
+
+export async function requireAdministrator(): Promise<Staff> {
+  const staff = await requireStaff();
+  return staff.role === 'administrator' ? staff : notFound();
+}
+
+/** For server actions. A refusal is returned and not redirected, so the form keeps what was typed. */
+export async function runStaffAction<Data = undefined>(
+  run: (staff: Staff) => Promise<ActionResult<Data>>,
+): Promise<ActionResult<Data>> {
+  const text = await getMessages(commonMessages);
+  const staff = await findSignedInStaff();
+  if (!staff) {
+    return {
+      status: 'signed_out',
+      message: text.signedOut,
+      details: [{ label: text.signInAgain, href: SIGN_IN_PATH }],
+    };
+  }
+  try {
+    return await run(staff);
+  } catch (error) {
+    if (error instanceof AccessDeniedError)
+      return { status: 'forbidden', message: error.message || text.forbidden };
+    throw error;
+  }
+}
+
+export function runAdministratorAction(run: (staff: Staff) => Promise<ActionResult>): Promise<ActionResult> {
+  return runStaffAction((staff) => {
+    if (staff.role !== 'administrator') throw new AccessDeniedError();
+    return run(staff);
+  });
+}
+
+/** The back office's only way to publish. The scope is checked under the publish lock. */
+export async function publishAsStaff(
+  staff: Staff,
+  plan: Parameters<typeof publishContent>[2],
+  options: { dryRun?: boolean } = {},
+): Promise<PublishResult> {
+  const text = await getMessages(commonMessages);
+  return publishContent(getPool(), { ...options, actor: staff.email }, async (current) => {
+    const changes = await plan(current);
+    if (findForbiddenChanges(staff, current, changes).length > 0)
+      throw new AccessDeniedError(text.outsideScope);
+    return changes;
+  });
+}

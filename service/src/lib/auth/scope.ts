@@ -1,0 +1,95 @@
+/** The rules for which records a member of staff may see and change. `access.ts` enforces them. */
+import { indexById } from '@lajur/core/network';
+import { CONTENT_KINDS } from '@lajur/core/schemas';
+import type { Content, ContentKind, ContentRecord } from '@lajur/core/schemas';
+import type { ContentChanges } from '../db/publishTypes';
+import { getRecordKey } from '../db/records';
+import type { Staff } from './staff';
+
+type StaffScope = Pick<Staff, 'operatorId'>;
+type RecordPredicate = (record: ContentRecord) => boolean;
+
+export interface RecordAddress {
+  kind: ContentKind;
+  key: string;
+}
+
+/** News belongs to no operator, so it is never owned. */
+function createOwnershipCheck(operatorId: string, roads: Content['roads']): RecordPredicate {
+  const roadsById = indexById(roads);
+  return (record) => {
+    if ('complaintsEnabled' in record) return record.id === operatorId;
+    if ('operatorId' in record) return record.operatorId === operatorId;
+    return 'roadId' in record && roadsById.get(record.roadId)?.operatorId === operatorId;
+  };
+}
+
+/** Returns the part of `content` that `staff` may see. */
+export function scopeContent({ operatorId }: StaffScope, content: Content): Content {
+  if (operatorId === null) return content;
+  const isOwned = createOwnershipCheck(operatorId, content.roads);
+  return {
+    ...content,
+    ...Object.fromEntries(CONTENT_KINDS.map((kind) => [kind, content[kind].filter(isOwned)])),
+  };
+}
+
+/** An owned record can still set the fare or phone number of another operator's road. This finds those. */
+function createSideEffectCheck(
+  operatorId: string,
+  current: Content,
+  network: Pick<Content, 'roads' | 'gates'>,
+): RecordPredicate {
+  const otherRoads = network.roads.filter((road) => road.operatorId !== operatorId);
+  const otherRoadIds = new Set(otherRoads.map((road) => road.id));
+  const otherFareGroups = new Set(otherRoads.map((road) => road.fareGroup).filter(Boolean));
+  const roadsById = indexById(network.roads);
+  const gatesById = indexById(network.gates);
+  const storedRoadsById = indexById(current.roads);
+
+  return (record) => {
+    if ('roadIds' in record) return record.roadIds.some((roadId) => otherRoadIds.has(roadId));
+    if ('geometry' in record) {
+      return (
+        otherFareGroups.has(record.fareGroup) &&
+        record.fareGroup !== storedRoadsById.get(record.id)?.fareGroup
+      );
+    }
+    if ('fromGateId' in record) {
+      const isFlat = record.fromGateId === record.toGateId;
+      return [record.fromGateId, record.toGateId]
+        .flatMap((gateId) => gatesById.get(gateId)?.roadId ?? [])
+        .concat(record.roadId)
+        .some(
+          (roadId) =>
+            otherRoadIds.has(roadId) || (isFlat && otherFareGroups.has(roadsById.get(roadId)?.fareGroup)),
+        );
+    }
+    return false;
+  };
+}
+
+/** Returns the records in `changes` whose stored or new version is outside the scope of `staff`. */
+export function findForbiddenChanges(
+  { operatorId }: StaffScope,
+  current: Content,
+  changes: ContentChanges,
+): RecordAddress[] {
+  if (operatorId === null) return [];
+  // A record may refer to a road or gate that the same publish adds.
+  const roads = [...current.roads, ...(changes.roads?.upserts ?? [])];
+  const gates = [...current.gates, ...(changes.gates?.upserts ?? [])];
+  const isOwned = createOwnershipCheck(operatorId, roads);
+  const hasSideEffect = createSideEffectCheck(operatorId, current, { roads, gates });
+
+  return CONTENT_KINDS.filter((kind) => changes[kind]).flatMap((kind) => {
+    const getKey = (record: ContentRecord): string => getRecordKey(kind, record);
+    const newRecords = changes[kind]?.upserts ?? [];
+    const changedKeys = new Set([...newRecords.map(getKey), ...(changes[kind]?.deletes ?? [])]);
+    const storedRecords = current[kind].filter((record) => changedKeys.has(getKey(record)));
+    const forbiddenRecords = [...storedRecords, ...newRecords].filter(
+      (record) => !isOwned(record) || hasSideEffect(record),
+    );
+    return [...new Set(forbiddenRecords.map(getKey))].map((key) => ({ kind, key }));
+  });
+}
