@@ -1,0 +1,38 @@
+/** The row of icons for what a rest area is known to have. */
+import { FACILITIES } from '@lajur/core/schemas';
+import type { Facility, RestArea } from '@lajur/core/schemas';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import type { IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+
+export const FACILITY_ICONS: Record<Facility, IconName> = {
+  fuel: 'gas-station',
+  ev_charging: 'ev-station',
+  mosque: 'mosque',
+  food: 'silverware-fork-knife',
+  toilets: 'human-male-female',
+  atm: 'credit-card-outline',
+  workshop: 'wrench',
+};
+
+export function FacilityIcons({ restArea }: { restArea: RestArea }): ReactElement {
+  const { t } = useTranslation();
+  const facilities = FACILITIES.filter((facility) => restArea.facilities.includes(facility));
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-1.5 pt-0.5">
+      {facilities.map((facility) => (
+        <View key={facility} accessible role="img" aria-label={t(`restAreas.facility.${facility}`)}>
+          <Icon name={FACILITY_ICONS[facility]} tone="muted" size={17} />
+        </View>
+      ))}
+      {restArea.facilitiesComplete === false && (
+        <Text variant="caption" tone="muted" className="shrink">
+          {t('restAreas.incomplete')}
+        </Text>
+      )}
+    </View>
+  );
+}

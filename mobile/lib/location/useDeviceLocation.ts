@@ -1,0 +1,52 @@
+/** Watches the position while the calling screen is focused and the app is in the foreground. */
+import { useIsFocused } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '@/lib/feedback/toast';
+import { useIsInForeground } from '@/lib/hooks/useDeviceState';
+import { useAdapters } from '@/lib/runtime/context';
+import { watchLocation } from './watchLocation';
+import type { LocationState } from './watchLocation';
+
+/** After a shorter absence the last fix stays until the next one, so a list keeps its scroll position. */
+const KEEP_FIX_MS = 60_000;
+
+export type DeviceLocation = LocationState & {
+  /** Opens the permission prompt or the system settings, so call it only from a press. Never rejects. */
+  enableLocation: () => Promise<void>;
+};
+
+export function useDeviceLocation(): DeviceLocation {
+  const { t } = useTranslation();
+  const adapter = useAdapters().location;
+  const isFocused = useIsFocused();
+  const isInForeground = useIsInForeground();
+  const [state, setState] = useState<LocationState>({ status: 'searching', fix: null });
+  const [promptCount, setPromptCount] = useState(0);
+  const stoppedAtMs = useRef(0);
+
+  useEffect(() => {
+    if (!isFocused || !isInForeground) return undefined;
+    const canKeepFix = Date.now() - stoppedAtMs.current < KEEP_FIX_MS;
+    const stopWatching = watchLocation(adapter, (next) =>
+      setState((previous) => (canKeepFix && previous.fix && next.status === 'searching' ? previous : next)),
+    );
+    return () => {
+      stoppedAtMs.current = Date.now();
+      stopWatching();
+    };
+  }, [adapter, isFocused, isInForeground, promptCount]);
+
+  async function enableLocation(): Promise<void> {
+    try {
+      if (state.status === 'disabled') await adapter.openSettings('service');
+      else if (state.status === 'blocked') await adapter.openSettings('permission');
+      else await adapter.requestPermission();
+    } catch {
+      showToast(t('location.useSettings'), 'warning');
+    }
+    setPromptCount((count) => count + 1);
+  }
+
+  return { ...state, enableLocation };
+}

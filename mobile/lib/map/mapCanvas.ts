@@ -1,0 +1,42 @@
+/** What a map adapter draws and reports. It decides nothing itself. */
+import type { Bounds, LngLat } from '@lajur/core/geo';
+import type { Position } from '@lajur/core/schemas';
+import type { Ref } from 'react';
+import type { PinImage } from '@/constants/pins';
+import type { ThemeName } from '@/constants/theme';
+
+export interface CanvasLine {
+  id: string;
+  coordinates: readonly LngLat[];
+  color: string;
+  widthPx: number;
+  isDashed: boolean;
+  isPressable: boolean;
+  zIndex: number;
+}
+
+export interface CanvasPin extends Position, PinImage {
+  id: string;
+  /** The accessible name. A pin without one is decoration and ignores presses. */
+  label?: string;
+  /** How far below its position the image's centre is drawn. */
+  offsetYPx: number;
+  zIndex: number;
+}
+
+export interface MapCanvasHandle {
+  showBounds(bounds: Bounds): void;
+}
+
+export interface MapCanvasProps {
+  ref?: Ref<MapCanvasHandle>;
+  /** The area in view when the map is created. Later moves go through `showBounds`. */
+  initialBounds: Bounds;
+  themeName: ThemeName;
+  lines: readonly CanvasLine[];
+  pins: readonly CanvasPin[];
+  /** Called when the map comes to rest. */
+  onBoundsChange?: (bounds: Bounds) => void;
+  onLinePress?: (lineId: string) => void;
+  onPinPress?: (pinId: string) => void;
+}
