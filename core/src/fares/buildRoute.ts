@@ -47,7 +47,7 @@ function isOnlyTouched(fromGate: Gate, toGate: Gate): boolean {
   );
 }
 
-/** Consecutive gates of `path` are either on one road or linked. */
+/** Consecutive gates of `path` are on one road, linked, or of one place. */
 export function buildRoute(network: TollNetwork, ends: RouteEnds, path: readonly Gate[]): Route {
   const legs: RouteLeg[] = [];
   let distanceKm = 0;

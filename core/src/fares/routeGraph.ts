@@ -1,9 +1,9 @@
-/** The routing graph. Only linked gates are nodes, because a route can change roads nowhere else. */
+/** The routing graph. Its nodes are the places that have links, because a route can change roads nowhere else. */
 import { getDistanceKm, getGatePosition } from '../geo/positions';
 import { groupBy, memoizeByObject, toChainageKm } from '../network';
 import type { TollNetwork } from '../network';
 import type { Gate } from '../schemas';
-import { isGateInService, isSamePlace, listPublishedLinks } from './places';
+import { getPlaceId, isGateInService, isSamePlace, listPublishedLinks } from './places';
 import type { GateLink } from './places';
 import { getTariffIndex } from './tariffIndex';
 
@@ -11,15 +11,22 @@ import { getTariffIndex } from './tariffIndex';
 const LINK_TIE_BREAK_KM = 0.001;
 
 export interface GraphNode {
-  gate: Gate;
-  chainageKm: number;
-  edges: { node: GraphNode; lengthKm: number }[];
+  edges: GraphEdge[];
 }
 
-interface RouteGraph {
-  nodesByGate: Map<Gate, GraphNode>;
-  /** Sorted by chainage. */
-  nodesByRoadId: Map<string, GraphNode[]>;
+/** A drive along one road, or a link between two roads. */
+export interface GraphEdge {
+  fromGate: Gate;
+  toGate: Gate;
+  toNode: GraphNode;
+  lengthKm: number;
+}
+
+/** A gate's position on its road, with the node of its place. */
+interface RoadPoint {
+  gate: Gate;
+  chainageKm: number;
+  node: GraphNode;
 }
 
 /**
@@ -56,58 +63,57 @@ export function getLinkLengthKm(network: TollNetwork, gate: Gate, linkedGate: Ga
   return position && linkedPosition ? getDistanceKm(position, linkedPosition) : 0;
 }
 
-function createNode(network: TollNetwork, gate: Gate): GraphNode {
-  return {
-    gate,
-    chainageKm: toChainageKm(network.roadsById.get(gate.roadId) ?? {}, gate.kmMarker),
-    edges: [],
-  };
+function createPoint(network: TollNetwork, gate: Gate, node: GraphNode): RoadPoint {
+  return { gate, chainageKm: toChainageKm(network.roadsById.get(gate.roadId) ?? {}, gate.kmMarker), node };
 }
 
-function connectNodes(node: GraphNode, otherNode: GraphNode, lengthKm: number): void {
-  if (node.edges.some((edge) => edge.node === otherNode)) return;
-  node.edges.push({ node: otherNode, lengthKm });
-  otherNode.edges.push({ node, lengthKm });
+function addEdge(from: RoadPoint, to: RoadPoint, lengthKm = Math.abs(to.chainageKm - from.chainageKm)): void {
+  from.node.edges.push({ fromGate: from.gate, toGate: to.gate, toNode: to.node, lengthKm });
 }
 
-const getRouteGraph = memoizeByObject((network: TollNetwork): RouteGraph => {
-  const nodesByGate = new Map<Gate, GraphNode>();
-  function addNode(gate: Gate): GraphNode {
-    const node = nodesByGate.get(gate) ?? createNode(network, gate);
-    nodesByGate.set(gate, node);
-    return node;
+/** Builds the graph, and returns the linked gates of each road by chainage. */
+const getPointsByRoadId = memoizeByObject((network: TollNetwork): Map<string, RoadPoint[]> => {
+  const nodesByPlaceId = new Map<string, GraphNode>();
+  const pointsByGate = new Map<Gate, RoadPoint>();
+
+  function addPoint(gate: Gate): RoadPoint {
+    const placeId = getPlaceId(network, gate.id);
+    const point = createPoint(network, gate, nodesByPlaceId.get(placeId) ?? { edges: [] });
+    nodesByPlaceId.set(placeId, point.node);
+    pointsByGate.set(gate, point);
+    return point;
   }
 
   for (const [gate, linkedGate] of listPublishedLinks(network).concat(listTariffLinks(network))) {
-    connectNodes(
-      addNode(gate),
-      addNode(linkedGate),
-      getLinkLengthKm(network, gate, linkedGate) + LINK_TIE_BREAK_KM,
-    );
+    const point = pointsByGate.get(gate) ?? addPoint(gate);
+    const linkedPoint = pointsByGate.get(linkedGate) ?? addPoint(linkedGate);
+    if (point.node === linkedPoint.node) continue;
+    const lengthKm = getLinkLengthKm(network, gate, linkedGate) + LINK_TIE_BREAK_KM;
+    addEdge(point, linkedPoint, lengthKm);
+    addEdge(linkedPoint, point, lengthKm);
   }
 
-  const nodesByRoadId = groupBy([...nodesByGate.values()], (node) => node.gate.roadId);
-  for (const nodes of nodesByRoadId.values()) {
-    nodes.sort((left, right) => left.chainageKm - right.chainageKm);
-    nodes.forEach((node, index) => {
-      const nextNode = nodes[index + 1];
-      if (nextNode) connectNodes(node, nextNode, nextNode.chainageKm - node.chainageKm);
+  const pointsByRoadId = groupBy([...pointsByGate.values()], (point) => point.gate.roadId);
+  for (const points of pointsByRoadId.values()) {
+    points.sort((left, right) => left.chainageKm - right.chainageKm);
+    points.forEach((point, index) => {
+      const nextPoint = points[index + 1];
+      if (!nextPoint) return;
+      addEdge(point, nextPoint);
+      addEdge(nextPoint, point);
     });
   }
-  return { nodesByGate, nodesByRoadId };
+  return pointsByRoadId;
 });
 
 /** An unlinked `gate` gets a temporary node, with one-way edges to the nearest node on each side. */
 export function getTerminalNode(network: TollNetwork, gate: Gate): GraphNode {
-  const { nodesByGate, nodesByRoadId } = getRouteGraph(network);
-  const linkedNode = nodesByGate.get(gate);
-  if (linkedNode) return linkedNode;
+  const points = getPointsByRoadId(network).get(gate.roadId) ?? [];
+  const linkedPoint = points.find((point) => point.gate === gate);
+  if (linkedPoint) return linkedPoint.node;
 
-  const terminal = createNode(network, gate);
-  const roadNodes = nodesByRoadId.get(gate.roadId) ?? [];
-  const nextIndex = roadNodes.filter((node) => node.chainageKm < terminal.chainageKm).length;
-  terminal.edges = roadNodes
-    .slice(Math.max(nextIndex - 1, 0), nextIndex + 1)
-    .map((node) => ({ node, lengthKm: Math.abs(node.chainageKm - terminal.chainageKm) }));
-  return terminal;
+  const terminal = createPoint(network, gate, { edges: [] });
+  const nextIndex = points.filter((point) => point.chainageKm < terminal.chainageKm).length;
+  for (const point of points.slice(Math.max(nextIndex - 1, 0), nextIndex + 1)) addEdge(terminal, point);
+  return terminal.node;
 }

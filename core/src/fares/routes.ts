@@ -8,15 +8,10 @@ import { getMinDistinctKm, listDetourGates, listDetours, MAX_ROUTE_STRETCH } fro
 import type { Detour } from './detours';
 import { getPlaceId, isGateInService, isSamePlace, listPlaceGates } from './places';
 import { getTerminalNode } from './routeGraph';
-import type { GraphNode } from './routeGraph';
 import { searchPaths, traceGates } from './shortestPaths';
 import type { Route, RouteLeg, RouteRequest } from './types';
 
 const MAX_OTHER_ROUTES = 3;
-
-function listTerminalNodes(network: TollNetwork, gate: Gate): GraphNode[] {
-  return listPlaceGates(network, gate).map((placeGate) => getTerminalNode(network, placeGate));
-}
 
 /** Returns one route per road that has both places: the road of the two given gates first, then by distance. */
 function listSingleRoadRoutes(network: TollNetwork, ends: RouteEnds): Route[] {
@@ -41,11 +36,8 @@ function findShortestRoute(network: TollNetwork, { entryGateId, exitGateId }: Ro
   const ends = { entryGate, exitGate };
   let route = listSingleRoadRoutes(network, ends)[0];
   if (!route) {
-    const { shortest } = searchPaths(
-      listTerminalNodes(network, entryGate),
-      listTerminalNodes(network, exitGate),
-      1,
-    );
+    const destination = getTerminalNode(network, exitGate);
+    const shortest = searchPaths(getTerminalNode(network, entryGate), destination, 1).labels.get(destination);
     if (shortest) route = buildRoute(network, ends, traceGates(shortest).reverse());
   }
   // A path of links alone drives on no toll road.
@@ -62,8 +54,8 @@ function* generateCandidates(
   yield* singleRoadRoutes;
   if (singleRoadRoutes.length > 0) return;
   const detours = listDetours(
-    listTerminalNodes(network, ends.entryGate),
-    listTerminalNodes(network, ends.exitGate),
+    getTerminalNode(network, ends.entryGate),
+    getTerminalNode(network, ends.exitGate),
   );
   for (const detour of detours.filter(isDetourRelevant))
     yield buildRoute(network, ends, listDetourGates(detour));
@@ -112,8 +104,8 @@ export function findRoute(network: TollNetwork, request: RouteRequest): Route | 
   const shortest = findShortestRoute(network, request);
   if (!shortest || roadIds.length === 0 || hasRoadIds(shortest, roadIds)) return shortest;
 
-  const usesRequestedRoad = ({ head, tail }: Detour): boolean =>
-    roadIds.includes(head.node.gate.roadId) || roadIds.includes(tail.node.gate.roadId);
+  const usesRequestedRoad = ({ edge }: Detour): boolean =>
+    roadIds.includes(edge.fromGate.roadId) || roadIds.includes(edge.toGate.roadId);
   for (const route of generateCandidates(network, shortest, usesRequestedRoad)) {
     if (hasRoadIds(route, roadIds) && !repeatsPlace(network, route)) return route;
   }

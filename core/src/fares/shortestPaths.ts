@@ -1,66 +1,66 @@
 /** Dijkstra's algorithm over the routing graph. */
 import FlatQueue from 'flatqueue';
 import type { Gate } from '../schemas';
-import type { GraphNode } from './routeGraph';
+import type { GraphEdge, GraphNode } from './routeGraph';
 
-/** The end of a path from an origin, as a linked list that leads back to it. */
+/** The end of a path from the origin, as a linked list that leads back to it. */
 export interface PathLabel {
   node: GraphNode;
   distanceKm: number;
+  /** The edge into `node`. Like `previous`, null at the origin. */
+  edge: GraphEdge | null;
   previous: PathLabel | null;
 }
 
-export interface PathTree {
+interface PathTree {
   labels: Map<GraphNode, PathLabel>;
-  /** The shortest path to any destination; null when none is reachable. */
-  shortest: PathLabel | null;
+  /** Replaces `edges` on the neighbours of a temporary destination node, which has no incoming edges. */
+  finalEdges: Map<GraphNode, GraphEdge[]>;
 }
 
-/** A temporary node has no incoming edges, so this returns the edges of its neighbours with them added. */
-function indexFinalEdges(destinations: readonly GraphNode[]): Map<GraphNode, GraphNode['edges']> {
-  const finalEdges = new Map<GraphNode, GraphNode['edges']>();
-  for (const destination of destinations) {
-    for (const { node, lengthKm } of destination.edges) {
-      finalEdges.set(node, [...(finalEdges.get(node) ?? node.edges), { node: destination, lengthKm }]);
-    }
+function buildFinalEdges(destination: GraphNode): PathTree['finalEdges'] {
+  const finalEdges: PathTree['finalEdges'] = new Map();
+  for (const { fromGate, toGate, toNode, lengthKm } of destination.edges) {
+    if (toNode.edges.some((edge) => edge.toNode === destination)) continue;
+    finalEdges.set(toNode, [
+      ...toNode.edges,
+      { fromGate: toGate, toGate: fromGate, toNode: destination, lengthKm },
+    ]);
   }
   return finalEdges;
 }
 
-/** Labels every node within `maxStretch` times the shortest distance from `origins` to `destinations`. */
-export function searchPaths(
-  origins: readonly GraphNode[],
-  destinations: readonly GraphNode[],
-  maxStretch: number,
-): PathTree {
-  const finalEdges = indexFinalEdges(destinations);
-  const labels = new Map<GraphNode, PathLabel>();
+/** Labels every node within `maxStretch` times the shortest distance from `origin` to `destination`. */
+export function searchPaths(origin: GraphNode, destination: GraphNode, maxStretch: number): PathTree {
+  const finalEdges = buildFinalEdges(destination);
+  const originLabel: PathLabel = { node: origin, distanceKm: 0, edge: null, previous: null };
+  const labels = new Map([[origin, originLabel]]);
   const queue = new FlatQueue<PathLabel>();
-  let shortest: PathLabel | null = null;
+  let limitKm = Infinity;
 
-  function addLabel(label: PathLabel): void {
-    labels.set(label.node, label);
-    queue.push(label, label.distanceKm);
-  }
-
-  for (const node of origins) addLabel({ node, distanceKm: 0, previous: null });
-  for (let label = queue.pop(); label; label = queue.pop()) {
-    if (labels.get(label.node) !== label) continue;
-    if (!shortest && destinations.includes(label.node)) shortest = label;
-    if (shortest && label.distanceKm >= shortest.distanceKm * maxStretch) break;
-    for (const { node, lengthKm } of finalEdges.get(label.node) ?? label.node.edges) {
-      const distanceKm = label.distanceKm + lengthKm;
-      if (distanceKm < (labels.get(node)?.distanceKm ?? Infinity))
-        addLabel({ node, distanceKm, previous: label });
+  for (let label: PathLabel | undefined = originLabel; label; label = queue.pop()) {
+    if (label.node === destination) limitKm = Math.min(limitKm, label.distanceKm * maxStretch);
+    if (label.distanceKm >= limitKm) break;
+    for (const edge of finalEdges.get(label.node) ?? label.node.edges) {
+      const distanceKm = label.distanceKm + edge.lengthKm;
+      if (distanceKm >= (labels.get(edge.toNode)?.distanceKm ?? Infinity)) continue;
+      const nextLabel: PathLabel = { node: edge.toNode, distanceKm, edge, previous: label };
+      labels.set(edge.toNode, nextLabel);
+      queue.push(nextLabel, distanceKm);
     }
   }
-  return { labels, shortest };
+  return { labels, finalEdges };
 }
 
-/** Returns the gates from `label` back to its origin. */
+/** Returns the edges from `label` back to the origin. */
+export function traceEdges(label: PathLabel): GraphEdge[] {
+  const edges: GraphEdge[] = [];
+  for (let current: PathLabel | null = label; current?.edge; current = current.previous)
+    edges.push(current.edge);
+  return edges;
+}
+
+/** Returns the gates from `label` back to the origin. A gate between two edges of one road appears twice. */
 export function traceGates(label: PathLabel): Gate[] {
-  const gates: Gate[] = [];
-  for (let current: PathLabel | null = label; current; current = current.previous)
-    gates.push(current.node.gate);
-  return gates;
+  return traceEdges(label).flatMap((edge) => [edge.toGate, edge.fromGate]);
 }
