@@ -41,8 +41,8 @@ const environmentSchema = databaseSchema
       .transform((list) => list.split(',').map((address) => address.trim()))
       .pipe(z.array(proxyAddressSchema))
       .default([]),
-    COMPLAINT_WRITES_PER_MINUTE: countSchema(120),
-    COMPLAINT_READS_PER_MINUTE: countSchema(1200),
+    COMPLAINT_WRITES_PER_MINUTE: countSchema(300),
+    COMPLAINT_READS_PER_MINUTE: countSchema(3000),
     LOG_LEVEL: z
       .enum(['debug', 'info', 'warn', 'error', 'silent'], {
         error: 'must be debug, info, warn, error or silent',

@@ -1,8 +1,8 @@
 /** The PostgreSQL connection pool and transactions on it. */
 import pg from 'pg';
-import type { Pool, PoolClient } from 'pg';
+import type { ClientBase, Pool, PoolClient } from 'pg';
 
-export type Queryable = Pool | PoolClient;
+export type Queryable = Pool | ClientBase;
 
 export const CONNECTION_TIMEOUT_MS = 5000;
 
@@ -10,10 +10,12 @@ function ignoreConnectionError(): void {
   // pg rejects the affected query and discards the connection. Without a listener it would also crash Node.
 }
 
-export function createPool(databaseUrl: string): Pool {
+/** Without `queryTimeoutMs` a query may run for any time, as migrations and imports need. */
+export function createPool(databaseUrl: string, queryTimeoutMs?: number): Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: queryTimeoutMs,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
   });
@@ -33,12 +35,12 @@ export async function withTransaction<Result>(
     await client.query(`BEGIN ISOLATION LEVEL ${isolationLevel}`);
     const result = await run(client);
     await client.query('COMMIT');
+    client.release();
     return result;
   } catch (error) {
-    await client.query('ROLLBACK').catch(ignoreConnectionError);
+    // Closing the connection rolls back and, unlike ROLLBACK, cannot hang on an unresponsive server.
+    client.release(true);
     throw error;
-  } finally {
-    client.release();
   }
 }
 

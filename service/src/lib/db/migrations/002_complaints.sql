@@ -42,7 +42,7 @@ CREATE TABLE complaint_photos (
 -- JPEG data does not compress further.
 ALTER TABLE complaint_photos ALTER COLUMN jpeg SET STORAGE EXTERNAL;
 
--- All that remains of a withdrawn or purged complaint: its localId and remoteId, one row each,
+-- All that remains of a withdrawn or purged complaint is its localId,
 -- so that a late repeat of the POST cannot store it again.
 CREATE TABLE complaint_tombstones (
   id uuid PRIMARY KEY,

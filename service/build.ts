@@ -1,0 +1,17 @@
+/** Bundles the server and the `lajur` command into `dist/`. `next build` compiles the back office. */
+import { cp, rm } from 'node:fs/promises';
+import { build } from 'esbuild';
+import manifest from './package.json';
+
+await rm('dist', { recursive: true, force: true });
+await build({
+  entryPoints: { main: 'src/main.ts', lajur: 'src/cli/main.ts' },
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  format: 'esm',
+  // Workspace packages are TypeScript source, so only they are bundled.
+  external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@lajur/')),
+});
+await cp('src/lib/db/migrations', 'dist/migrations', { recursive: true });
