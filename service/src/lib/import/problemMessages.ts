@@ -1,12 +1,14 @@
 /** The text of every import problem, in both languages. `{name}` stands for one of the problem's values. */
 import type { Language } from '@lajur/core/formats';
 import { CELL_PROBLEM_MESSAGES } from './cells/messages';
+import { JSON_PROBLEM_MESSAGES } from './json/messages';
 import { TABLE_PROBLEM_MESSAGES } from './tables/messages';
 import { TARIFF_PROBLEM_MESSAGES } from './tariffs/messages';
 import type { Problem, SourceLocation } from './types';
 
 export const PROBLEM_MESSAGES = {
   ...CELL_PROBLEM_MESSAGES,
+  ...JSON_PROBLEM_MESSAGES,
   ...TABLE_PROBLEM_MESSAGES,
   ...TARIFF_PROBLEM_MESSAGES,
 } satisfies Record<string, Record<Language, string>>;

@@ -1,0 +1,114 @@
+/** Reads road lines: the ministry's centre lines, and the `lines.geojson` that `lajur export` writes. */
+import { getLineLengthKm, simplifyLine, withStarterLines } from '@lajur/core/geo';
+import type { LngLat } from '@lajur/core/geo';
+import { groupBy } from '@lajur/core/network';
+import type { Road } from '@lajur/core/schemas';
+import { listMatches } from '../nameResolver';
+import { findSimilar, normalizeName } from '../names';
+import type { JsonReadContext } from '../types';
+import { getText } from './features';
+import type { LineFeature } from './features';
+import { extendLine, listOffsetsKm, spliceSection } from './spliceSection';
+import { traceSections } from './traceSections';
+
+const TOLERANCE_KM = 0.02;
+/** A section that stays this close to a surveyed line is already part of it. It allows for the other carriageway. */
+const MAX_UNCHANGED_OFFSET_KM = 0.06;
+/** A section that never comes this close to the road's known line belongs to another road. */
+const MAX_ROAD_OFFSET_KM = 10;
+const MIN_SUGGESTION_SIMILARITY = 0.5;
+/** Per road. Tracing compares every part with every other. */
+const SURVEY_LIMITS = { maxPartCount: 100, maxPointCount: 100_000 };
+
+function stageLine(
+  road: Road,
+  coordinates: LngLat[],
+  item: number | undefined,
+  context: JsonReadContext,
+): void {
+  context.stageRecord(
+    'roads',
+    { ...road, geometry: { type: 'LineString', coordinates }, surveyed: true },
+    item,
+  );
+}
+
+/** An unmatched name is only a warning: the ministry's file covers the country, and a service may hold fewer roads. */
+function matchRoad(name: string, item: number | undefined, context: JsonReadContext): Road | null {
+  if (!name) {
+    context.addWarning('feature_without_road', { property: 'ruas' }, item);
+    return null;
+  }
+  const { roads } = context.content;
+  const hasChoice = context.options.nameChoices?.some(
+    (choice) => normalizeName(choice.name) === normalizeName(name),
+  );
+  if (hasChoice || listMatches(name, roads).length === 1) return context.resolveRoad(name, item);
+  const similarNames = findSimilar(name, roads, MIN_SUGGESTION_SIMILARITY)
+    .slice(0, 3)
+    .map((road) => road.name);
+  context.addWarning('unmatched_line', { name, suggestions: similarNames.join(', ') || '–' }, item);
+  return null;
+}
+
+/** Returns the line through the gates and rest areas of `road`, or its own line if it has too few. */
+function getStarterLine(road: Road, { content }: JsonReadContext): LngLat[] {
+  const { roads } = withStarterLines({ ...content, roads: [{ ...road, surveyed: false }] });
+  return roads.flatMap(({ geometry }) => geometry.coordinates);
+}
+
+function readSurvey(road: Road, features: LineFeature[], context: JsonReadContext): void {
+  const item = features[0]?.item;
+  const parts = features.flatMap((feature) => feature.parts);
+  if (parts.length > SURVEY_LIMITS.maxPartCount || parts.flat().length > SURVEY_LIMITS.maxPointCount) {
+    context.addError('line_too_complex', { road: road.name, ...SURVEY_LIMITS }, item);
+    return;
+  }
+  const starterLine = getStarterLine(road, context);
+  if (getLineLengthKm(starterLine) === 0) {
+    context.addWarning('line_direction_unknown', { road: road.name }, item);
+    return;
+  }
+
+  // The extension gives a direction to the stretches beyond the first and the last gate.
+  const guideLine = extendLine(starterLine, road.lengthKm - getLineLengthKm(starterLine));
+  let line = road.surveyed ? road.geometry.coordinates : starterLine;
+  for (const points of traceSections(parts, guideLine)) {
+    const section = simplifyLine(points, TOLERANCE_KM);
+    const offsetsKm = listOffsetsKm(section, line);
+    const distanceKm = offsetsKm.reduce((left, right) => Math.min(left, right));
+    if (distanceKm > MAX_ROAD_OFFSET_KM) {
+      context.addWarning('line_far_from_road', { road: road.name, distanceKm: Math.round(distanceKm) }, item);
+    } else if (!road.surveyed || offsetsKm.some((offsetKm) => offsetKm > MAX_UNCHANGED_OFFSET_KM)) {
+      line = spliceSection(line, section);
+    }
+  }
+  if (line !== starterLine) stageLine(road, line, item, context);
+}
+
+export function readLines(features: LineFeature[], context: JsonReadContext): void {
+  const isExported = (feature: LineFeature): boolean => getText(feature, 'road_id') !== '';
+  for (const feature of features.filter(isExported)) {
+    const road = context.resolveRoad(getText(feature, 'road_id'), feature.item);
+    if (road) stageLine(road, feature.parts.flat(), feature.item, context);
+  }
+
+  const featuresByName = groupBy(
+    features.filter((feature) => !isExported(feature)),
+    (feature) => getText(feature, 'ruas'),
+  );
+  // One road can appear under several spellings.
+  const entriesByRoad = groupBy(
+    [...featuresByName],
+    ([name, [first]]) => matchRoad(name, first?.item, context)?.id,
+  );
+  for (const [roadId, entries] of entriesByRoad) {
+    const road = roadId && context.resolveRoad(roadId);
+    if (road)
+      readSurvey(
+        road,
+        entries.flatMap(([, roadFeatures]) => roadFeatures),
+        context,
+      );
+  }
+}
