@@ -126,13 +126,23 @@ export function listRoutes(network: TollNetwork, request: RouteRequest): Route[]
   return routes;
 }
 
-/** Returns, in driving order, the road that best tells `route` apart from each of the other `routes`. */
+/** Prefers the longest road that `otherRoute` does not use at all. */
+function findViaRoad(route: Route, otherRoute: Route): Road | undefined {
+  const scores = listDistinctKm(route, otherRoute).map((distinctKm, index) => {
+    const isSharedRoad = otherRoute.roadIds.some((roadId) => roadId === route.roadIds[index]);
+    return isSharedRoad ? distinctKm : distinctKm + route.distanceKm;
+  });
+  return route.legs[scores.indexOf(Math.max(...scores))]?.road;
+}
+
+/** Returns the roads that tell `route` apart from the `routes` before it, and the first route from the second. */
 export function listViaRoads(route: Route, routes: readonly Route[]): Road[] {
-  const legIndexes = routes
-    .filter((other) => !hasRoadIds(other, route.roadIds))
-    .map((other) => {
-      const distinctKm = listDistinctKm(route, other);
-      return distinctKm.indexOf(Math.max(...distinctKm));
-    });
-  return [...new Set(route.legs.filter((_, index) => legIndexes.includes(index)).map((leg) => leg.road))];
+  const index = routes.indexOf(route);
+  const viaRoads = new Set<Road>();
+  for (const otherRoute of index === 0 ? routes.slice(1, 2) : routes.slice(0, index)) {
+    if ([...viaRoads].some((road) => !otherRoute.roadIds.includes(road.id))) continue;
+    const viaRoad = findViaRoad(route, otherRoute);
+    if (viaRoad) viaRoads.add(viaRoad);
+  }
+  return [...viaRoads];
 }
