@@ -21,7 +21,7 @@ interface NameUse {
 const indexByName = memoizeByObject((records: readonly Named[]) =>
   groupBy(
     records.flatMap((record) =>
-      [...new Set(listNames(record).map(normalizeName))].map((key) => ({ key, record })),
+      [...new Set([record.id, ...listNames(record)].map(normalizeName))].map((key) => ({ key, record })),
     ),
     ({ key }) => key,
   ),

@@ -3,6 +3,7 @@ import { CONTENT_KINDS } from '@lajur/core/schemas';
 import type { Content } from '@lajur/core/schemas';
 import { Draft } from './draft';
 import { ProblemLog } from './problemLog';
+import { readJsonSource } from './readJsonSource';
 import { readSources } from './readSources';
 import type { ImportContext } from './staging';
 import { readRecordTable } from './tables/readRecordTable';
@@ -37,6 +38,7 @@ export async function planImport(
   const sources = await readSources(files, log);
   if (sources) {
     await readTables(sources.tables, context);
+    for (const jsonSource of sources.jsonSources) readJsonSource(jsonSource, context);
     handleReverseDirections(context);
     await checkPlausibility(context);
   }

@@ -6,7 +6,7 @@ import { splitWords } from '../names';
 const FILLER_WORDS = new Set(['tarif', 'tariff', 'fare', 'tol', 'kendaraan', 'rp', 'idr', 'dan', 'and']);
 const CLASS_PREFIX = /(?:golongan|gol|classes|class|kelas)/gi;
 /** A dash, `s.d.`, `s/d`, `sampai` or `to` between two classes makes them a range. */
-const RANGE_PATTERN = /[iv\d][\s_]?(?:[-–]|s[./]?d\.?|sampai|to)[\s_]?[iv\d]/i;
+const RANGE_PATTERN = /[iv\d][\s_.]*(?:[-–]|s[./]?d\.?|sampai|to)[\s_.]*[iv\d]/i;
 const RANGE_WORDS = new Set(['s', 'd', 'sd', 'sampai', 'to']);
 
 function toClassIndex(word: string): number {

@@ -65,6 +65,15 @@ function matchHeadings(headings: string[], rows: Row[]): Header {
   };
 }
 
+/** True for a row of units (`(Rp)`) or of column numbers (`(1)`, `(2)`), which official tables have. */
+export function isCaptionRow({ cells }: Row): boolean {
+  const values = cells.filter(Boolean);
+  return (
+    values.every((value) => /^\(?(?:rp\.?|idr|rupiah|km)\)?$/i.test(value)) ||
+    values.every((value, index) => value.replace(/[()]/g, '') === String(index + 1))
+  );
+}
+
 /** Decrees put `Gol I` to `Gol V` in a second row, under one merged heading. */
 function isClassRow(row: Row): boolean {
   return row.cells.every((cell) => !cell || (cell.length <= MAX_HEADING_LENGTH && parseVehicleClasses(cell)));
@@ -86,7 +95,8 @@ function listCandidates(row: Row, nextRow: Row | undefined): Header[] {
 export function findHeader(rows: readonly Row[]): Header | null {
   const [header] = rows
     .slice(0, MAX_HEADER_ROW_COUNT)
-    .flatMap((row, index) => listCandidates(row, rows[index + 1]))
+    .filter((row) => !isCaptionRow(row))
+    .flatMap((row, index, topRows) => listCandidates(row, topRows[index + 1]))
     .sort((left, right) => right.knownCount - left.knownCount);
   return header && header.knownCount >= MIN_KNOWN_COLUMN_COUNT ? header : null;
 }

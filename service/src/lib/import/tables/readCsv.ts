@@ -21,13 +21,14 @@ function chooseDelimiter(text: string): string | undefined {
   return DELIMITERS[knownCounts.indexOf(Math.max(...knownCounts))];
 }
 
-export function readCsvRows(file: string, fileText: string): Row[] {
-  const text = fileText.replace(/\r\n?/g, '\n');
+export function readCsvRows(file: string, text: string): Row[] {
+  // Splitting at LF also handles CRLF and mixed endings, because cells are trimmed.
+  const newline = text.includes('\n') ? '\n' : '\r';
   const rows: Row[] = [];
   let line = 1;
   Papa.parse<string[]>(text, {
     delimiter: chooseDelimiter(text),
-    newline: '\n',
+    newline,
     step({ data, errors }) {
       if (errors.length) throw new FileError({ file, line }, 'invalid_quotes');
       if (rows.length > IMPORT_LIMITS.maxRowCount) {
@@ -35,7 +36,7 @@ export function readCsvRows(file: string, fileText: string): Row[] {
       }
       const cells = data.map((cell) => cell.trim());
       if (cells.some(Boolean)) rows.push({ line, cells });
-      line += data.join('').split('\n').length;
+      line += data.join('').split(newline).length;
     },
   });
   return rows;

@@ -9,7 +9,7 @@ import type { ImportContext } from '../staging';
 import type { NamedKind } from '../types';
 import { COLUMNS } from './columns';
 import type { Column } from './columns';
-import { createIdFinder } from './recordIds';
+import { createIdentityFinder } from './recordIds';
 import type { Table } from './table';
 import type { TableRow } from './tableRow';
 
@@ -37,7 +37,7 @@ export async function readRecordTable(
   const { kind } = table;
   const { draft, options, nowMs } = context;
   const resolver = new NameResolver(context);
-  const findId = createIdFinder(context, kind);
+  const findIdentity = createIdentityFinder(context, kind);
   const columns = COLUMNS[kind].filter(({ field }) => table.columns.has(field));
   const hasField = (name: string): boolean => COLUMNS[kind].some(({ field }) => field === name);
 
@@ -72,8 +72,9 @@ export async function readRecordTable(
   await forEachInBatches(table.rows, (row) => {
     const fields = readFields(row);
     if (!fields) return;
-    if (hasField('id')) fields.id ??= findId(fields, row);
-    if (fields.id === null) return;
+    const identity = hasField('id') && !fields.id ? findIdentity(fields, row) : {};
+    if (!identity) return;
+    Object.assign(fields, identity);
     const existing = draft.getRecord(kind, getRecordKey(kind, fields as ContentRecord));
     // The store stamps a changed road; a file's time only restores a road into a database that lacks it.
     if (existing || !fields.updatedAt) delete fields.updatedAt;

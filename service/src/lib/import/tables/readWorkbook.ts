@@ -39,7 +39,12 @@ function unpackXmlEntries({ name: file, bytes }: ImportFile): Record<string, Buf
       });
     }
   }
-  return Object.fromEntries([...chunksByPath].map(([path, chunks]) => [path, Buffer.concat(chunks)]));
+  return Object.fromEntries(
+    [...chunksByPath].map(([path, chunks]) => [
+      path,
+      Buffer.from(exposeErrorCells(Buffer.concat(chunks).toString())),
+    ]),
+  );
 }
 
 function toColumnNumber(letters: string): number {
@@ -65,6 +70,11 @@ function checkDimensions(file: string, entries: Buffer[]): void {
     rowCount += lastRow;
   }
   if (rowCount > maxRowCount) throw new FileError({ file }, 'too_many_rows', { limit: maxRowCount });
+}
+
+/** The reader returns an error cell (`#DIV/0!`) as empty. As a text cell it is reported like any bad value. */
+function exposeErrorCells(xml: string): string {
+  return xml.replace(/(<(?:\w+:)?c\b[^<>]*\st=["'])e(["'])/g, '$1str$2');
 }
 
 function toCellText(value: CellValue | null): string {

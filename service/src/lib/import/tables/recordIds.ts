@@ -19,11 +19,11 @@ const IDENTITIES: Partial<Record<ContentKind, { nameField: string; scopeFields: 
   news: { nameField: 'title', scopeFields: ['publishedAt'] },
 };
 
-/** The function returns null after logging an error when the row fits several records. */
-export function createIdFinder(
+/** The function returns the identifying fields, or logs an error and returns null if several records fit. */
+export function createIdentityFinder(
   { draft, log }: ImportContext,
   kind: ContentKind,
-): (fields: object, row: TableRow) => string | null {
+): (fields: object, row: TableRow) => Record<string, string> | null {
   const { nameField, scopeFields } = IDENTITIES[kind] ?? { nameField: 'name', scopeFields: [] };
   const getName = (fields: object): string => String(Reflect.get(fields, nameField) ?? '');
   const getScope = (fields: object): string =>
@@ -51,13 +51,14 @@ export function createIdFinder(
       row.addError(nameField, 'ambiguous_record', { ids: matches.map(({ id }) => id).join(', ') });
       return null;
     }
-    if (matches[0]) return matches[0].id;
+    // The row may spell the name differently or use an alias; renaming a record takes its id.
+    if (matches[0]) return { id: matches[0].id, [nameField]: matches[0].name };
 
     const [similar] = findSimilar(name, candidates, MIN_DUPLICATE_SIMILARITY);
     if (similar) log.addWarning(row.location, 'similar_name', { name, otherName: similar.name });
     const key = `${scope} ${normalizeName(name)}`;
     const id = newIdsByName.get(key) ?? generateId(`${scope} ${name}`);
     newIdsByName.set(key, id);
-    return id;
+    return { id };
   };
 }

@@ -4,7 +4,7 @@ import { IMPORT_LIMITS } from '../limits';
 import { FileError } from '../problemLog';
 import type { ProblemLog } from '../problemLog';
 import type { SourceLocation } from '../types';
-import { listHeadingFields, toHeadingKey } from './header';
+import { isCaptionRow, listHeadingFields, toHeadingKey } from './header';
 import type { Header, Row } from './header';
 import { TableRow } from './tableRow';
 import type { TableColumn } from './tableRow';
@@ -48,6 +48,7 @@ function mapColumns(
 function isDataRow(row: Row, header: Header, location: SourceLocation, log: ProblemLog): boolean {
   // A table that was copied from a PDF repeats its headings on every page.
   if (header.rows.some(({ cells }) => cells.every((cell, index) => cell === row.cells[index]))) return false;
+  if (isCaptionRow(row)) return false;
   const [value = '', ...otherValues] = row.cells.filter(Boolean);
   if (!otherValues.length && header.knownCount > 2) {
     log.addWarning(location, 'ignored_note', { value });

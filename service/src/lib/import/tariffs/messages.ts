@@ -60,6 +60,10 @@ export const TARIFF_PROBLEM_MESSAGES = {
     en: '{trip} costs less in class {class} ({amount}) than in class {lighterClass} ({lighterAmount}).',
     id: '{trip} lebih murah untuk Gol. {class} ({amount}) daripada Gol. {lighterClass} ({lighterAmount}).',
   },
+  class_left_out: {
+    en: '{trip} has no new amount for class {class}, so the earlier amount still applies there.',
+    id: '{trip} tidak memiliki tarif baru untuk Gol. {class}, jadi tarif sebelumnya tetap berlaku.',
+  },
   one_direction: {
     en: '{road}: gate pairs given in one direction only: {count}. The opposite direction stays as it is, unless you choose same both ways (--same-both-ways).',
     id: '{road}: {count} pasangan gerbang hanya diberikan satu arah. Arah sebaliknya tidak berubah, kecuali Anda memilih sama dua arah (--same-both-ways).',

@@ -80,7 +80,16 @@ const checkClassOrder: Check = ({ after }, { history }) => {
   return isCheaper ? { lighterClass: lighter.class, lighterAmount: formatRupiah(lighter.amountIdr) } : null;
 };
 
+const checkCompleteness: Check = ({ after }, { history }) => {
+  const outdatedClasses = VEHICLE_CLASSES.filter((vehicleClass) => {
+    const tariff = history.findEffective({ ...after, class: vehicleClass });
+    return tariff && tariff.effectiveFrom < after.effectiveFrom;
+  });
+  return outdatedClasses.length ? { class: outdatedClasses.join(', ') } : null;
+};
+
 const CHECKS = [
+  ['class_left_out', checkCompleteness],
   ['longer_costs_less', checkLength],
   ['directions_differ', checkDirections],
   ['large_change', checkChange],
