@@ -8,7 +8,7 @@ import { findSimilar, normalizeName } from '../names';
 import type { JsonReadContext } from '../types';
 import { getText } from './features';
 import type { LineFeature } from './features';
-import { extendLine, listOffsetsKm, spliceSection } from './spliceSection';
+import { extendLine, listOffsetsKm, spliceSections } from './spliceSections';
 import { traceSections } from './traceSections';
 
 const TOLERANCE_KM = 0.02;
@@ -72,7 +72,8 @@ function readSurvey(road: Road, features: LineFeature[], context: JsonReadContex
 
   // The extension gives a direction to the stretches beyond the first and the last gate.
   const guideLine = extendLine(starterLine, road.lengthKm - getLineLengthKm(starterLine));
-  let line = road.surveyed ? road.geometry.coordinates : starterLine;
+  const line = road.surveyed ? road.geometry.coordinates : starterLine;
+  const newSections: LngLat[][] = [];
   for (const points of traceSections(parts, guideLine)) {
     const section = simplifyLine(points, TOLERANCE_KM);
     const offsetsKm = listOffsetsKm(section, line);
@@ -80,10 +81,11 @@ function readSurvey(road: Road, features: LineFeature[], context: JsonReadContex
     if (distanceKm > MAX_ROAD_OFFSET_KM) {
       context.addWarning('line_far_from_road', { road: road.name, distanceKm: Math.round(distanceKm) }, item);
     } else if (!road.surveyed || offsetsKm.some((offsetKm) => offsetKm > MAX_UNCHANGED_OFFSET_KM)) {
-      line = spliceSection(line, section);
+      newSections.push(section);
     }
   }
-  if (line !== starterLine) stageLine(road, line, item, context);
+  if (newSections.length > 0) stageLine(road, spliceSections(line, newSections), item, context);
+  else context.stageRecord('roads', road, item);
 }
 
 export function readLines(features: LineFeature[], context: JsonReadContext): void {
