@@ -14,8 +14,9 @@ export const savedTripSchema = z.object({
 });
 export type SavedTrip = z.infer<typeof savedTripSchema>;
 
-export const favouritesSchema = z.object({ roadIds: z.array(idSchema) });
-export type Favourites = z.infer<typeof favouritesSchema>;
+/** One starred road. */
+export const favouriteSchema = z.object({ roadId: idSchema });
+export type Favourite = z.infer<typeof favouriteSchema>;
 
 export const cacheMetaSchema = z.object({ key: z.string(), fetchedAt: dateTimeSchema });
 export type CacheMeta = z.infer<typeof cacheMetaSchema>;

@@ -5,5 +5,5 @@ import { useWhereabouts } from './useWhereabouts';
 
 /** Never prompts. Returns null without permission, until the first fix, and away from every toll road. */
 export function useCurrentRoad(): RoadLocation | null {
-  return useWhereabouts(useDeviceLocation().fix).current;
+  return useWhereabouts(useDeviceLocation().fix).roadLocation;
 }

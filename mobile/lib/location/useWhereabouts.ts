@@ -32,7 +32,7 @@ export function rememberDirection(roadId: string, direction: Carriageway): void 
 
 export interface Whereabouts extends LocatedPosition {
   /** The chosen candidate, else the likeliest. */
-  current: RoadLocation | null;
+  roadLocation: RoadLocation | null;
   /** True while the GPS course gives the direction, which the driver then cannot override. */
   isDirectionMeasured: boolean;
 }
@@ -54,7 +54,7 @@ export function useWhereabouts(fix: GpsFix | null): Whereabouts {
   return useMemo(
     () => ({
       ...located,
-      current: candidate ? { ...candidate, direction } : null,
+      roadLocation: candidate ? { ...candidate, direction } : null,
       isDirectionMeasured: Boolean(candidate?.direction),
     }),
     [located, candidate, direction],

@@ -11,7 +11,8 @@ export interface CanvasLine {
   color: string;
   widthPx: number;
   isDashed: boolean;
-  isPressable: boolean;
+  /** A line without a road ignores presses. */
+  roadId?: string;
   zIndex: number;
 }
 
@@ -37,6 +38,6 @@ export interface MapCanvasProps {
   pins: readonly CanvasPin[];
   /** Called when the map comes to rest. */
   onBoundsChange?: (bounds: Bounds) => void;
-  onLinePress?: (lineId: string) => void;
+  onLinePress?: (roadId: string) => void;
   onPinPress?: (pinId: string) => void;
 }

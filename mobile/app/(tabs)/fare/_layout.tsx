@@ -1,0 +1,1 @@
+export { HeaderStack as default } from '@/components/navigation/HeaderStack';

@@ -1,0 +1,23 @@
+/** The Map tab. The road list takes the map's place in a build that has no map. */
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RoadListScreen } from '@/components/roads/RoadListScreen';
+import { ContentBoundary } from '@/components/ui/ContentBoundary';
+import { Screen } from '@/components/ui/Screen';
+import { useReference } from '@/lib/offline/ReferenceProvider';
+import { useAdapters } from '@/lib/runtime/context';
+import { NetworkMap } from './NetworkMap';
+
+export function MapTab(): ReactElement {
+  const { t } = useTranslation();
+  const { MapCanvas } = useAdapters();
+  const reference = useReference();
+  if (!MapCanvas) return <RoadListScreen />;
+  return (
+    <Screen title={t('map.title')} testID="map-screen">
+      <Stack.Screen options={{ headerShown: !reference.data }} />
+      {reference.data ? <NetworkMap /> : <ContentBoundary state={reference}>{() => null}</ContentBoundary>}
+    </Screen>
+  );
+}

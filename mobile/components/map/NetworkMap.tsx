@@ -1,0 +1,65 @@
+/** The whole network on a full-screen map, under its layer chips and legend. */
+import { getRoadsBounds } from '@lajur/core/geo';
+import { getIncidentSites, getPlazaSites } from '@lajur/core/map';
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLiveFeed } from '@/components/live/useLiveFeed';
+import { IconButton } from '@/components/ui/IconButton';
+import { OfflineStrip } from '@/components/ui/OfflineStrip';
+import { useLayerStore } from '@/lib/map/layerStore';
+import type { SwitchableLayer } from '@/lib/map/layerStore';
+import { useReference, useTollNetwork } from '@/lib/offline/ReferenceProvider';
+import { LayerChips } from './LayerChips';
+import { MapLegend } from './MapLegend';
+import { TollMap } from './TollMap';
+
+const CONTROLS_HEIGHT_PX = 96;
+const INDONESIA_BOUNDS = { west: 95, south: -11, east: 141, north: 6 };
+
+export function NetworkMap(): ReactElement {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const reference = useReference();
+  const network = useTollNetwork();
+  const liveItems = useLiveFeed().data;
+  const isShown = useLayerStore();
+  const homeBounds = useMemo(() => getRoadsBounds(network.roads), [network]);
+  const layers = useMemo(
+    (): SwitchableLayer[] => [
+      { kind: 'gate', sites: getPlazaSites(network) },
+      { kind: 'restArea', sites: network.restAreas },
+      { kind: 'incident', sites: getIncidentSites(network, liveItems ?? []) },
+    ],
+    [network, liveItems],
+  );
+  const shownLayers = useMemo(() => layers.filter(({ kind }) => isShown[kind]), [layers, isShown]);
+
+  return (
+    <>
+      <TollMap
+        homeBounds={homeBounds ?? INDONESIA_BOUNDS}
+        layers={shownLayers}
+        topInsetPx={top + CONTROLS_HEIGHT_PX}
+        extraButton={
+          <IconButton
+            variant="floating"
+            icon="format-list-bulleted"
+            label={t('roads.listTitle')}
+            onPress={() => router.push('/roads')}
+          />
+        }
+      />
+      <View className="absolute inset-x-0" style={{ top }} pointerEvents="box-none">
+        <OfflineStrip state={reference} />
+        <View className="gap-2 pt-3" pointerEvents="box-none">
+          <LayerChips layers={layers} />
+          <MapLegend />
+        </View>
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+/** Every facility of a rest area, as present, absent or unknown. */
+import { getFacilityAvailability } from '@lajur/core/geo';
+import { FACILITIES } from '@lajur/core/schemas';
+import type { RestArea } from '@lajur/core/schemas';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { IconWell } from '@/components/ui/IconWell';
+import { Text } from '@/components/ui/Text';
+import { FACILITY_ICONS } from './FacilityIcons';
+
+const AVAILABILITY_TONES = { present: 'good', absent: 'muted', unknown: 'caution' } as const;
+
+export function FacilityList({ restArea }: { restArea: RestArea }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card className="flex-row flex-wrap gap-4 p-4">
+      {FACILITIES.map((facility) => {
+        const availability = getFacilityAvailability(restArea, facility);
+        const tone = AVAILABILITY_TONES[availability];
+        return (
+          <View
+            key={facility}
+            testID={`facility-${facility}`}
+            accessible
+            className="min-w-[46%] max-w-full flex-row items-center gap-2.5"
+          >
+            <IconWell name={FACILITY_ICONS[facility]} tone={availability === 'present' ? 'info' : 'muted'} />
+            <View className="shrink">
+              <Text variant="label">{t(`restAreas.facility.${facility}`)}</Text>
+              <Text variant="caption" tone={tone}>
+                {t(`restAreas.availability.${availability}`)}
+              </Text>
+            </View>
+          </View>
+        );
+      })}
+    </Card>
+  );
+}

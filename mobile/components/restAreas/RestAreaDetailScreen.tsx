@@ -1,0 +1,78 @@
+/** One rest area: its pin, side, facilities and road, and Navigate. */
+import type { RestArea } from '@lajur/core/schemas';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MissingRecord } from '@/components/roads/MissingRecord';
+import { RoadRow } from '@/components/roads/RoadRow';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ContentBoundary } from '@/components/ui/ContentBoundary';
+import { GroupLabel } from '@/components/ui/GroupLabel';
+import { KmPlate } from '@/components/ui/KmPlate';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Text } from '@/components/ui/Text';
+import { useMapsNavigation } from '@/lib/hooks/useMapsNavigation';
+import { useRoadLabels } from '@/lib/hooks/useRoadLabels';
+import { useReference, useTollNetwork } from '@/lib/offline/ReferenceProvider';
+import { FacilityList } from './FacilityList';
+import { RestAreaMap } from './RestAreaMap';
+
+function RestAreaDetail({ restArea }: { restArea: RestArea }): ReactElement {
+  const { t } = useTranslation();
+  const { describeDirection } = useRoadLabels();
+  const navigateTo = useMapsNavigation();
+  const road = useTollNetwork().roadsById.get(restArea.roadId);
+  const { name, kmMarker, direction, type } = restArea;
+  return (
+    <ScrollBody>
+      <Card>
+        <RestAreaMap restArea={restArea} />
+        <ListRow
+          leading={<KmPlate kind="restArea" kmMarker={kmMarker} direction={direction} />}
+          title={name}
+          subtitle={describeDirection(road, direction)}
+        >
+          {type !== 'unknown' && (
+            <Text variant="caption" tone={type === 'C' ? 'caution' : 'muted'}>
+              {t(`restAreas.type.${type}`)}
+            </Text>
+          )}
+        </ListRow>
+      </Card>
+      <Button
+        label={t('common.navigate')}
+        icon="navigation-variant"
+        onPress={() => navigateTo(restArea, name)}
+      />
+      <GroupLabel label={t('restAreas.facilities')} />
+      <FacilityList restArea={restArea} />
+      {road && (
+        <Card>
+          <RoadRow road={road} />
+        </Card>
+      )}
+    </ScrollBody>
+  );
+}
+
+export function RestAreaDetailScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const restArea = useTollNetwork().restAreasById.get(id);
+  return (
+    <Screen title={t('restAreas.detailTitle')} testID="rest-area-screen">
+      <ContentBoundary state={useReference()}>
+        {() =>
+          restArea ? (
+            <RestAreaDetail key={id} restArea={restArea} />
+          ) : (
+            <MissingRecord title={t('restAreas.notFound')} />
+          )
+        }
+      </ContentBoundary>
+    </Screen>
+  );
+}

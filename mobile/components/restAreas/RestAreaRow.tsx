@@ -1,0 +1,53 @@
+/** A rest area with its km plate, side and facilities. It opens the rest area's detail. */
+import { formatDistance } from '@lajur/core/formats';
+import type { ListedRestArea } from '@lajur/core/geo';
+import type { RestArea } from '@lajur/core/schemas';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge } from '@/components/ui/Badge';
+import { KmPlate } from '@/components/ui/KmPlate';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { useRoadLabels } from '@/lib/hooks/useRoadLabels';
+import { useLanguage } from '@/lib/i18n/LanguageProvider';
+import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
+import { FacilityIcons } from './FacilityIcons';
+
+interface RestAreaRowProps extends Partial<ListedRestArea> {
+  restArea: RestArea;
+  showsRoad?: boolean;
+  hasDivider?: boolean;
+}
+
+export function RestAreaRow(props: RestAreaRowProps): ReactElement {
+  const { restArea, distanceKm = null, relation, showsRoad, hasDivider } = props;
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { describeDirection } = useRoadLabels();
+  const road = useTollNetwork().roadsById.get(restArea.roadId);
+  const isUnreachable = relation === 'otherSide' || relation === 'passed';
+  const trailing = (
+    <View className="items-end gap-0.5">
+      {distanceKm !== null && (
+        <Text variant="heading" tabular>
+          {formatDistance(distanceKm, language)}
+        </Text>
+      )}
+      {isUnreachable && <Badge label={t(`restAreas.relation.${relation}`)} />}
+    </View>
+  );
+  return (
+    <ListRow
+      leading={<KmPlate kind="restArea" kmMarker={restArea.kmMarker} direction={restArea.direction} />}
+      title={describeDirection(road, restArea.direction)}
+      subtitle={showsRoad ? road?.name : undefined}
+      trailing={distanceKm !== null || isUnreachable ? trailing : undefined}
+      hasDivider={hasDivider}
+      onPress={() => router.push(`/rest-areas/${restArea.id}`)}
+    >
+      <FacilityIcons restArea={restArea} />
+    </ListRow>
+  );
+}

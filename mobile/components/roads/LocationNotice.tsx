@@ -1,0 +1,31 @@
+/** Says why there is no position, and offers the step that turns location on. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import type { UnlocatedStatus } from '@/lib/location/watchLocation';
+
+export function LocationNotice({
+  status,
+  onEnable,
+}: {
+  status: UnlocatedStatus;
+  onEnable: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const message = t(`location.status.${status}`);
+  if (status === 'searching' || status === 'noFix')
+    return <Notice icon="crosshairs-question" message={message} />;
+
+  const isFirstRequest = status === 'undetermined';
+  return (
+    <Notice icon={isFirstRequest ? 'crosshairs-gps' : 'crosshairs-off'} message={message}>
+      <Button
+        label={t(`location.action.${status}`)}
+        variant={isFirstRequest ? 'primary' : 'secondary'}
+        size="compact"
+        onPress={onEnable}
+      />
+    </Notice>
+  );
+}

@@ -1,0 +1,23 @@
+/** Shown when a link names a road, rest area, route or report that no longer exists. */
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+
+function leaveScreen(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function MissingRecord({ title }: { title: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ScrollBody>
+      <EmptyState icon="map-marker-off-outline" title={title}>
+        <Button label={t('common.back')} variant="secondary" onPress={leaveScreen} />
+      </EmptyState>
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,69 @@
+/** The top card of a road's detail: operator, status, size and call centre numbers. */
+import { formatDistance, formatKmRange } from '@lajur/core/formats';
+import { listRoadContacts } from '@lajur/core/network';
+import type { Road } from '@lajur/core/schemas';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { useLanguage } from '@/lib/i18n/LanguageProvider';
+import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
+import { ContactRow } from './ContactRow';
+
+function Figure({ label, value }: { label: string; value: string | number }): ReactElement {
+  return (
+    <View accessible className="grow basis-20 rounded-card bg-raised px-3 py-2.5">
+      <Text variant="tag" tone="muted">
+        {label}
+      </Text>
+      <Text variant="heading">{value}</Text>
+    </View>
+  );
+}
+
+export function RoadOverview({ road }: { road: Road }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const network = useTollNetwork();
+  const contacts = listRoadContacts(network, road);
+  const plazas = network.gatesByRoadId.get(road.id)?.filter((gate) => gate.placement !== 'junction') ?? [];
+  return (
+    <Card>
+      <View className="gap-3 p-4">
+        <View>
+          <Text variant="title" role="heading" aria-level={2}>
+            {road.name}
+          </Text>
+          <Text tone="muted">{network.operatorsById.get(road.operatorId)?.name}</Text>
+        </View>
+        <View className="flex-row flex-wrap gap-2">
+          <RoadStatusBadge status={road.status} />
+          {road.kmStart !== undefined && road.kmEnd !== undefined && (
+            <Badge label={formatKmRange(road.kmStart, road.kmEnd, language)} />
+          )}
+          {road.network ? <Badge label={road.network} /> : null}
+        </View>
+        <View className="flex-row flex-wrap gap-2">
+          <Figure label={t('roads.length')} value={formatDistance(road.lengthKm, language)} />
+          <Figure label={t('roads.gates')} value={plazas.length} />
+          <Figure label={t('roads.restAreas')} value={network.restAreasByRoadId.get(road.id)?.length ?? 0} />
+        </View>
+      </View>
+      {contacts.map((contact) => (
+        <ContactRow key={contact.number} contact={contact} />
+      ))}
+      {contacts.length === 0 && (
+        <ListRow
+          leading={<Icon name="phone-off" tone="muted" size={22} />}
+          title={t('roads.callCentre')}
+          subtitle={t('roads.noNumber')}
+          hasDivider
+        />
+      )}
+    </Card>
+  );
+}

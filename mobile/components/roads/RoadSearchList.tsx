@@ -1,0 +1,54 @@
+/** A screen body that lists roads under a search field. `children` come above the field. */
+import { searchRoads } from '@lajur/core/network';
+import type { Road } from '@lajur/core/schemas';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SearchField } from '@/components/ui/SearchField';
+import { useScrollProps } from '@/lib/hooks/useScrollProps';
+import { CardSlice } from './CardSlice';
+
+interface RoadSearchListProps {
+  roads: readonly Road[];
+  renderRoad: (road: Road) => ReactElement;
+}
+
+export function RoadSearchList({
+  roads,
+  renderRoad,
+  children,
+}: PropsWithChildren<RoadSearchListProps>): ReactElement {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const matches = useMemo(() => searchRoads(roads, query), [roads, query]);
+  return (
+    <FlashList
+      {...useScrollProps()}
+      data={matches}
+      keyExtractor={(road) => road.id}
+      renderItem={({ item, index }) => (
+        <CardSlice index={index} rowCount={matches.length}>
+          {renderRoad(item)}
+        </CardSlice>
+      )}
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        <View className="gap-3 pb-3">
+          {children}
+          <SearchField label={t('common.roadPicker.search')} value={query} onChangeText={setQuery} />
+        </View>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="magnify"
+          title={t('common.roadPicker.noMatch')}
+          hint={t('common.roadPicker.noMatchHint')}
+        />
+      }
+    />
+  );
+}

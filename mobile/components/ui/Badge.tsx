@@ -1,0 +1,15 @@
+/** A short status label. */
+import type { ReactElement } from 'react';
+import { Text } from './Text';
+import type { Tone } from './Text';
+import { Tint } from './Tint';
+
+export function Badge({ label, tone = 'muted' }: { label: string; tone?: Tone }): ReactElement {
+  return (
+    <Tint tone={tone} className="max-w-full rounded-md px-2 py-1">
+      <Text variant="tag" tone={tone}>
+        {label}
+      </Text>
+    </Tint>
+  );
+}

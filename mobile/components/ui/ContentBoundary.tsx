@@ -1,0 +1,46 @@
+/** Renders the loading, never-loaded and offline states of a screen around its data. */
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ContentState } from '@/lib/offline/useContentQuery';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { OfflineStrip } from './OfflineStrip';
+import { PlaceholderRows } from './PlaceholderRows';
+import { ScrollBody } from './ScrollBody';
+
+interface ContentBoundaryProps<Data> {
+  state: ContentState<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+export function ContentBoundary<Data>({ state, children }: ContentBoundaryProps<Data>): ReactElement {
+  const { t } = useTranslation();
+  if (state.data !== undefined) {
+    return (
+      <>
+        <OfflineStrip state={state} />
+        {children(state.data)}
+      </>
+    );
+  }
+  return (
+    <ScrollBody>
+      {state.isLoading ? (
+        <PlaceholderRows />
+      ) : (
+        <EmptyState
+          icon="cloud-download-outline"
+          title={t('common.neverLoaded')}
+          hint={t('common.neverLoadedHint')}
+        >
+          <Button
+            label={t('common.retry')}
+            icon="refresh"
+            isBusy={state.isRefreshing}
+            onPress={state.refresh}
+          />
+        </EmptyState>
+      )}
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,13 @@
+/** A view whose background is a translucent wash of a tone. */
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { ViewProps } from 'react-native';
+import { usePalette } from '@/lib/hooks/usePalette';
+import type { Tone } from './Text';
+
+/** 12% opacity, which keeps text of the same tone above a contrast of 4.5. */
+const TINT_ALPHA_HEX = '1f';
+
+export function Tint({ tone, ...props }: Omit<ViewProps, 'style'> & { tone: Tone }): ReactElement {
+  return <View style={{ backgroundColor: usePalette()[tone] + TINT_ALPHA_HEX }} {...props} />;
+}

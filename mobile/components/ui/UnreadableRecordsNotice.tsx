@@ -1,0 +1,18 @@
+/** Tells the user that some stored records could not be read, and offers to read them again. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import type { RecordStore } from '@/lib/storage/recordStore';
+import { Button } from './Button';
+import { Notice } from './Notice';
+
+export function UnreadableRecordsNotice<Item>({ store }: { store: RecordStore<Item> }): ReactElement | null {
+  const { t } = useTranslation();
+  const hasUnreadableRows = useStore(store.state, (state) => state.hasUnreadableRows);
+  if (!hasUnreadableRows) return null;
+  return (
+    <Notice tone="caution" message={t('common.unreadableRecords')}>
+      <Button label={t('common.retry')} variant="secondary" size="compact" onPress={store.load} />
+    </Notice>
+  );
+}

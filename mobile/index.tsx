@@ -1,0 +1,24 @@
+/** The shipped entry point: hands in the real service client and the device's adapters. */
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { LajurApp } from '@/components/LajurApp';
+import { deviceConnectivity } from '@/lib/adapters/deviceConnectivity';
+import { deviceExternalApps } from '@/lib/adapters/deviceExternalApps';
+import { deviceLocation } from '@/lib/adapters/deviceLocation';
+import { createHttpContentApi } from '@/lib/api/httpContentApi';
+import type { Adapters } from '@/lib/runtime/adapters';
+import type { BuildSettings } from './app.config';
+
+const buildSettings = Constants.expoConfig?.extra as BuildSettings;
+
+const adapters: Adapters = {
+  contentApi: createHttpContentApi(buildSettings.serviceUrl),
+  storage: AsyncStorage,
+  connectivity: deviceConnectivity,
+  location: deviceLocation,
+  MapCanvas: null,
+  externalApps: deviceExternalApps,
+};
+
+registerRootComponent(() => <LajurApp adapters={adapters} />);

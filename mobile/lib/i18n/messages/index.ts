@@ -1,0 +1,7 @@
+/** Each export is a feature's text, addressed as `t('<export name>.<key>')`. */
+export { common } from './common';
+export { home } from './home';
+export { location } from './location';
+export { restAreas } from './restAreas';
+export { map } from './map';
+export { roads } from './roads';

@@ -1,0 +1,9 @@
+/** Runs asynchronous tasks one at a time, in call order. A rejected task does not block later ones. */
+export function createSerialQueue(): <Result>(task: () => Promise<Result>) => Promise<Result> {
+  let tail: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = tail.then(task);
+    tail = result.catch(() => undefined);
+    return result;
+  };
+}

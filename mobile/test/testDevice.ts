@@ -1,0 +1,48 @@
+/** A simulated phone and content service: the adapters to hand in, and controls for the test. */
+import { readFileSync } from 'node:fs';
+import type { Content } from '@lajur/core/schemas';
+import type { Adapters } from '@/lib/runtime/adapters';
+import { createFakeContentService } from '../../dev/fake/fakeContentService';
+import { createFakeLocation } from './fakeLocation';
+import { createMemoryStorage } from './memoryStorage';
+
+/** The real starter content, with no live items, news or forecasts. */
+export function readStarterContent(): Content {
+  return JSON.parse(readFileSync(process.env.STARTER_CONTENT_FILE, 'utf8'));
+}
+
+export function createTestDevice(content: Partial<Content> = {}, adapterOverrides: Partial<Adapters> = {}) {
+  const service = createFakeContentService({ ...readStarterContent(), ...content });
+  const storage = createMemoryStorage();
+  const location = createFakeLocation();
+  const externalApps = { openUrl: jest.fn(async () => undefined), shareText: jest.fn(async () => undefined) };
+  const connectivityListeners = new Set<(isConnected: boolean) => void>();
+  let isConnected = true;
+
+  const adapters: Adapters = {
+    contentApi: service.api,
+    storage,
+    externalApps,
+    location,
+    MapCanvas: null,
+    connectivity: {
+      isConnected: async () => isConnected,
+      subscribe(listener) {
+        connectivityListeners.add(listener);
+        return () => connectivityListeners.delete(listener);
+      },
+    },
+    ...adapterOverrides,
+  };
+
+  /** Also makes the service unreachable or reachable. Wrap it in `act` while the app is rendered. */
+  function setConnected(nextIsConnected: boolean): void {
+    isConnected = nextIsConnected;
+    service.setFault({ isUnreachable: !isConnected });
+    for (const listener of connectivityListeners) listener(isConnected);
+  }
+
+  return { adapters, service, storage, location, externalApps, setConnected };
+}
+
+export type TestDevice = ReturnType<typeof createTestDevice>;
