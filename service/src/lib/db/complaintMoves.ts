@@ -3,6 +3,7 @@ import { remoteStatusSchema } from '@lajur/core/complaints';
 import type { RemoteStatus } from '@lajur/core/complaints';
 import type { Pool } from 'pg';
 import { appendChangeLog } from './changeLog';
+import { SCOPED_COMPLAINTS_SQL } from './complaintInbox';
 import { withTransaction } from './pool';
 import { toStorableText } from './text';
 
@@ -40,17 +41,16 @@ export function moveComplaint(pool: Pool, move: ComplaintMove): Promise<MoveOutc
       rows: [stored],
     } = await client.query<StoredState>(
       `SELECT local_id AS "localId", complaints.status, reply, version, operator_id AS "operatorId"
-       FROM complaints JOIN roads ON roads.id = road_id
-       WHERE reference = $1 AND ($2::text IS NULL OR operator_id = $2) FOR UPDATE OF complaints`,
-      [toStorableText(move.reference), move.operatorId],
+       FROM ${SCOPED_COMPLAINTS_SQL} WHERE reference = $2 FOR UPDATE OF complaints`,
+      [move.operatorId, toStorableText(move.reference)],
     );
     if (!stored) return 'not_found';
-    if (move.expectedVersion !== undefined && move.expectedVersion !== stored.version)
-      return 'version_conflict';
 
     const steps = STATUSES.slice(STATUSES.indexOf(stored.status) + 1, STATUSES.indexOf(move.status) + 1);
     const isCorrection = stored.status === 'answered' && move.status === 'answered';
     if (steps.length === 0 && !isCorrection) return 'invalid_move';
+    const { expectedVersion = stored.version } = move;
+    if (expectedVersion !== stored.version) return 'version_conflict';
 
     const needsReply = move.status !== 'in_review';
     const reply = needsReply ? toStorableText(move.reply ?? stored.reply ?? '').trim() : null;

@@ -91,8 +91,9 @@ async function findOtherDependants(client: PoolClient, removedIds: IdSets): Prom
   await client.query('SELECT FROM roads WHERE id = ANY($1::text[]) FOR UPDATE', [roadIds]);
   const { rows } = await client.query<Dependant>(
     `SELECT 'roads' AS target, road_id::text AS id, 'complaints' AS kind, reference AS label
-     FROM complaints WHERE road_id = ANY($1::text[])`,
-    [roadIds],
+     FROM complaints WHERE road_id = ANY($1::text[])
+     UNION ALL SELECT 'operators', operator_id, 'staff', name FROM staff WHERE operator_id = ANY($2::text[])`,
+    [roadIds, [...removedIds.operators]],
   );
   return rows;
 }

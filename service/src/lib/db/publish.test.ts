@@ -1,5 +1,5 @@
 import { CONTENT_KINDS } from '@lajur/core/schemas';
-import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { afterAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { buildLiveItem, MINIMAL_CONTENT } from '../../../../dev/testing/minimalContent';
 import { createTestDatabase } from '../../../../dev/testing/testDatabase';
 import { listChangeLog } from './changeLog';
@@ -142,6 +142,16 @@ describe('removals', () => {
       { kind: 'gates', count: 1, labels: ['Selatan A'] },
       { kind: 'callCentres', count: 1, labels: ['Sentral Alpha'] },
     ]);
+  });
+
+  test('removing an operator names its staff', async () => {
+    await publish(toUpserts({ operators: [{ ...operator, id: 'gamma' }] }));
+    await pool.query(
+      "INSERT INTO staff (name, email, operator_id) VALUES ('Sari', 'sari@lajur.test', 'gamma')",
+    );
+    onTestFinished(() => pool.query('DELETE FROM staff'));
+    const { errors } = await publish({ operators: { deletes: ['gamma'] } });
+    expect(errors[0].dependants).toEqual([{ kind: 'staff', count: 1, labels: ['Sari'] }]);
   });
 
   test('a gate and the link to it can be removed together', async () => {

@@ -7,8 +7,12 @@ export type CsvValue = string | number | boolean | null | undefined;
 const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
 
 /** The byte-order mark makes Excel read the file as UTF-8. Numbers are not escaped. */
-export function formatCsv(headings: readonly string[], rows: readonly CsvValue[][]): string {
-  const text = Papa.unparse([[...headings], ...rows], { escapeFormulae: FORMULA_PATTERN, newline: '\n' });
+export function formatCsv(headings: readonly string[], rows: readonly CsvValue[][], delimiter = ','): string {
+  const text = Papa.unparse([[...headings], ...rows], {
+    delimiter,
+    escapeFormulae: FORMULA_PATTERN,
+    newline: '\n',
+  });
   return `${Papa.BYTE_ORDER_MARK}${text}\n`;
 }
 

@@ -1,0 +1,77 @@
+/** The complaint inbox. */
+import { Download, Inbox } from 'lucide-react';
+import Link from 'next/link';
+import type { ReactNode } from 'react';
+import { CountFilters } from '@/components/complaints/CountFilters';
+import { InboxRow } from '@/components/complaints/InboxRow';
+import { InboxSearch } from '@/components/complaints/InboxSearch';
+import { countInView, getInboxView, INBOX_PATH, toInboxFilter } from '@/components/complaints/inboxViews';
+import { complaintMessages } from '@/components/complaints/messages';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyNotice } from '@/components/ui/EmptyNotice';
+import { PageHeader } from '@/components/ui/PageHeader';
+import { Pagination } from '@/components/ui/Pagination';
+import { requireStaff } from '@/lib/auth/access';
+import { BASE_PATH } from '@/lib/basePath';
+import { countComplaints, listComplaints } from '@/lib/db/complaintInbox';
+import { createTitleMetadata, getMessages } from '@/lib/i18n/server';
+import { getPool } from '@/lib/runtime';
+import { buildHref, getPageNumber, readQuery } from '@/lib/searchParams';
+import type { SearchParams } from '@/lib/searchParams';
+
+const PAGE_SIZE = 25;
+
+export const generateMetadata = createTitleMetadata(complaintMessages);
+
+export default async function InboxPage({
+  searchParams,
+}: {
+  searchParams: SearchParams;
+}): Promise<ReactNode> {
+  const staff = await requireStaff();
+  const text = await getMessages(complaintMessages);
+  const query = await readQuery(searchParams);
+  const filter = toInboxFilter(query);
+  const counts = await countComplaints(getPool(), staff, filter);
+  const totalCount = countInView(counts, 'all');
+  const pageCount = Math.max(1, Math.ceil(countInView(counts, getInboxView(query)) / PAGE_SIZE));
+  const pageNumber = Math.min(getPageNumber(query), pageCount);
+  const offset = (pageNumber - 1) * PAGE_SIZE;
+  const complaints = await listComplaints(getPool(), staff, { ...filter, limit: PAGE_SIZE, offset });
+
+  return (
+    <>
+      <PageHeader title={text.title} description={text.description}>
+        <Button asChild variant="outline">
+          <a href={buildHref(`${BASE_PATH}${INBOX_PATH}/export`, query)}>
+            <Download />
+            {text.exportCsv}
+          </a>
+        </Button>
+      </PageHeader>
+      <CountFilters counts={counts} query={query} />
+      <InboxSearch staff={staff} query={query} />
+      <Card>
+        {complaints.length > 0 ? (
+          <ul className="divide-y">
+            {complaints.map((complaint) => (
+              <InboxRow key={complaint.reference} complaint={complaint} />
+            ))}
+          </ul>
+        ) : (
+          <EmptyNotice icon={Inbox} title={text.empty} description={text.emptyHelp}>
+            {totalCount > 0 && (
+              <Button asChild variant="outline">
+                <Link href={buildHref(INBOX_PATH, { ...query, status: 'all' })}>
+                  {text.showAll(totalCount)}
+                </Link>
+              </Button>
+            )}
+          </EmptyNotice>
+        )}
+      </Card>
+      <Pagination pathname={INBOX_PATH} query={query} pageNumber={pageNumber} pageCount={pageCount} />
+    </>
+  );
+}
