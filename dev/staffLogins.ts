@@ -25,7 +25,7 @@ export const STAFF_LOGINS = {
     email: 'astra@lajur.test',
     password: PASSWORD,
     role: 'staff',
-    operatorId: 'astra-infra',
+    operatorId: 'lms',
   },
 } satisfies Record<string, NewStaff>;
 

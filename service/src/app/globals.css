@@ -66,6 +66,14 @@
 @layer base {
   * {
     @apply border-border;
+    /* Plus Jakarta Sans has a narrow space, which pixel rounding narrows further at small sizes. */
+    text-rendering: geometricPrecision;
+    word-spacing: 0.06em;
+  }
+
+  html {
+    /* Keeps a focused field clear of a form's sticky buttons. */
+    @apply scroll-pb-24;
   }
 
   body {

@@ -37,6 +37,9 @@ interface ChipsFieldProps extends ChoiceProps {
   type: 'radio' | 'checkbox';
   options: readonly SelectOption[];
   defaultValues: readonly string[];
+  onChoose?: (value: string) => void;
+  /** For a group that shares its name with another control, which shows the error. */
+  hidesError?: boolean;
 }
 
 export function ChipsField({
@@ -47,8 +50,10 @@ export function ChipsField({
   type,
   options,
   defaultValues,
+  onChoose,
+  hidesError,
 }: ChipsFieldProps): ReactNode {
-  const { controlProps, note } = useFieldNote(name, hint);
+  const { controlProps, note } = useFieldNote(hidesError ? '' : name, hint);
   return (
     <fieldset
       tabIndex={-1}
@@ -67,6 +72,7 @@ export function ChipsField({
               name={name}
               value={option.value}
               defaultChecked={defaultValues.includes(option.value)}
+              onChange={() => onChoose?.(option.value)}
               className="size-4 shrink-0 accent-accent"
             />
             {option.label}

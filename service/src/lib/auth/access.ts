@@ -7,8 +7,9 @@ import { publishContent } from '../db/publish';
 import type { PublishResult } from '../db/publishTypes';
 import { commonMessages } from '../i18n/commonMessages';
 import { getMessages } from '../i18n/server';
-import { getAuth, getPool } from '../runtime';
-import { findForbiddenChanges } from './scope';
+import { getAuth, getContent, getPool } from '../runtime';
+import { findForbiddenChanges, isHiddenRecord } from './scope';
+import type { RecordAddress } from './scope';
 import type { Staff } from './staff';
 import { findStaff } from './staffStore';
 
@@ -63,6 +64,10 @@ export function runAdministratorAction(run: (staff: Staff) => Promise<ActionResu
     if (staff.role !== 'administrator') throw new AccessDeniedError();
     return run(staff);
   });
+}
+
+export async function assertRecordVisible(staff: Staff, address: RecordAddress): Promise<void> {
+  if (isHiddenRecord(staff, await getContent(), address)) throw new AccessDeniedError();
 }
 
 /** The back office's only way to publish. The scope is checked under the publish lock. */

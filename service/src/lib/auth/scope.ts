@@ -24,6 +24,15 @@ function createOwnershipCheck(operatorId: string, roads: Content['roads']): Reco
   };
 }
 
+export function canEditKind({ operatorId }: StaffScope, kind: ContentKind): boolean {
+  return operatorId === null || kind !== 'news';
+}
+
+/** An operator's staff may change their operator's record, but not add or remove an operator. */
+export function canAddAndRemove(staff: StaffScope, kind: ContentKind): boolean {
+  return canEditKind(staff, kind) && (staff.operatorId === null || kind !== 'operators');
+}
+
 /** Returns the part of `content` that `staff` may see. */
 export function scopeContent({ operatorId }: StaffScope, content: Content): Content {
   if (operatorId === null) return content;
@@ -32,6 +41,17 @@ export function scopeContent({ operatorId }: StaffScope, content: Content): Cont
     ...content,
     ...Object.fromEntries(CONTENT_KINDS.map((kind) => [kind, content[kind].filter(isOwned)])),
   };
+}
+
+/** True if the record exists and `staff` may not see it. */
+export function isHiddenRecord(
+  { operatorId }: StaffScope,
+  content: Content,
+  { kind, key }: RecordAddress,
+): boolean {
+  if (operatorId === null) return false;
+  const isOwned = createOwnershipCheck(operatorId, content.roads);
+  return content[kind].some((record) => !isOwned(record) && getRecordKey(kind, record) === key);
 }
 
 /** An owned record can still set the fare or phone number of another operator's road. This finds those. */

@@ -1,0 +1,67 @@
+/** Who changed what. An operator's staff see only the entries about their operator's records. */
+import { History } from 'lucide-react';
+import Link from 'next/link';
+import type { ReactNode } from 'react';
+import { getDisplayContext } from '@/components/editor/displayContext';
+import { LogEntryRow } from '@/components/log/LogEntryRow';
+import { logMessages } from '@/components/log/messages';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyNotice } from '@/components/ui/EmptyNotice';
+import { PageHeader } from '@/components/ui/PageHeader';
+import { requireStaff } from '@/lib/auth/access';
+import { listChangeLog } from '@/lib/db/changeLog';
+import { createTitleMetadata } from '@/lib/i18n/server';
+import { getPool } from '@/lib/runtime';
+import { readQuery } from '@/lib/searchParams';
+import type { SearchParams } from '@/lib/searchParams';
+
+const PAGE_SIZE = 25;
+
+export const generateMetadata = createTitleMetadata(logMessages);
+
+export default async function ChangeLogPage({
+  searchParams,
+}: {
+  searchParams: SearchParams;
+}): Promise<ReactNode> {
+  const staff = await requireStaff();
+  const context = await getDisplayContext();
+  const text = logMessages[context.language];
+  const { before = '' } = await readQuery(searchParams);
+  const beforeId = /^\d{1,10}$/.test(before) ? Number(before) : undefined;
+
+  // One entry more than a page shows whether there is an older page.
+  const entries = await listChangeLog(getPool(), {
+    operatorId: staff.operatorId ?? undefined,
+    beforeId,
+    limit: PAGE_SIZE + 1,
+  });
+  const shownEntries = entries.slice(0, PAGE_SIZE);
+
+  return (
+    <>
+      <PageHeader title={text.title} description={text.description} />
+      <Card className="divide-y">
+        {entries.length === 0 && (
+          <EmptyNotice icon={History} title={text.empty} description={text.emptyHelp} />
+        )}
+        {shownEntries.map((entry) => (
+          <LogEntryRow key={entry.id} entry={entry} context={context} />
+        ))}
+      </Card>
+      <div className="flex flex-wrap justify-center gap-2">
+        {beforeId !== undefined && (
+          <Button asChild variant="outline">
+            <Link href="/log">{text.newest}</Link>
+          </Button>
+        )}
+        {entries.length > PAGE_SIZE && (
+          <Button asChild variant="outline">
+            <Link href={`/log?before=${shownEntries.at(-1)?.id}`}>{text.older}</Link>
+          </Button>
+        )}
+      </div>
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+/** How long a live item is shown: some hours, until a chosen time, or until it is ended. */
+import type { TimeZone } from '@lajur/core/schemas';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { ChipsField } from '@/components/forms/ChoiceFields';
+import { TextField } from '@/components/forms/Fields';
+import type { FieldProps } from '@/components/forms/Fields';
+import { useMessages } from '@/components/frame/LanguageProvider';
+import { EXPIRY_HOURS } from '@/lib/editor/liveDefaults';
+import { editorMessages } from './messages';
+
+interface ExpiryFieldProps extends FieldProps {
+  defaultValues: string[];
+  timeZone: TimeZone;
+}
+
+export function ExpiryField({ name, label, defaultValues, timeZone }: ExpiryFieldProps): ReactNode {
+  const text = useMessages(editorMessages);
+  const [defaultChoice, defaultTime] = defaultValues;
+  const [choice, setChoice] = useState(defaultChoice);
+  const options = [
+    ...EXPIRY_HOURS.map((hours) => ({ value: String(hours), label: text.hours(hours) })),
+    { value: 'custom', label: text.customExpiry },
+    { value: 'never', label: text.noExpiry },
+  ];
+  return (
+    <>
+      <ChipsField
+        {...{ name, label, options, defaultValues }}
+        type="radio"
+        hidesError
+        onChoose={setChoice}
+        className="col-span-full"
+      />
+      {choice === 'custom' && (
+        <TextField
+          name={name}
+          type="datetime-local"
+          label={`${text.endsAt} (${timeZone})`}
+          defaultValue={defaultTime}
+        />
+      )}
+    </>
+  );
+}
