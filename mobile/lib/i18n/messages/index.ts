@@ -5,3 +5,5 @@ export { location } from './location';
 export { restAreas } from './restAreas';
 export { map } from './map';
 export { roads } from './roads';
+export { live } from './live';
+export { weather } from './weather';

@@ -1,0 +1,50 @@
+/** A road's weather at a glance: the current step of each segment. */
+import type { Road } from '@lajur/core/schemas';
+import { getOutlook } from '@lajur/core/weather';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/ui/Card';
+import { CardTitle } from '@/components/ui/CardTitle';
+import { FreshnessPill } from '@/components/ui/FreshnessPill';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { describeMissingForecast } from '@/lib/weather/describeMissingForecast';
+import { formatTemperature } from '@/lib/weather/formatTemperature';
+import { openRoadWeather } from '@/lib/weather/openRoadWeather';
+import { useRoadOutlook } from '@/lib/weather/useRoadOutlook';
+import { useStepStartLabel } from '@/lib/weather/useStepStartLabel';
+import { ConditionIcon } from './ConditionIcon';
+
+export function RoadWeatherCard({ road }: { road: Road }): ReactElement {
+  const { t } = useTranslation();
+  const { state, segments, nowMs } = useRoadOutlook(road);
+  const describeStart = useStepStartLabel(road.timeZone, nowMs);
+  const steps = segments.flatMap((segment) => getOutlook(segment.forecasts, nowMs).current ?? []);
+  return (
+    <Card>
+      <CardTitle icon="weather-partly-rainy" title={t('weather.title')}>
+        <FreshnessPill state={state} />
+      </CardTitle>
+      {steps.map((step) => (
+        <ListRow
+          key={step.segment}
+          leading={<ConditionIcon step={step} timeZone={road.timeZone} size={28} />}
+          title={t(`weather.conditions.${step.condition}`)}
+          subtitle={`${step.segment} · ${describeStart(step)}`}
+          trailing={
+            <Text variant="title" tabular>
+              {formatTemperature(step.tempC)}
+            </Text>
+          }
+          hasDivider
+          onPress={() => openRoadWeather(road.id, step.segment)}
+        />
+      ))}
+      {steps.length === 0 && (
+        <Text tone="muted" className="border-t border-line px-4 py-3">
+          {describeMissingForecast(state, t)}
+        </Text>
+      )}
+    </Card>
+  );
+}

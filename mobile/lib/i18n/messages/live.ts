@@ -1,0 +1,53 @@
+import { defineMessages } from '../defineMessages';
+
+export const live = defineMessages({
+  id: {
+    title: 'Kondisi Terkini',
+    kinds: {
+      congestion: 'Macet',
+      accident: 'Kecelakaan',
+      roadworks: 'Perbaikan jalan',
+      contraflow: 'Contraflow',
+      flooding: 'Banjir',
+      closure: 'Penutupan',
+      other: 'Kejadian lain',
+    },
+    severities: { info: 'Info', warning: 'Waspada', closure: 'Ditutup' },
+    unknownRoad: 'Ruas belum dimuat',
+    until: 'hingga {{time}}',
+    map: 'Peta',
+    showOnMap: 'Lihat di peta',
+    filter: 'Saring ruas: {{road}}',
+    reportCount_one: '{{count}} laporan',
+    reportCount_other: '{{count}} laporan',
+    noReports: 'Tidak ada laporan',
+    noReportsAsOf: 'Tidak ada laporan per {{time}}',
+    noReportsHint: 'Belum tentu semua kejadian sudah dilaporkan. Tetap ikuti rambu dan arahan petugas.',
+    showAllRoads: 'Lihat semua ruas',
+  },
+  en: {
+    title: 'Live Conditions',
+    kinds: {
+      congestion: 'Congestion',
+      accident: 'Accident',
+      roadworks: 'Roadworks',
+      contraflow: 'Contraflow',
+      flooding: 'Flooding',
+      closure: 'Closure',
+      other: 'Other incident',
+    },
+    severities: { info: 'Info', warning: 'Caution', closure: 'Closed' },
+    unknownRoad: 'Road not loaded yet',
+    until: 'until {{time}}',
+    map: 'Map',
+    showOnMap: 'Show on map',
+    filter: 'Filter by road: {{road}}',
+    reportCount_one: '{{count}} report',
+    reportCount_other: '{{count}} reports',
+    noReports: 'No reports',
+    noReportsAsOf: 'No reports as of {{time}}',
+    noReportsHint:
+      'An incident may not have been reported yet. Follow the signs and the officers on the road.',
+    showAllRoads: 'Show all roads',
+  },
+});
