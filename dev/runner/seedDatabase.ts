@@ -2,7 +2,7 @@
 import type { Pool } from 'pg';
 import { loadContent, loadRecords } from '../../service/src/lib/db/content';
 import { toUpserts } from '../../service/src/lib/db/publish';
-import { createSamples } from '../samples';
+import { planSampleChanges } from '../samples/planSampleChanges';
 import { createStaffLogins } from '../staffLogins';
 import { loadStarterContent } from '../testing/starterContent';
 import { publishTestChanges } from '../testing/testDatabase';
@@ -11,6 +11,6 @@ import { publishTestChanges } from '../testing/testDatabase';
 export async function seedDatabase(pool: Pool): Promise<void> {
   const storedRoads = await loadRecords(pool, 'roads');
   if (storedRoads.length === 0) await publishTestChanges(pool, toUpserts(await loadStarterContent()));
-  await publishTestChanges(pool, toUpserts(createSamples(await loadContent(pool), Date.now())));
+  await publishTestChanges(pool, planSampleChanges(await loadContent(pool), Date.now()));
   await createStaffLogins(pool);
 }
