@@ -1,7 +1,8 @@
 /** Published links between gates, and places: linked gates of one name, which a driver sees as one gate. */
+import { getGatePosition } from '../geo/positions';
 import { memoizeByObject } from '../network';
 import type { TollNetwork } from '../network';
-import type { Gate } from '../schemas';
+import type { Gate, Position } from '../schemas';
 
 export type GateLink = readonly [Gate, Gate];
 
@@ -50,4 +51,9 @@ export function getPlaceId(network: TollNetwork, gateId: string): string {
 
 export function isSamePlace(network: TollNetwork, gateId: string, otherGateId: string): boolean {
   return getPlaceId(network, gateId) === getPlaceId(network, otherGateId);
+}
+
+/** Returns the position of `gate`, else that of another gate of its place. */
+export function findPlacePosition(network: TollNetwork, gate: Gate): Position | null {
+  return getGatePosition(gate) ?? listPlaceGates(network, gate).map(getGatePosition).find(Boolean) ?? null;
 }

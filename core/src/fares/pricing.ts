@@ -145,13 +145,16 @@ function getRouteFailure(network: TollNetwork, { entryGateId, exitGateId }: Fare
   return isSamePlace(network, entryGateId, exitGateId) ? 'same_gate' : 'no_route';
 }
 
+export function hasAnyTotal({ totals }: RouteFare): boolean {
+  return VEHICLE_CLASSES.some((vehicleClass) => totals[vehicleClass] !== null);
+}
+
 export function quoteFare(network: TollNetwork, request: FareRequest): FareQuote {
   const route = findRoute(network, request);
   if (!route)
     return { status: getRouteFailure(network, request), route, totals: mapClasses(() => null), sections: [] };
   const fare = priceRoute(network, route, request.nowMs);
-  const hasTotal = VEHICLE_CLASSES.some((vehicleClass) => fare.totals[vehicleClass] !== null);
-  return { status: hasTotal ? 'priced' : 'unpriced', ...fare };
+  return { status: hasAnyTotal(fare) ? 'priced' : 'unpriced', ...fare };
 }
 
 export function listUnpricedSections(
@@ -159,4 +162,10 @@ export function listUnpricedSections(
   vehicleClass: VehicleClass,
 ): FareSection[] {
   return sections.filter((section) => section.prices[vehicleClass] === null);
+}
+
+export function isTotalApproximate({ totals, sections }: RouteFare, vehicleClass: VehicleClass): boolean {
+  return (
+    totals[vehicleClass] !== null && sections.some((section) => section.prices[vehicleClass]?.approximate)
+  );
 }

@@ -11,7 +11,7 @@ export function isExpired(item: Pick<LiveItem, 'expiresAt'>, nowMs: number): boo
 }
 
 /** A flood that shuts the road is a closure by its severity; a shut exit is one by its kind. */
-function isClosure(item: LiveItem): boolean {
+export function isClosure(item: LiveItem): boolean {
   return item.severity === 'closure' || item.kind === 'closure';
 }
 

@@ -11,13 +11,15 @@ export interface FacilityGap {
   nextStop: RestStop | null;
 }
 
-/** `restStops` must be in driving order. */
+/** `restStops` must be in driving order. Type C sites open only in peak holidays, so they never end a gap. */
 export function findLongestGap(
   route: Route,
   restStops: readonly RestStop[],
   facility: Facility,
 ): FacilityGap {
-  const stops = restStops.filter((stop) => stop.restArea.facilities.includes(facility));
+  const stops = restStops.filter(
+    ({ restArea }) => restArea.type !== 'C' && restArea.facilities.includes(facility),
+  );
   return [null, ...stops]
     .map((lastStop, index): FacilityGap => {
       const nextStop = stops[index] ?? null;

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { defineNetwork, quoteTrip, TEST_NOW_MS } from '../../../dev/testing/fareNetworks';
 import { buildLiveItem } from '../../../dev/testing/minimalContent';
 import { buildRestArea } from '../../../dev/testing/straightRoads';
-import { buildTripSheet } from './tripSheet';
+import { buildTripSheet, filterSections } from './tripSheet';
 
 /** From `entry` to `exit`, the route drives `north` from KM 10 to 100, then `south` from KM 260 down to 220. */
 const network = defineNetwork(
@@ -35,7 +35,7 @@ const network = defineNetwork(
     buildRestArea('north', 5),
     buildRestArea('north', 30, { facilities: ['fuel'] }),
     buildRestArea('north', 60, { direction: 'B', facilities: ['fuel'] }),
-    buildRestArea('north', 80, { direction: 'both' }),
+    buildRestArea('north', 80, { direction: 'both', type: 'C', facilities: ['ev_charging'] }),
     buildRestArea('south', 210, { direction: 'B' }),
     buildRestArea('south', 230, { direction: 'B', facilities: ['ev_charging'] }),
     buildRestArea('south', 240),
@@ -117,7 +117,7 @@ describe('the longest gap', () => {
     });
   });
 
-  it('can start at the entry', () => {
+  it('can start at the entry, and run past a holiday-only site', () => {
     expect(buildSheet().longestGaps.ev_charging).toMatchObject({ lengthKm: 120, lastStop: null });
   });
 
@@ -128,4 +128,10 @@ describe('the longest gap', () => {
       nextStop: null,
     });
   });
+});
+
+it('a facility filter keeps the matching rest areas and every live item', () => {
+  const sheet = buildSheet('entry', 'exit', [buildLiveItem({ id: 'incident', kmFrom: 40, kmTo: 40 })]);
+  const stops = listStops({ sections: filterSections(sheet.sections, ['fuel']) });
+  expect(stops.map(([id]) => id)).toEqual(['north-30A', 'incident', 'south-250B']);
 });

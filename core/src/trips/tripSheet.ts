@@ -1,9 +1,10 @@
 /** Joins a fare with everything along its route. */
 import { mapClasses, quoteFare } from '../fares';
 import type { FareTotals, RouteFare, RouteLeg } from '../fares';
+import { getFacilityAvailability } from '../geo';
 import { groupBy } from '../network';
 import type { TollNetwork } from '../network';
-import type { LiveItem } from '../schemas';
+import type { Facility, LiveItem } from '../schemas';
 import { findLongestGap } from './facilityGaps';
 import type { FacilityGap } from './facilityGaps';
 import { listLiveStops, listRestStops, sortByDistance } from './stops';
@@ -18,11 +19,16 @@ export interface TripBalance {
   roundTrip: FareTotals;
 }
 
+interface SheetSection {
+  leg: RouteLeg;
+  stops: TripStop[];
+}
+
 export interface TripSheet {
   balance: TripBalance;
   longestGaps: Record<EnergyFacility, FacilityGap>;
   /** One per leg, in driving order. */
-  sections: { leg: RouteLeg; stops: TripStop[] }[];
+  sections: SheetSection[];
 }
 
 /** The way back is priced by itself, because a road can charge its two directions differently. */
@@ -62,4 +68,15 @@ export function buildTripSheet(
     },
     sections: route.legs.map((leg) => ({ leg, stops: stopsByLeg.get(leg) ?? [] })),
   };
+}
+
+/** Keeps the rest areas that have, or may have, all of `facilities`. A filter never hides a live item. */
+export function filterSections(
+  sections: readonly SheetSection[],
+  facilities: readonly Facility[],
+): SheetSection[] {
+  const isKept = (stop: TripStop): boolean =>
+    stop.kind === 'liveItem' ||
+    facilities.every((facility) => getFacilityAvailability(stop.restArea, facility) !== 'absent');
+  return sections.map(({ leg, stops }) => ({ leg, stops: stops.filter(isKept) }));
 }

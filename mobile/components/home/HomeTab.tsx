@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SavedTripsCard } from '@/components/trip/SavedTripsCard';
 import { ConnectionStatus } from './ConnectionStatus';
 import { Hero } from './Hero';
 import { TileGrid } from './TileGrid';
@@ -29,6 +30,7 @@ export function HomeTab(): ReactElement {
         <View className="-mt-8 gap-3 px-4 pb-4">
           <ConnectionStatus />
           <TileGrid />
+          <SavedTripsCard />
         </View>
       </ScrollView>
       <StatusBarScrim />

@@ -7,3 +7,5 @@ export { map } from './map';
 export { roads } from './roads';
 export { live } from './live';
 export { weather } from './weather';
+export { fare } from './fare';
+export { trip } from './trip';

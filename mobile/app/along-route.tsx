@@ -1,0 +1,1 @@
+export { AlongRouteScreen as default } from '@/components/trip/AlongRouteScreen';

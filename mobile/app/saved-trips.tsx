@@ -1,0 +1,1 @@
+export { SavedTripsScreen as default } from '@/components/trip/SavedTripsScreen';

@@ -1,0 +1,1 @@
+export { FareResultScreen as default } from '@/components/fare/FareResultScreen';

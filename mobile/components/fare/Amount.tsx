@@ -1,0 +1,26 @@
+/** An amount in rupiah, or the words for a missing one. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from '@/components/ui/Text';
+import { formatTotal } from '@/lib/trips/tripText';
+
+interface AmountProps {
+  amountIdr: number | null;
+  variant?: 'strong' | 'amount' | 'display';
+}
+
+export function Amount({ amountIdr, variant = 'strong' }: AmountProps): ReactElement {
+  const { t } = useTranslation();
+  const isMissing = amountIdr === null;
+  return (
+    <Text
+      variant={isMissing ? 'body' : variant}
+      tone={isMissing ? 'muted' : 'ink'}
+      // Beyond this scale, a large amount in the millions would break across two lines.
+      maxFontSizeMultiplier={variant === 'strong' ? 2 : 1.25}
+      tabular
+    >
+      {formatTotal(amountIdr, t)}
+    </Text>
+  );
+}

@@ -1,0 +1,35 @@
+/** The Fare tab: the fare form and the newest saved trips. */
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SavedTripsCard } from '@/components/trip/SavedTripsCard';
+import { ContentBoundary } from '@/components/ui/ContentBoundary';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { useReference } from '@/lib/offline/ReferenceProvider';
+import { FareForm } from './FareForm';
+
+export function FareTab(): ReactElement {
+  const { t } = useTranslation();
+  const reference = useReference();
+  const savedTripsButton = (
+    <IconButton
+      icon="bookmark-multiple-outline"
+      label={t('trip.savedTrips')}
+      onPress={() => router.navigate('/saved-trips')}
+    />
+  );
+  return (
+    <Screen title={t('fare.title')} testID="fare-screen" actions={savedTripsButton}>
+      <ContentBoundary state={reference}>
+        {(network) => (
+          <ScrollBody onRefresh={reference.refresh}>
+            <FareForm network={network} />
+            <SavedTripsCard className="mt-3" />
+          </ScrollBody>
+        )}
+      </ContentBoundary>
+    </Screen>
+  );
+}

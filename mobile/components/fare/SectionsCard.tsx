@@ -1,0 +1,61 @@
+/** Each road of the route, with its amount and its tariff's year for one class. */
+import type { FareSection } from '@lajur/core/fares';
+import type { VehicleClass } from '@lajur/core/schemas';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { CardTitle } from '@/components/ui/CardTitle';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { getDisplayClass } from '@/lib/trips/tripParams';
+import type { PricedTrip } from '@/lib/trips/tripParams';
+import { formatGatePair } from '@/lib/trips/tripText';
+import { Amount } from './Amount';
+
+function SectionRow({
+  section,
+  vehicleClass,
+}: {
+  section: FareSection;
+  vehicleClass: VehicleClass;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { road, fromGate, toGate } = section.leg;
+  const price = section.prices[vehicleClass];
+  const year = price?.effectiveFrom?.slice(0, 4);
+  const gatePair = formatGatePair(fromGate, toGate);
+  return (
+    <ListRow
+      title={road.name}
+      subtitle={year ? `${gatePair} · ${t('fare.tariffYear', { year })}` : gatePair}
+      hasDivider
+      trailing={
+        <View className="items-end gap-1">
+          {price && !year ? (
+            <Text tone="muted">{t('fare.included')}</Text>
+          ) : (
+            <Amount amountIdr={price?.amountIdr ?? null} />
+          )}
+          {price?.approximate && <Badge label={t('fare.approximate')} tone="caution" />}
+        </View>
+      }
+    />
+  );
+}
+
+export function SectionsCard({ trip, fare }: PricedTrip): ReactElement {
+  const { t } = useTranslation();
+  const vehicleClass = getDisplayClass(trip);
+  return (
+    <Card testID="fare-sections">
+      <CardTitle icon="highway" title={t('fare.sections')}>
+        <Badge label={t('fare.classLabel', { vehicleClass })} />
+      </CardTitle>
+      {fare.sections.map((section) => (
+        <SectionRow key={section.leg.fromGate.id} section={section} vehicleClass={vehicleClass} />
+      ))}
+    </Card>
+  );
+}

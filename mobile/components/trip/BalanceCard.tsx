@@ -1,0 +1,44 @@
+/** The e-toll balance to prepare, one way and with the way back. */
+import { isTotalApproximate } from '@lajur/core/fares';
+import type { TripBalance } from '@lajur/core/trips';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Amount } from '@/components/fare/Amount';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { getDisplayClass } from '@/lib/trips/tripParams';
+import type { PricedTrip } from '@/lib/trips/tripParams';
+import { formatGatePair } from '@/lib/trips/tripText';
+
+export function BalanceCard({ trip, fare, balance }: PricedTrip & { balance: TripBalance }): ReactElement {
+  const { t } = useTranslation();
+  const vehicleClass = getDisplayClass(trip);
+  return (
+    <Card testID="trip-balance" className="border-l-4 border-amber">
+      <View className="gap-0.5 p-4">
+        <Text variant="strong">{formatGatePair(fare.route.entryGate, fare.route.exitGate)}</Text>
+        <Text variant="caption" tone="muted">
+          {`${t('trip.balance')} · ${t('fare.classLabel', { vehicleClass })}`}
+        </Text>
+        <Amount amountIdr={balance.outward[vehicleClass]} variant="display" />
+        <Text variant="caption">{t('trip.sameCard')}</Text>
+        {isTotalApproximate(fare, vehicleClass) && (
+          <Text variant="caption" tone="caution">
+            {t('fare.approximateHint')}
+          </Text>
+        )}
+      </View>
+      <View className="flex-row flex-wrap gap-3 border-t border-line px-4 py-3">
+        {(['inward', 'roundTrip'] as const).map((part) => (
+          <View key={part} className="min-w-[45%] grow">
+            <Text variant="caption" tone="muted">
+              {t(`trip.${part}`)}
+            </Text>
+            <Amount amountIdr={balance[part][vehicleClass]} />
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
