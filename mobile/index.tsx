@@ -6,6 +6,9 @@ import { LajurApp } from '@/components/LajurApp';
 import { deviceConnectivity } from '@/lib/adapters/deviceConnectivity';
 import { deviceExternalApps } from '@/lib/adapters/deviceExternalApps';
 import { deviceLocation } from '@/lib/adapters/deviceLocation';
+import { selectDeviceMapCanvas } from '@/lib/adapters/DeviceMapCanvas';
+import { devicePhotoDirectory } from '@/lib/adapters/devicePhotoDirectory';
+import { devicePhotoPicker } from '@/lib/adapters/devicePhotoPicker';
 import { createHttpContentApi } from '@/lib/api/httpContentApi';
 import type { Adapters } from '@/lib/runtime/adapters';
 import type { BuildSettings } from './app.config';
@@ -17,7 +20,9 @@ const adapters: Adapters = {
   storage: AsyncStorage,
   connectivity: deviceConnectivity,
   location: deviceLocation,
-  MapCanvas: null,
+  photoPicker: devicePhotoPicker,
+  photoDirectory: devicePhotoDirectory,
+  MapCanvas: selectDeviceMapCanvas(buildSettings.hasAndroidMapsKey),
   externalApps: deviceExternalApps,
 };
 

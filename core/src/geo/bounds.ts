@@ -31,10 +31,19 @@ export function getBounds(coordinates: readonly LngLat[]): Bounds | null {
   return coordinates.length ? { west, south, east, north } : null;
 }
 
+export function growBounds({ west, south, east, north }: Bounds, marginKm: number): Bounds {
+  const latMargin = marginKm / KM_PER_DEGREE;
+  const lngMargin = latMargin / getLngScale((south + north) / 2);
+  return {
+    west: west - lngMargin,
+    south: south - latMargin,
+    east: east + lngMargin,
+    north: north + latMargin,
+  };
+}
+
 export function getBoundsAround({ lat, lng }: Position, radiusKm: number): Bounds {
-  const latRadius = radiusKm / KM_PER_DEGREE;
-  const lngRadius = latRadius / getLngScale(lat);
-  return { west: lng - lngRadius, south: lat - latRadius, east: lng + lngRadius, north: lat + latRadius };
+  return growBounds({ west: lng, south: lat, east: lng, north: lat }, radiusKm);
 }
 
 export function getBoundsCentre({ west, south, east, north }: Bounds): Position {
@@ -47,18 +56,12 @@ const listRoadBounds = memoizeByObject((roads: readonly Road[]) =>
 );
 
 /** Returns the roads that may cross `bounds`. Some of them only pass within a few km. */
-export function listRoadsInBounds(roads: readonly Road[], { west, south, east, north }: Bounds): Road[] {
+export function listRoadsInBounds(roads: readonly Road[], bounds: Bounds): Road[] {
   const roadBounds = listRoadBounds(roads);
-  const margin = ROAD_BOUNDS_STEP_KM / 2 / KM_PER_DEGREE;
+  const { west, south, east, north } = growBounds(bounds, ROAD_BOUNDS_STEP_KM / 2);
   return roads.filter((_road, index) => {
     const box = roadBounds[index];
-    return (
-      box &&
-      box.west - margin <= east &&
-      box.east + margin >= west &&
-      box.south - margin <= north &&
-      box.north + margin >= south
-    );
+    return box && box.west <= east && box.east >= west && box.south <= north && box.north >= south;
   });
 }
 

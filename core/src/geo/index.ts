@@ -5,6 +5,7 @@ export * from './positions';
 export * from './restAreaLists';
 export type { RestAreaRelation, Travel } from './restAreaRelations';
 export * from './roadKm';
+export * from './roadStops';
 export * from './sampleLine';
 export * from './simplifyLine';
 export * from './starterLines';

@@ -12,6 +12,8 @@ export interface LineProjection {
   alongKm: number;
   /** Distance from the position to the projected point. */
   offsetKm: number;
+  /** Distance from the projected point to the nearer end of its segment. */
+  vertexKm: number;
   /** Course of the line at the projected point, clockwise from north. */
   bearingDeg: number;
 }
@@ -87,6 +89,7 @@ export function projectOnLine(coordinates: readonly LngLat[], position: Position
   return {
     alongKm: startKm + (endKm - startKm) * fraction,
     offsetKm: getDistanceKm(position, toPosition(interpolatePoint(nearest, fraction))),
+    vertexKm: (endKm - startKm) * Math.min(fraction, 1 - fraction),
     bearingDeg: (bearingRad / RADIANS_PER_DEGREE + 360) % 360,
   };
 }

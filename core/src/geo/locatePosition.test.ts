@@ -62,6 +62,18 @@ describe('likely roads', () => {
     expect(located).toMatchObject({ candidates: [{ kmMarker: 47 }], isCertain: false });
   });
 
+  it('does not offer that road from 2 km away where its position is known', () => {
+    expect(listRoadIds(locate([buildRoad('main', { surveyed: false })], toGridPosition(0, 2)))).toEqual([]);
+  });
+
+  it('prefers the road with gates to an elevated road above it', () => {
+    const network = buildGridNetwork({
+      roads: [buildRoad('elevated'), mainRoad],
+      gates: [0, 10, 100].map((km) => buildGate('main', km)),
+    });
+    expect(listRoadIds(locatePosition(network, atKm47))).toEqual(['main', 'elevated']);
+  });
+
   it('offers a road within the error of an approximate fix, without certainty', () => {
     const located = locate([mainRoad], { ...toGridPosition(47, 1.5), accuracyM: 2000 });
     expect(located).toMatchObject({ candidates: [{ road: mainRoad }], isCertain: false });

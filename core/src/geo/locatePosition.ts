@@ -36,9 +36,13 @@ const MIN_DRIVING_SPEED_MPS = 20 / 3.6;
 /** The cosine of 60 degrees. A course farther than that from the line's bearing crosses the road. */
 const MIN_ALIGNMENT = 0.5;
 const CROSSING_COST = 2;
-/** Standard deviations of a driver's distance from the line. A starter line cuts across bends. */
+/** An express deck, which has gates only at its ends, ranks after the road that runs beneath it. */
+const EXPRESS_ROAD_COST = 1;
+/** Standard deviations of a driver's distance from the line. */
 const SURVEYED_DEVIATION_KM = 0.15;
-const STARTER_DEVIATION_KM = 1.2;
+const MIN_STARTER_DEVIATION_KM = 0.4;
+const MAX_STARTER_DEVIATION_KM = 3;
+const STARTER_DEVIATION_PER_KM = 0.15;
 const MAX_DEVIATIONS = 3;
 const MAX_ACCURACY_KM = 3;
 const MAX_CANDIDATE_COUNT = 4;
@@ -61,25 +65,33 @@ function getDirection(courseDeg: number, bearingDeg: number): Carriageway | null
   return alignment > 0 ? 'A' : 'B';
 }
 
-function matchRoad(road: Road, fix: GpsFix, accuracyKm: number): RoadMatch | null {
+/** A starter line cuts across bends, so it is less reliable the farther it runs from a known point. */
+function getLineDeviationKm(road: Road, { vertexKm }: LineProjection): number {
+  if (road.surveyed) return SURVEYED_DEVIATION_KM;
+  return Math.min(MIN_STARTER_DEVIATION_KM + STARTER_DEVIATION_PER_KM * vertexKm, MAX_STARTER_DEVIATION_KM);
+}
+
+function matchRoad(network: TollNetwork, road: Road, fix: GpsFix, accuracyKm: number): RoadMatch | null {
   const projection = projectOnLine(road.geometry.coordinates, fix);
-  const lineDeviationKm = road.surveyed ? SURVEYED_DEVIATION_KM : STARTER_DEVIATION_KM;
-  if (!projection || projection.offsetKm > MAX_DEVIATIONS * lineDeviationKm + accuracyKm) return null;
+  if (!projection) return null;
+  const lineDeviationKm = getLineDeviationKm(road, projection);
+  if (projection.offsetKm > MAX_DEVIATIONS * lineDeviationKm + accuracyKm) return null;
 
   const courseDeg = getDrivingCourse(fix);
   const direction = courseDeg === null ? null : getDirection(courseDeg, projection.bearingDeg);
   const courseCost = courseDeg !== null && direction === null ? CROSSING_COST : 0;
   const deviationKm = Math.hypot(lineDeviationKm, accuracyKm);
   const offsetCost = (projection.offsetKm / deviationKm) ** 2 / 2 + Math.log(deviationKm);
-  return { ...projection, road, direction, cost: offsetCost + courseCost };
+  const roadCost = (network.gatesByRoadId.get(road.id)?.length ?? 0) > 2 ? 0 : EXPRESS_ROAD_COST;
+  return { ...projection, road, direction, cost: offsetCost + courseCost + roadCost };
 }
 
 export function locatePosition(network: TollNetwork, fix: GpsFix): LocatedPosition {
   const accuracyKm = clamp((fix.accuracyM ?? 0) / 1000, 0, MAX_ACCURACY_KM);
-  const searchBounds = getBoundsAround(fix, MAX_DEVIATIONS * STARTER_DEVIATION_KM + accuracyKm);
+  const searchBounds = getBoundsAround(fix, MAX_DEVIATIONS * MAX_STARTER_DEVIATION_KM + accuracyKm);
   const candidates = listRoadsInBounds(network.roads, searchBounds)
     .filter((road) => road.status !== 'construction')
-    .flatMap((road) => matchRoad(road, fix, accuracyKm) ?? [])
+    .flatMap((road) => matchRoad(network, road, fix, accuracyKm) ?? [])
     .sort((left, right) => left.cost - right.cost || (left.road.id < right.road.id ? -1 : 1))
     .slice(0, MAX_CANDIDATE_COUNT)
     .map(({ road, alongKm, offsetKm, direction }) => ({

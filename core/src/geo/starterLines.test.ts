@@ -45,6 +45,11 @@ it('prefers a junction to the ramp gate that shares its km', () => {
   expect(deriveLine([...endGates, ramp])).toEqual(['0,0', '20,0']);
 });
 
+it('runs between two rest areas that face each other', () => {
+  const restAreas = [0.1, -0.1].map((northKm) => buildRestArea('main', 8, toGridPosition(8, northKm)));
+  expect(deriveLine(endGates, restAreas)).toEqual(['0,0', '8,0', '20,0']);
+});
+
 it('keeps a real bend, which the posted km account for', () => {
   const gates = [buildGate('main', 0), buildGate('main', 10), buildGate('main', 20, toGridPosition(10, 10))];
   expect(deriveLine(gates)).toEqual(['0,0', '10,0', '10,10']);

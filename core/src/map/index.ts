@@ -1,6 +1,6 @@
 export type { MapPin } from './groupPins';
 export * from './mapScene';
-export { getGateLayer, getIncidentLayer } from './pinLayers';
+export { getPlazaSites, getIncidentSites } from './pinLayers';
 export type { MapSite, PinKind, PinLayer } from './pinLayers';
 export * from './routeOverlay';
 export * from './viewport';

@@ -1,13 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { buildGate, buildGridNetwork, buildRoad, toGridKm } from '../../../dev/testing/straightRoads';
 import { toLngLat } from '../geo';
-import { getGateLayer, getIncidentLayer } from './pinLayers';
+import { getPlazaSites, getIncidentSites } from './pinLayers';
 
 function listPinnedGateIds(gates) {
-  return getGateLayer(buildGridNetwork({ gates })).sites.map((site) => site.id);
+  return getPlazaSites(buildGridNetwork({ gates })).map((site) => site.id);
 }
 
-describe('getGateLayer', () => {
+describe('getPlazaSites', () => {
   it('does not pin a junction', () => {
     expect(listPinnedGateIds([buildGate('main', 5, { placement: 'junction' })])).toEqual([]);
   });
@@ -31,15 +31,15 @@ describe('getGateLayer', () => {
   });
 });
 
-describe('getIncidentLayer', () => {
+describe('getIncidentSites', () => {
   const network = buildGridNetwork({ roads: [buildRoad('main'), buildRoad('undrawn', {}, [])] });
 
   it('places an incident on the line from its km', () => {
-    const { sites } = getIncidentLayer(network, [{ id: 'crash', roadId: 'main', kmFrom: 57, kmTo: 55 }]);
+    const sites = getIncidentSites(network, [{ id: 'crash', roadId: 'main', kmFrom: 57, kmTo: 55 }]);
     expect(sites.map(toLngLat).map(toGridKm)).toEqual([[57, 0]]);
   });
 
   it.each(['undrawn', 'unknown'])('omits an incident on an %s road', (roadId) => {
-    expect(getIncidentLayer(network, [{ id: 'crash', roadId, kmFrom: 5, kmTo: 5 }]).sites).toEqual([]);
+    expect(getIncidentSites(network, [{ id: 'crash', roadId, kmFrom: 5, kmTo: 5 }])).toEqual([]);
   });
 });

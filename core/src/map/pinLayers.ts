@@ -9,6 +9,8 @@ export type PinKind = 'gate' | 'restArea' | 'incident' | 'entry' | 'exit';
 /** `id` is that of a gate, a rest area or a live item, according to the layer's kind. */
 export interface MapSite extends Position {
   id: string;
+  /** For an incident, the name of its road. */
+  name: string;
 }
 
 /** Sites are grouped only within their layer, so a crowd of gates never hides an incident. */
@@ -36,17 +38,13 @@ export function toPlazaSites(network: TollNetwork, gates: readonly Gate[]): MapS
   return sites.filter((site) => pinnedIds.has(site.id));
 }
 
-export const getGateLayer = memoizeByObject((network: TollNetwork): PinLayer => ({
-  kind: 'gate',
-  sites: toPlazaSites(network, network.gates),
-}));
+export const getPlazaSites = memoizeByObject((network: TollNetwork) => toPlazaSites(network, network.gates));
 
 /** Pins each item at `kmFrom`. An item on a road that is unknown or has no line is omitted. */
-export function getIncidentLayer(network: TollNetwork, liveItems: readonly LiveItem[]): PinLayer {
-  const sites = liveItems.flatMap(({ id, roadId, kmFrom }) => {
+export function getIncidentSites(network: TollNetwork, liveItems: readonly LiveItem[]): MapSite[] {
+  return liveItems.flatMap(({ id, roadId, kmFrom }) => {
     const road = network.roadsById.get(roadId);
     const position = road && getKmPosition(network, road, kmFrom);
-    return position ? [{ id, ...position }] : [];
+    return position ? [{ id, name: road.name, ...position }] : [];
   });
-  return { kind: 'incident', sites };
 }

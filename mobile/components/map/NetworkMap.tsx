@@ -7,9 +7,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLiveFeed } from '@/components/live/useLiveFeed';
 import { IconButton } from '@/components/ui/IconButton';
 import { OfflineStrip } from '@/components/ui/OfflineStrip';
+import { useLiveItems } from '@/lib/live/useLiveFeed';
 import { useLayerStore } from '@/lib/map/layerStore';
 import type { SwitchableLayer } from '@/lib/map/layerStore';
 import { useReference, useTollNetwork } from '@/lib/offline/ReferenceProvider';
@@ -25,14 +25,14 @@ export function NetworkMap(): ReactElement {
   const { top } = useSafeAreaInsets();
   const reference = useReference();
   const network = useTollNetwork();
-  const liveItems = useLiveFeed().data;
+  const liveItems = useLiveItems();
   const isShown = useLayerStore();
   const homeBounds = useMemo(() => getRoadsBounds(network.roads), [network]);
   const layers = useMemo(
     (): SwitchableLayer[] => [
       { kind: 'gate', sites: getPlazaSites(network) },
       { kind: 'restArea', sites: network.restAreas },
-      { kind: 'incident', sites: getIncidentSites(network, liveItems ?? []) },
+      { kind: 'incident', sites: getIncidentSites(network, liveItems) },
     ],
     [network, liveItems],
   );

@@ -5,8 +5,8 @@ import type { DeviceLocation } from '@/lib/location/useDeviceLocation';
 import type { MapSelection } from '@/lib/map/mapDrawing';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 import { DriverSummary } from './DriverSummary';
-import { GateSummary } from './GateSummary';
 import { IncidentSummary } from './IncidentSummary';
+import { PlazaSummary } from './PlazaSummary';
 import { RoadSummary } from './RoadSummary';
 
 interface SelectionSummaryProps {
@@ -31,7 +31,7 @@ export function SelectionSummary({ selection, location }: SelectionSummaryProps)
     }
     default: {
       const gate = network.gatesById.get(selection.id);
-      return gate && <GateSummary gate={gate} />;
+      return gate && <PlazaSummary gate={gate} />;
     }
   }
 }

@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { useLanguage } from '@/lib/i18n/LanguageProvider';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 import { ContactRow } from './ContactRow';
+import { RoadStatusBadge } from './RoadStatusBadge';
 
 function Figure({ label, value }: { label: string; value: string | number }): ReactElement {
   return (

@@ -1,14 +1,18 @@
 /** A road with its operator and status. It opens the road's detail. */
 import type { Road } from '@lajur/core/schemas';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 import { RoadStatusBadge } from './RoadStatusBadge';
 
-export function RoadRow({ road, hasDivider }: { road: Road; hasDivider?: boolean }): ReactElement {
+export function RoadRow({
+  road,
+  hasDivider,
+  children,
+}: PropsWithChildren<{ road: Road; hasDivider?: boolean }>): ReactElement {
   return (
     <ListRow
       title={road.name}
@@ -21,6 +25,8 @@ export function RoadRow({ road, hasDivider }: { road: Road; hasDivider?: boolean
       }
       hasDivider={hasDivider}
       onPress={() => router.push(`/roads/${road.id}`)}
-    />
+    >
+      {children}
+    </ListRow>
   );
 }

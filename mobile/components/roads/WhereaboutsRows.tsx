@@ -19,16 +19,14 @@ export function WhereaboutsRows({ whereabouts }: { whereabouts: Whereabouts }): 
     return <ListRow leading={icon} title={t('location.offRoad')} subtitle={t('location.offRoadHint')} />;
 
   const { road, direction, operator } = roadLocation;
+  const position = describeLocation(roadLocation);
+  const offersRoads = candidates.length > 1;
   const details = [direction && describeDirection(road, direction), operator?.name];
   return (
     <>
       <ListRow
         leading={icon}
-        title={
-          isCertain
-            ? describeLocation(roadLocation)
-            : t('location.likely', { position: describeLocation(roadLocation) })
-        }
+        title={isCertain || offersRoads ? position : t('location.likely', { position })}
         subtitle={details.filter(Boolean).join(' · ')}
         trailing={
           direction &&
@@ -41,7 +39,7 @@ export function WhereaboutsRows({ whereabouts }: { whereabouts: Whereabouts }): 
           )
         }
       />
-      {candidates.length > 1 && (
+      {offersRoads && (
         <ChoiceChips
           question={t('location.whichRoad')}
           options={candidates.map((candidate) => ({ value: candidate.road.id, label: candidate.road.name }))}

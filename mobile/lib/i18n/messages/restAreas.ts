@@ -15,7 +15,7 @@ export const restAreas = defineMessages({
     },
     facilities: 'Fasilitas',
     availability: { present: 'Ada', absent: 'Tidak ada', unknown: 'Belum ada data' },
-    incomplete: 'Data fasilitas belum lengkap',
+    incomplete: 'Data belum lengkap',
     relation: { otherSide: 'Seberang', passed: 'Terlewat' },
     type: {
       A: 'Tipe A · rest area besar',
@@ -51,7 +51,7 @@ export const restAreas = defineMessages({
     },
     facilities: 'Facilities',
     availability: { present: 'Available', absent: 'Not available', unknown: 'Unknown' },
-    incomplete: 'Facility list incomplete',
+    incomplete: 'List incomplete',
     relation: { otherSide: 'Other side', passed: 'Passed' },
     type: {
       A: 'Type A · large rest area',

@@ -1,0 +1,1 @@
+export { IncidentMapScreen as default } from '@/components/map/IncidentMapScreen';

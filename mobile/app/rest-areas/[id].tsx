@@ -1,0 +1,1 @@
+export { RestAreaDetailScreen as default } from '@/components/restAreas/RestAreaDetailScreen';

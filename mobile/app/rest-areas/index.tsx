@@ -1,0 +1,1 @@
+export { RestAreasScreen as default } from '@/components/restAreas/RestAreasScreen';

@@ -1,0 +1,1 @@
+export { RoadDetailScreen as default } from '@/components/roads/RoadDetailScreen';

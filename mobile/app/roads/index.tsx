@@ -1,0 +1,1 @@
+export { RoadListScreen as default } from '@/components/roads/RoadListScreen';

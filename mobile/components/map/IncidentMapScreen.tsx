@@ -1,0 +1,55 @@
+/** "Show on map" for a live item: its pin, and its km range highlighted on the road. */
+import { getBounds, growBounds, sliceRoad } from '@lajur/core/geo';
+import { getIncidentSites, getPlazaSites } from '@lajur/core/map';
+import type { PinLayer } from '@lajur/core/map';
+import type { LiveItem } from '@lajur/core/schemas';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MissingRecord } from '@/components/roads/MissingRecord';
+import { ContentBoundary } from '@/components/ui/ContentBoundary';
+import { Screen } from '@/components/ui/Screen';
+import { useLiveFeed } from '@/lib/live/useLiveFeed';
+import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
+import { HomeBarSpacer } from './HomeBarSpacer';
+import { IncidentSummary } from './IncidentSummary';
+import { TollMap } from './TollMap';
+
+/** Shown around the incident, so that the exits before it are in view. */
+const CONTEXT_KM = 5;
+
+function IncidentMap({ item }: { item: LiveItem }): ReactElement {
+  const network = useTollNetwork();
+  const road = network.roadsById.get(item.roadId);
+  const coordinates = road ? sliceRoad(network, road, item.kmFrom, item.kmTo) : [];
+  const bounds = getBounds(coordinates);
+  const layers: PinLayer[] = [
+    { kind: 'gate', sites: getPlazaSites(network) },
+    { kind: 'incident', sites: getIncidentSites(network, [item]) },
+  ];
+  return (
+    <TollMap
+      homeBounds={bounds && growBounds(bounds, CONTEXT_KM)}
+      layers={layers}
+      highlight={{ coordinates, tone: 'bad' }}
+      summary={<IncidentSummary liveItemId={item.id} />}
+    />
+  );
+}
+
+export function IncidentMapScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams();
+  const feed = useLiveFeed();
+  const item = feed.data?.find((candidate) => candidate.id === id);
+  return (
+    <Screen title={t('map.incidentTitle')} testID="incident-map-screen">
+      <ContentBoundary state={feed}>
+        {() =>
+          item ? <IncidentMap key={item.id} item={item} /> : <MissingRecord title={t('map.incidentEnded')} />
+        }
+      </ContentBoundary>
+      <HomeBarSpacer />
+    </Screen>
+  );
+}

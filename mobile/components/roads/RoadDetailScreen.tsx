@@ -1,0 +1,45 @@
+/** One road: operator, call centre, live items, weather, and its gates and rest areas. */
+import type { Road } from '@lajur/core/schemas';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ContentBoundary } from '@/components/ui/ContentBoundary';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Text } from '@/components/ui/Text';
+import { RoadWeatherCard } from '@/components/weather/RoadWeatherCard';
+import { useReference } from '@/lib/offline/ReferenceProvider';
+import { MissingRecord } from './MissingRecord';
+import { RoadLiveCard } from './RoadLiveCard';
+import { RoadOverview } from './RoadOverview';
+import { RoadStops } from './RoadStops';
+
+function RoadDetail({ road }: { road: Road | undefined }): ReactElement {
+  const { t } = useTranslation();
+  if (!road) return <MissingRecord title={t('roads.notFound')} />;
+  return (
+    <ScrollBody>
+      <RoadOverview road={road} />
+      <RoadLiveCard road={road} />
+      <RoadWeatherCard road={road} />
+      <RoadStops road={road} />
+      {!road.surveyed && road.geometry.coordinates.length > 0 && (
+        <Text variant="caption" tone="muted">
+          {t('roads.approximateLine')}
+        </Text>
+      )}
+    </ScrollBody>
+  );
+}
+
+export function RoadDetailScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <Screen title={t('roads.detailTitle')} testID="road-screen">
+      <ContentBoundary state={useReference()}>
+        {({ roadsById }) => <RoadDetail road={roadsById.get(id)} />}
+      </ContentBoundary>
+    </Screen>
+  );
+}
