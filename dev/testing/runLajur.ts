@@ -11,6 +11,14 @@ export interface CommandResult {
 }
 
 export function runLajur(databaseUrl: string, ...commandArguments: string[]): Promise<CommandResult> {
+  return runLajurWithInput(databaseUrl, '', commandArguments);
+}
+
+export function runLajurWithInput(
+  databaseUrl: string,
+  input: string,
+  commandArguments: string[],
+): Promise<CommandResult> {
   const env = { ...process.env, DATABASE_URL: databaseUrl };
   return new Promise((resolve) => {
     execFile(
@@ -18,6 +26,6 @@ export function runLajur(databaseUrl: string, ...commandArguments: string[]): Pr
       ['--import', 'tsx', MAIN_PATH, ...commandArguments],
       { env },
       (error, stdout, stderr) => resolve({ exitCode: error?.code ?? 0, stdout, stderr }),
-    );
+    ).stdin?.end(input);
   });
 }
