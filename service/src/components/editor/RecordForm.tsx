@@ -46,6 +46,7 @@ export function RecordForm({ record, referenceOptions, roads }: RecordFormProps)
   return (
     <ActionForm
       action={saveRecord}
+      warnsOnLeave
       autoComplete="off"
       onChange={(event) => setRoadId(readText(new FormData(event.currentTarget), 'roadId'))}
       className="gap-0"

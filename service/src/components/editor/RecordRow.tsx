@@ -1,4 +1,5 @@
 /** One record in a list. A live item that is still shown to drivers can be ended from here. */
+import { isExpired } from '@lajur/core/live';
 import type { ReactNode } from 'react';
 import { ActionForm } from '@/components/forms/ActionForm';
 import { HiddenFields } from '@/components/forms/HiddenFields';
@@ -7,7 +8,6 @@ import { Badge } from '@/components/ui/Badge';
 import { KmPlate } from '@/components/ui/KmPlate';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { getRecordKey } from '@/lib/db/records';
-import { hasEnded } from '@/lib/editor/liveDefaults';
 import { getEditHref } from '@/lib/editor/sections';
 import type { EditorKind, EditorRecord } from '@/lib/editor/sections';
 import { endLiveItem } from './actions';
@@ -39,7 +39,7 @@ export function RecordRow({ kind, record, listRoad, context }: RecordRowProps): 
       }
     >
       {summary.badge && <Badge tone={summary.badge.tone}>{summary.badge.label}</Badge>}
-      {liveItem && !hasEnded(liveItem, context.nowMs) && (
+      {liveItem && !isExpired(liveItem, context.nowMs) && (
         <ActionForm action={endLiveItem} className="max-w-xs">
           <HiddenFields values={{ recordKey }} />
           <SubmitButton variant="outline">{editorMessages[context.language].endNow}</SubmitButton>

@@ -1,5 +1,6 @@
 'use server';
 /** Saves and removes a record of any editor kind, and ends a live item. */
+import { isExpired } from '@lajur/core/live';
 import type { Content } from '@lajur/core/schemas';
 import type { ActionResult } from '@/lib/actions/actionResult';
 import { readText, readTextValues } from '@/lib/actions/formData';
@@ -7,7 +8,6 @@ import { AccessDeniedError, assertRecordVisible, publishAsStaff, runStaffAction 
 import type { Staff } from '@/lib/auth/staff';
 import { getRecordKey } from '@/lib/db/records';
 import { EDITOR_FIELDS } from '@/lib/editor/fields';
-import { hasEnded } from '@/lib/editor/liveDefaults';
 import { planSave } from '@/lib/editor/planSave';
 import { EDITOR_KINDS, getListHref } from '@/lib/editor/sections';
 import type { EditorKind } from '@/lib/editor/sections';
@@ -89,7 +89,7 @@ export async function endLiveItem(formData: FormData): Promise<ActionResult> {
     const nowMs = Date.now();
     const result = await publishAsStaff(staff, ({ liveItems }) => {
       const item = liveItems.find(({ id }) => id === key);
-      return item && !hasEnded(item, nowMs)
+      return item && !isExpired(item, nowMs)
         ? { liveItems: { upserts: [{ ...item, expiresAt: new Date(nowMs).toISOString() }] } }
         : {};
     });

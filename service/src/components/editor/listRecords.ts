@@ -1,7 +1,7 @@
 /** Filters, searches and sorts the records of one kind. */
+import { isExpired } from '@lajur/core/live';
 import { toChainageKm } from '@lajur/core/network';
 import type { Content } from '@lajur/core/schemas';
-import { hasEnded } from '@/lib/editor/liveDefaults';
 import type { EditorKind, EditorRecord } from '@/lib/editor/sections';
 import { splitWords } from '@/lib/import/names';
 import type { Query } from '@/lib/searchParams';
@@ -43,7 +43,7 @@ function getSortKey(
   { network, nowMs }: DisplayContext,
 ): { group: string; rank: number } {
   if ('postedAt' in record)
-    return { group: hasEnded(record, nowMs) ? 'ended' : 'active', rank: -Date.parse(record.postedAt) };
+    return { group: isExpired(record, nowMs) ? 'ended' : 'active', rank: -Date.parse(record.postedAt) };
   if ('publishedAt' in record) return { group: '', rank: -Date.parse(record.publishedAt) };
   if (!('roadId' in record)) return { group: 'label' in record ? record.label : record.name, rank: 0 };
   const road = network.roadsById.get(record.roadId);

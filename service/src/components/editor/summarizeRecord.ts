@@ -1,9 +1,9 @@
 /** How each content kind appears as a row of a list. */
+import { isExpired } from '@lajur/core/live';
 import { formatDecimal } from '@lajur/core/formats';
 import { getDestination } from '@lajur/core/network';
 import type { ContentRecord, Direction, LiveItem, RestArea } from '@lajur/core/schemas';
 import type { Tone } from '@/components/ui/tones';
-import { hasEnded } from '@/lib/editor/liveDefaults';
 import type { EditorKind } from '@/lib/editor/sections';
 import { describeValue } from './describeValue';
 import type { DisplayContext } from './displayContext';
@@ -84,7 +84,7 @@ const SUMMARIZERS: Summarizers = {
       item.expiresAt ? text.until(describeField('expiresAt')) : text.noExpiry,
     ],
     plate: { kmMarker: item.kmFrom, direction: item.direction },
-    badge: hasEnded(item, context.nowMs)
+    badge: isExpired(item, context.nowMs)
       ? { label: text.ended, tone: 'neutral' }
       : { label: describeField('severity'), tone: SEVERITY_TONES[item.severity] },
   }),

@@ -10,17 +10,21 @@ import { mergeClasses } from '@/lib/classNames';
 import { commonMessages } from '@/lib/i18n/commonMessages';
 import { FailureAlert } from './FailureAlert';
 import { SubmissionContext } from './submissionContext';
+import { useLeaveWarning } from './useLeaveWarning';
 
 interface ActionFormProps<Data> extends Omit<ComponentProps<'form'>, 'action' | 'onSubmit' | 'ref'> {
   action: FormAction<Data>;
   onSuccess?: (result: ActionSuccess<Data>) => void;
   resetOnSuccess?: boolean;
+  /** Asks before the user leaves the page with unsaved changes. */
+  warnsOnLeave?: boolean;
 }
 
 export function ActionForm<Data>({
   action,
   onSuccess,
   resetOnSuccess,
+  warnsOnLeave = false,
   className,
   children,
   ...props
@@ -31,6 +35,8 @@ export function ActionForm<Data>({
   const formRef = useRef<HTMLFormElement>(null);
   const [failure, setFailure] = useState<ActionFailure | null>(null);
   const [isPending, startTransition] = useTransition();
+  const [isEdited, setIsEdited] = useState(false);
+  useLeaveWarning(warnsOnLeave && isEdited);
 
   useEffect(() => {
     const form = formRef.current;
@@ -47,6 +53,7 @@ export function ActionForm<Data>({
     if (result.status !== 'success') return setFailure(result);
 
     setFailure(null);
+    setIsEdited(false);
     if (result.message) showToast(result.message);
     if (resetOnSuccess) formRef.current?.reset();
     onSuccess?.(result);
@@ -71,6 +78,7 @@ export function ActionForm<Data>({
       method="post"
       noValidate
       onSubmit={handleSubmit}
+      onChangeCapture={() => setIsEdited(true)}
       className={mergeClasses('flex flex-col gap-4', className)}
       {...props}
     >

@@ -23,7 +23,7 @@ export function PageHeader({ title, description, back, children }: PageHeaderPro
         </Link>
       )}
       <div className="flex flex-wrap items-center gap-3">
-        <div className="min-w-0 flex-1 basis-64">
+        <div className={description ? 'min-w-0 flex-1 basis-64' : 'min-w-0 flex-auto'}>
           <h1 className="text-xl font-bold tracking-tight sm:text-2xl">{title}</h1>
           {description && <p className="mt-1 text-sm text-muted-foreground">{description}</p>}
         </div>

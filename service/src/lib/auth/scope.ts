@@ -71,7 +71,7 @@ function createSideEffectCheck(
     if ('roadIds' in record) return record.roadIds.some((roadId) => otherRoadIds.has(roadId));
     if ('geometry' in record) {
       return (
-        otherFareGroups.has(record.fareGroup) &&
+        otherFareGroups.has(record.fareGroup?.trim()) &&
         record.fareGroup !== storedRoadsById.get(record.id)?.fareGroup
       );
     }

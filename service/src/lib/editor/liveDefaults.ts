@@ -1,5 +1,5 @@
 /** What a live item gets when staff fill in only its road, kind and km marker. */
-import type { LiveItem, Severity } from '@lajur/core/schemas';
+import type { Severity } from '@lajur/core/schemas';
 
 export const EXPIRY_HOURS = [1, 2, 6, 24];
 export const DEFAULT_EXPIRY_HOURS = 2;
@@ -13,7 +13,3 @@ export const LIVE_DEFAULTS: Partial<Record<string, { severity: Severity; text: s
   flooding: { severity: 'warning', text: 'Ada genangan air. Kurangi kecepatan.' },
   closure: { severity: 'closure', text: 'Jalan ditutup. Ikuti arahan petugas.' },
 };
-
-export function hasEnded(item: Pick<LiveItem, 'expiresAt'>, nowMs: number): boolean {
-  return item.expiresAt !== null && Date.parse(item.expiresAt) <= nowMs;
-}

@@ -1,8 +1,8 @@
 /** Checks that span several fields or records, which a record's schema cannot make. */
+import { isExpired } from '@lajur/core/live';
 import type { Content, ContentRecord, Gate, LiveItem, Road } from '@lajur/core/schemas';
 import type { FieldErrors } from './fieldErrors';
 import type { FieldName, FieldValues } from './fields';
-import { hasEnded } from './liveDefaults';
 import type { EditorKind } from './sections';
 
 /** A queue can reach past a road's end, onto the next road. */
@@ -40,7 +40,7 @@ function checkDuplicate(
   const identity = getIdentity(record);
   if (storedRecord && getIdentity(storedRecord) === identity) return {};
   const isDuplicate = content[kind].some(
-    (other) => getIdentity(other) === identity && !('expiresAt' in other && hasEnded(other, nowMs)),
+    (other) => getIdentity(other) === identity && !('expiresAt' in other && isExpired(other, nowMs)),
   );
   return isDuplicate ? { [IDENTITY_FIELDS[kind][0]]: { code: 'duplicate' } } : {};
 }

@@ -1,0 +1,21 @@
+/** Steps that the back-office journeys share. */
+import type { Page } from '@playwright/test';
+import type { Service } from './service';
+
+interface Login {
+  email: string;
+  password: string;
+}
+
+export async function submitSignIn(page: Page, service: Pick<Service, 'url'>, login: Login): Promise<void> {
+  await page.goto(`${service.url}/admin/sign-in`);
+  await page.locator('[name=email]').fill(login.email);
+  await page.locator('[name=password]').fill(login.password);
+  await page.locator('[type=submit]').click();
+}
+
+/** Works in either language, and ends on the overview. */
+export async function signIn(page: Page, service: Service, login: Login): Promise<void> {
+  await submitSignIn(page, service, login);
+  await page.waitForURL(`${service.url}/admin`);
+}

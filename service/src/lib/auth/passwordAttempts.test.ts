@@ -1,0 +1,68 @@
+import { APIError } from 'better-auth';
+import { afterAll, beforeEach, expect, test } from 'vitest';
+import { createTestDatabase } from '../../../../dev/testing/testDatabase';
+import { MAX_ATTEMPTS, runPasswordAttempt } from './passwordAttempts';
+
+const { pool, drop } = await createTestDatabase();
+afterAll(drop);
+beforeEach(() => pool.query('TRUNCATE password_attempts'));
+
+const SOURCE = { email: 'ayu@example.test', ipAddress: '192.0.2.1' };
+
+function tryRightPassword(overrides = {}) {
+  return runPasswordAttempt(pool, { ...SOURCE, ...overrides }, async () => undefined);
+}
+
+function tryWrongPassword(overrides = {}) {
+  return runPasswordAttempt(pool, { ...SOURCE, ...overrides }, () =>
+    Promise.reject(new APIError('UNAUTHORIZED')),
+  );
+}
+
+async function failAttempts(count, getOverrides = (_index) => ({})) {
+  for (let index = 0; index < count; index += 1)
+    expect(await tryWrongPassword(getOverrides(index))).toBe('rejected');
+}
+
+test('refuses even the right password after five wrong ones, in any letter case of the email', async () => {
+  await failAttempts(5);
+  expect(await tryRightPassword({ email: 'AYU@example.test' })).toBe('rate_limited');
+});
+
+test('still admits the account from another address', async () => {
+  await failAttempts(5);
+  expect(await tryRightPassword({ ipAddress: '192.0.2.2' })).toBe('accepted');
+});
+
+test('admits the account again after 15 minutes', async () => {
+  await failAttempts(5);
+  await pool.query("UPDATE password_attempts SET attempted_at = attempted_at - interval '15 minutes'");
+  expect(await tryRightPassword()).toBe('accepted');
+});
+
+test('starts the count again after a success', async () => {
+  await failAttempts(4);
+  await tryRightPassword();
+  await failAttempts(4);
+  expect(await tryRightPassword()).toBe('accepted');
+});
+
+test('limits one address that tries many accounts', async () => {
+  await failAttempts(MAX_ATTEMPTS.perAddress, (index) => ({ email: `user${index}@example.test` }));
+  expect(await tryRightPassword()).toBe('rate_limited');
+});
+
+test('limits many addresses that try one account', async () => {
+  await failAttempts(MAX_ATTEMPTS.perAccount, (index) => ({ ipAddress: `198.51.100.${index}` }));
+  expect(await tryRightPassword()).toBe('rate_limited');
+});
+
+test('checks at most five of many parallel attempts', async () => {
+  const outcomes = await Promise.all(Array.from({ length: 30 }, () => tryWrongPassword()));
+  expect(outcomes.filter((outcome) => outcome === 'rejected').length).toBeLessThanOrEqual(5);
+});
+
+test('does not report a server failure as a wrong password', async () => {
+  const attempt = runPasswordAttempt(pool, SOURCE, () => Promise.reject(new Error('connection lost')));
+  await expect(attempt).rejects.toThrow('connection lost');
+});
