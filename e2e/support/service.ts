@@ -16,9 +16,13 @@ export async function startService(): Promise<Service> {
     const pool = createPool(E2E_DATABASE_URL);
     return { url: E2E_SERVICE_URL, pool, stop: () => pool.end() };
   }
+  return startProductionService(seedDatabase);
+}
 
+/** Runs the production build on a new database, which stays empty without `seed`. */
+export async function startProductionService(seed?: (pool: Pool) => Promise<void>): Promise<Service> {
   const database = await createTestDatabase();
-  await seedDatabase(database.pool);
+  await seed?.(database.pool);
   const port = await getFreePort();
   const child = spawnService('production', database.url, port);
   const url = `http://localhost:${port}`;
