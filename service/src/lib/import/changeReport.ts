@@ -1,19 +1,36 @@
 /** Describes a preview in English, one change a line, for the command line. */
 import { formatRupiah } from '@lajur/core/formats';
-import { groupBy } from '@lajur/core/network';
 import { CONTENT_PATHS, VEHICLE_CLASSES } from '@lajur/core/schemas';
-import type { ContentKind } from '@lajur/core/schemas';
+import type { ContentKind, ContentRecord } from '@lajur/core/schemas';
+import { formatCell } from './exportContent';
+import { countChanges } from './preview';
 import type { ImportPreview, RecordPreview, TariffPreview } from './preview';
+import { COLUMNS, toHeading } from './tables/columns';
 
 function getKindName(kind: ContentKind): string {
   return CONTENT_PATHS[kind].slice(1);
 }
 
-function describeRecord({ kind, isAdded, label, fields }: RecordPreview): string {
-  const values = fields.map(({ heading, before, after }) =>
-    isAdded ? `${heading} ${after}` : `${heading} "${before}" -> "${after}"`,
+/** Returns the record's cells by heading, as the export writes them. */
+function formatCells(kind: ContentKind, record: ContentRecord): Map<string, string> {
+  const cells = new Map(
+    COLUMNS[kind]
+      .filter(({ field }) => field !== 'updatedAt')
+      .map((column) => [toHeading(column.field), String(formatCell(record, column) ?? '')]),
   );
-  return `${isAdded ? '+' : '~'} ${getKindName(kind)}: ${label}: ${values.join('; ')}`;
+  if ('geometry' in record)
+    cells.set('line', record.surveyed ? `${record.geometry.coordinates.length} points` : '');
+  return cells;
+}
+
+function describeRecord({ kind, label, before, after }: RecordPreview): string {
+  const oldCells = before && formatCells(kind, before);
+  const values = [...formatCells(kind, after)]
+    .filter(([heading, text]) => text !== (oldCells?.get(heading) ?? ''))
+    .map(([heading, text]) =>
+      oldCells ? `${heading} "${oldCells.get(heading)}" -> "${text}"` : `${heading} ${text}`,
+    );
+  return `${before ? '~' : '+'} ${getKindName(kind)}: ${label}: ${values.join('; ')}`;
 }
 
 function describeTariff({ isAdded, road, trip, effectiveFrom, amounts }: TariffPreview): string {
@@ -29,11 +46,9 @@ export function describeChanges({ records, tariffs }: ImportPreview): string[] {
   return [...records.map(describeRecord), ...tariffs.map(describeTariff)];
 }
 
-/** A tariff counts once for each gate pair and date. */
-export function describeCounts({ records, tariffs }: ImportPreview): string[] {
-  const previews = [...records, ...tariffs.map(({ isAdded }) => ({ kind: 'tariffs' as const, isAdded }))];
-  return [...groupBy(previews, ({ kind }) => kind)].map(([kind, group]) => {
-    const addedCount = group.filter(({ isAdded }) => isAdded).length;
-    return `${getKindName(kind)}: ${addedCount} added, ${group.length - addedCount} changed`;
-  });
+export function describeCounts(preview: ImportPreview): string[] {
+  return countChanges(preview).map(
+    ({ kind, addedCount, changedCount }) =>
+      `${getKindName(kind)}: ${addedCount} added, ${changedCount} changed`,
+  );
 }

@@ -9,6 +9,8 @@ import type { NamedKind, NameSuggestion, SourceLocation } from './types';
 
 const MIN_SUGGESTION_SIMILARITY = 0.34;
 const MAX_SUGGESTION_COUNT = 4;
+/** An alias comes from the user, so it never conflicts with a file's own change to that record. */
+const CHOICE_LOCATION: SourceLocation = { file: '--match' };
 
 interface NameUse {
   kind: NamedKind;
@@ -122,7 +124,7 @@ export class NameResolver {
     const record = kind !== 'operators' && draft.getRecord(kind, id);
     if (record && !listMatches(name, [record]).length) {
       const aliases = aliasesSchema.safeParse([...(record.aliases ?? []), name]).data;
-      if (aliases) draft.stageRecord(kind, { ...record, aliases }, location);
+      if (aliases) draft.stageRecord(kind, { ...record, aliases }, CHOICE_LOCATION);
     }
     return id;
   }

@@ -1,24 +1,14 @@
 /** Presents a plan's changes with the old value beside the new, for the command line and the back office. */
-import { indexById } from '@lajur/core/network';
+import { groupBy, indexById } from '@lajur/core/network';
 import { VEHICLE_CLASSES } from '@lajur/core/schemas';
 import type { Content, ContentKind, ContentRecord } from '@lajur/core/schemas';
 import { toChangedContent } from './draft';
-import { formatCell } from './exportContent';
-import { COLUMNS, toHeading } from './tables/columns';
 import { buildTariffHistory } from './tariffs/tariffHistory';
 import type { PlannedChange } from './types';
 
-export interface FieldPreview {
-  heading: string;
-  before: string;
-  after: string;
-}
-
-export interface RecordPreview {
-  kind: ContentKind;
+export interface RecordPreview extends PlannedChange {
   isAdded: boolean;
   label: string;
-  fields: FieldPreview[];
 }
 
 export interface AmountPreview {
@@ -43,6 +33,12 @@ export interface ImportPreview {
   tariffs: TariffPreview[];
 }
 
+export interface ChangeCount {
+  kind: ContentKind;
+  addedCount: number;
+  changedCount: number;
+}
+
 function getLabel(record: ContentRecord): string {
   if ('name' in record) return record.name;
   if ('label' in record) return record.label;
@@ -51,25 +47,8 @@ function getLabel(record: ContentRecord): string {
   return 'segment' in record ? `${record.segment} ${record.time}` : record.roadId;
 }
 
-function previewLine({ before, after }: PlannedChange): FieldPreview[] {
-  const [oldLine = [], newLine = []] = [before, after].map((road) =>
-    road && 'geometry' in road ? road.geometry.coordinates : [],
-  );
-  if (oldLine.join() === newLine.join()) return [];
-  return [{ heading: 'line_points', before: String(oldLine.length), after: String(newLine.length) }];
-}
-
 function previewRecord(change: PlannedChange): RecordPreview {
-  const { kind, before, after } = change;
-  const fields = COLUMNS[kind]
-    .filter(({ field }) => field !== 'updatedAt')
-    .map((column) => ({
-      heading: toHeading(column.field),
-      before: String((before && formatCell(before, column)) ?? ''),
-      after: String(formatCell(after, column) ?? ''),
-    }))
-    .filter((field) => field.before !== field.after);
-  return { kind, isAdded: !before, label: getLabel(after), fields: [...fields, ...previewLine(change)] };
+  return { ...change, isAdded: !change.before, label: getLabel(change.after) };
 }
 
 function isTariffChange(change: PlannedChange): change is PlannedChange<'tariffs'> {
@@ -109,4 +88,13 @@ export function buildPreview(changes: PlannedChange[], current: Content): Import
     records: changes.filter((change) => !isTariffChange(change)).map(previewRecord),
     tariffs: previewTariffs(changes, current),
   };
+}
+
+/** A tariff counts once for each gate pair and date. */
+export function countChanges({ records, tariffs }: ImportPreview): ChangeCount[] {
+  const previews = [...records, ...tariffs.map(({ isAdded }) => ({ kind: 'tariffs' as const, isAdded }))];
+  return [...groupBy(previews, ({ kind }) => kind)].map(([kind, group]) => {
+    const addedCount = group.filter(({ isAdded }) => isAdded).length;
+    return { kind, addedCount, changedCount: group.length - addedCount };
+  });
 }

@@ -1,6 +1,7 @@
 /** Decodes an import's files into tables and JSON documents. */
 import { extname } from 'node:path';
-import { FORMATS_BY_EXTENSION, IMPORT_LIMITS, MEGABYTE } from './limits';
+import { findSizeProblem, FORMATS_BY_EXTENSION, IMPORT_LIMITS } from './limits';
+import type { FileSize } from './limits';
 import { FileError } from './problemLog';
 import type { ProblemLog } from './problemLog';
 import { findHeader } from './tables/header';
@@ -21,16 +22,9 @@ export interface Sources {
   jsonSources: JsonSource[];
 }
 
-/** Throws a `FileError`. It needs only sizes, so that callers can refuse before they read anything. */
-export function checkFileSizes(files: readonly { name: string; size: number }[]): void {
-  const { maxFileCount, maxTotalBytes } = IMPORT_LIMITS;
-  let totalBytes = 0;
-  files.forEach(({ name: file, size }, index) => {
-    totalBytes += size;
-    if (index >= maxFileCount) throw new FileError({ file }, 'too_many_files', { limit: maxFileCount });
-    if (totalBytes > maxTotalBytes)
-      throw new FileError({ file }, 'too_large', { limitMb: maxTotalBytes / MEGABYTE });
-  });
+export function checkFileSizes(files: readonly FileSize[]): void {
+  const problem = findSizeProblem(files);
+  if (problem) throw new FileError(problem, problem.code, problem.values);
 }
 
 function decodeText({ name: file, bytes }: ImportFile): string {

@@ -96,7 +96,7 @@ const CHECKS = [
   ['heavier_costs_less', checkClassOrder],
 ] as const;
 
-export async function checkPlausibility({ draft, log }: ImportContext): Promise<void> {
+export async function checkPlausibility({ draft, log }: Pick<ImportContext, 'draft' | 'log'>): Promise<void> {
   const changes = draft.listChanges('tariffs');
   if (!changes.length) return;
   const content = buildContent((kind) => draft.listRecords(kind));

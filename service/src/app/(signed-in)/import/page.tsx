@@ -1,0 +1,35 @@
+/** Imports a tariff decree or any other content file. */
+import type { ReactNode } from 'react';
+import { toNameOptions } from '@/components/editor/referenceOptions';
+import { ImportForm } from '@/components/import/ImportForm';
+import { importMessages } from '@/components/import/messages';
+import { PageHeader } from '@/components/ui/PageHeader';
+import { requireStaff } from '@/lib/auth/access';
+import { scopeContent } from '@/lib/auth/scope';
+import { createTitleMetadata, getMessages } from '@/lib/i18n/server';
+import { getContent } from '@/lib/runtime';
+import { readQuery } from '@/lib/searchParams';
+import type { SearchParams } from '@/lib/searchParams';
+
+export const generateMetadata = createTitleMetadata(importMessages);
+
+export default async function ImportPage({
+  searchParams,
+}: {
+  searchParams: SearchParams;
+}): Promise<ReactNode> {
+  const staff = await requireStaff();
+  const text = await getMessages(importMessages);
+  const { roads } = scopeContent(staff, await getContent());
+  const query = await readQuery(searchParams);
+  return (
+    <>
+      <PageHeader title={text.title} description={text.description} />
+      <ImportForm
+        roadOptions={toNameOptions(roads)}
+        defaultRoadId={query.road}
+        defaultSegment={query.segment}
+      />
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+'use server';
+/** Previews an upload or, given the fingerprint of its preview, publishes it. */
+import type { ActionResult } from '@/lib/actions/actionResult';
+import { readText, readTextValues } from '@/lib/actions/formData';
+import { publishAsStaff, runStaffAction } from '@/lib/auth/access';
+import { scopeContent } from '@/lib/auth/scope';
+import { getLanguage } from '@/lib/i18n/server';
+import { parseDate } from '@/lib/import/cells/dates';
+import { getPlanFingerprint, runImport } from '@/lib/import/runImport';
+import type { ImportFile, ImportOptions, NameChoice } from '@/lib/import/types';
+import { rejectFields } from '@/lib/actions/rejectFields';
+import { buildReport } from './buildReport';
+import { importMessages } from './messages';
+import { SKIP_CHOICE } from './report';
+import type { ImportReport } from './report';
+
+function readFiles(formData: FormData): Promise<ImportFile[]> {
+  // An input with no file chosen still submits an empty one.
+  const files = formData
+    .getAll('files')
+    .filter((file): file is File => typeof file !== 'string' && file.size > 0);
+  return Promise.all(
+    files.map(async (file) => ({ name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) })),
+  );
+}
+
+function readNameChoices(formData: FormData): NameChoice[] {
+  const roadIds = readTextValues(formData, 'choiceRoadId');
+  const ids = readTextValues(formData, 'choiceId');
+  return readTextValues(formData, 'choiceName').flatMap((name, index) => {
+    const id = ids[index];
+    return id ? { name, roadId: roadIds[index] || undefined, id: id === SKIP_CHOICE ? null : id } : [];
+  });
+}
+
+function readOptions(formData: FormData): ImportOptions {
+  const sameBothWays = readText(formData, 'sameBothWays');
+  return {
+    road: readText(formData, 'road') || undefined,
+    segment: readText(formData, 'segment').trim() || undefined,
+    effectiveFrom: parseDate(readText(formData, 'effectiveFrom')) ?? undefined,
+    sameBothWays: sameBothWays ? sameBothWays === 'true' : undefined,
+    nameChoices: readNameChoices(formData),
+  };
+}
+
+export async function submitImport(formData: FormData): Promise<ActionResult<ImportReport>> {
+  return runStaffAction(async (staff) => {
+    const language = await getLanguage();
+    const text = importMessages[language];
+    const files = await readFiles(formData);
+    const options = readOptions(formData);
+    if (!files.length) return rejectFields({ files: text.chooseFile });
+    if (readText(formData, 'effectiveFrom') && !options.effectiveFrom)
+      return rejectFields({ effectiveFrom: text.invalidDate });
+
+    const fingerprint = readText(formData, 'fingerprint');
+    const result = await runImport((plan) => publishAsStaff(staff, plan, { dryRun: !fingerprint }), {
+      files,
+      options,
+      isApproved: (plan) => !fingerprint || getPlanFingerprint(plan) === fingerprint,
+    });
+    if (fingerprint && result.isAccepted) return { status: 'success', message: text.published };
+    return { status: 'success', data: buildReport(result, scopeContent(staff, result.current), language) };
+  });
+}

@@ -1,0 +1,69 @@
+/** Links to a road's tariff versions. They load a new page, so the browser asks before edits are lost. */
+import { Plus } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import type { Tone } from '@/components/ui/tones';
+import { BASE_PATH } from '@/lib/basePath';
+import { formatCalendarDate } from '@/lib/i18n/dates';
+import { getLanguage } from '@/lib/i18n/server';
+import type { VersionStatus, VersionSummary } from '@/lib/tariffs/tariffVersions';
+import { tariffMessages } from './messages';
+import { getVersionHref, NEW_VERSION } from './versionLinks';
+
+const STATUS_TONES: Record<VersionStatus, Tone> = {
+  future: 'info',
+  current: 'good',
+  partial: 'good',
+  past: 'neutral',
+};
+
+interface VersionBarProps {
+  roadId: string;
+  versions: VersionSummary[];
+  selectedVersion: string;
+}
+
+export async function VersionBar({ roadId, versions, selectedVersion }: VersionBarProps): Promise<ReactNode> {
+  const language = await getLanguage();
+  const text = tariffMessages[language];
+
+  function renderLink(version: string, content: ReactNode): ReactNode {
+    return (
+      <Button
+        key={version}
+        asChild
+        variant="outline"
+        className="aria-[current=page]:border-accent aria-[current=page]:ring aria-[current=page]:ring-accent"
+      >
+        <a
+          href={BASE_PATH + getVersionHref(roadId, version)}
+          aria-current={version === selectedVersion && 'page'}
+        >
+          {content}
+        </a>
+      </Button>
+    );
+  }
+
+  return (
+    <nav aria-label={text.versions} className="flex flex-wrap gap-2">
+      {renderLink(
+        NEW_VERSION,
+        <>
+          <Plus />
+          {text.newVersion}
+        </>,
+      )}
+      {versions.map(({ effectiveFrom, status }) =>
+        renderLink(
+          effectiveFrom,
+          <>
+            {formatCalendarDate(effectiveFrom, language)}
+            <Badge tone={STATUS_TONES[status]}>{text.statuses[status]}</Badge>
+          </>,
+        ),
+      )}
+    </nav>
+  );
+}
