@@ -71,7 +71,10 @@ function readFacilities(
   { properties }: PointFeature,
   record: RestArea,
 ): Pick<RestArea, 'facilities' | 'facilitiesComplete'> {
-  const hasFlag = (property: string): boolean => properties[property] === 0 || properties[property] === 1;
+  // A site without toilets was listed before it was finished, so its other 0 flags are not evidence either.
+  const isFinished = properties.toilet === 1;
+  const hasFlag = (property: string): boolean =>
+    properties[property] === 1 || (isFinished && properties[property] === 0);
   return {
     facilities: FACILITIES.filter((facility) => {
       const property = FACILITY_PROPERTIES[facility];

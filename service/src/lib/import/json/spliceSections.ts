@@ -30,16 +30,20 @@ export function extendLine(line: LngLat[], extensionKm: number): LngLat[] {
 function getCutKm(line: LngLat[], point: LngLat | undefined, sign: 1 | -1): number | undefined {
   const projection = point && projectOnLine(line, toPosition(point));
   if (!projection) return undefined;
-  return projection.alongKm + sign * clamp(projection.offsetKm, MIN_CLEARANCE_KM, MAX_CLEARANCE_KM);
+  const { alongKm, offsetKm } = projection;
+  const isBeyondLine = sign === 1 ? alongKm <= 0 : alongKm >= getLineLengthKm(line);
+  if (isBeyondLine && offsetKm > MIN_CLEARANCE_KM) return alongKm;
+  return alongKm + sign * clamp(offsetKm, MIN_CLEARANCE_KM, MAX_CLEARANCE_KM);
 }
 
 /** Returns the points of `line` between two sections. An absent section stands for that end of `line`. */
 function listPointsBetween(line: LngLat[], previousSection?: LngLat[], nextSection?: LngLat[]): LngLat[] {
+  const lengthKm = getLineLengthKm(line);
   const fromKm = getCutKm(line, previousSection?.at(-1), 1) ?? 0;
-  const toKm = getCutKm(line, nextSection?.[0], -1) ?? getLineLengthKm(line);
+  const toKm = getCutKm(line, nextSection?.[0], -1) ?? lengthKm;
   if (fromKm >= toKm) return [];
   // The interpolated point at a cut is dropped, so that the line runs from an original point to the section.
-  return sliceLine(line, fromKm, toKm).slice(previousSection ? 1 : 0, nextSection ? -1 : undefined);
+  return sliceLine(line, fromKm, toKm).slice(fromKm > 0 ? 1 : 0, toKm < lengthKm ? -1 : undefined);
 }
 
 /** `sections` must be in the order and the direction of `line`. */
