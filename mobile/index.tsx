@@ -3,12 +3,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { LajurApp } from '@/components/LajurApp';
+import { DeviceArticleView } from '@/lib/adapters/DeviceArticleView';
 import { deviceConnectivity } from '@/lib/adapters/deviceConnectivity';
 import { deviceExternalApps } from '@/lib/adapters/deviceExternalApps';
 import { deviceLocation } from '@/lib/adapters/deviceLocation';
 import { selectDeviceMapCanvas } from '@/lib/adapters/DeviceMapCanvas';
 import { devicePhotoDirectory } from '@/lib/adapters/devicePhotoDirectory';
 import { devicePhotoPicker } from '@/lib/adapters/devicePhotoPicker';
+import { DeviceRemotePicture } from '@/lib/adapters/DeviceRemotePicture';
 import { createHttpContentApi } from '@/lib/api/httpContentApi';
 import type { Adapters } from '@/lib/runtime/adapters';
 import type { BuildSettings } from './app.config';
@@ -23,6 +25,8 @@ const adapters: Adapters = {
   photoPicker: devicePhotoPicker,
   photoDirectory: devicePhotoDirectory,
   MapCanvas: selectDeviceMapCanvas(buildSettings.hasAndroidMapsKey),
+  ArticleView: DeviceArticleView,
+  RemotePicture: DeviceRemotePicture,
   externalApps: deviceExternalApps,
 };
 

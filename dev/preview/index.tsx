@@ -13,6 +13,7 @@ import type { PreviewSettings } from '../runner/previewSettings';
 import { browserExternalApps } from './browserExternalApps';
 import { browserPhotoDirectory } from './browserPhotoDirectory';
 import { LeafletMapCanvas } from './map/LeafletMapCanvas';
+import { FrameArticleView, PreviewRemotePicture } from './newsStandIns';
 
 declare const previewSettings: PreviewSettings;
 
@@ -27,6 +28,8 @@ const adapters: Adapters = {
   connectivity: deviceConnectivity,
   location: deviceLocation,
   MapCanvas: LeafletMapCanvas,
+  ArticleView: FrameArticleView,
+  RemotePicture: PreviewRemotePicture,
   externalApps: browserExternalApps,
 };
 

@@ -4,6 +4,8 @@ import type { Content } from '@lajur/core/schemas';
 import type { Adapters } from '@/lib/runtime/adapters';
 import { createFakeContentService } from '../../dev/fake/fakeContentService';
 import { createFakeLocation } from './fakeLocation';
+import { createFakePhotos } from './fakePhotos';
+import { fakeNewsViews } from './fakeNewsViews';
 import { createMemoryStorage } from './memoryStorage';
 
 /** The real starter content, with no live items, news or forecasts. */
@@ -15,6 +17,7 @@ export function createTestDevice(content: Partial<Content> = {}, adapterOverride
   const service = createFakeContentService({ ...readStarterContent(), ...content });
   const storage = createMemoryStorage();
   const location = createFakeLocation();
+  const photos = createFakePhotos();
   const externalApps = { openUrl: jest.fn(async () => undefined), shareText: jest.fn(async () => undefined) };
   const connectivityListeners = new Set<(isConnected: boolean) => void>();
   let isConnected = true;
@@ -24,7 +27,10 @@ export function createTestDevice(content: Partial<Content> = {}, adapterOverride
     storage,
     externalApps,
     location,
+    photoPicker: photos.picker,
+    photoDirectory: photos.directory,
     MapCanvas: null,
+    ...fakeNewsViews,
     connectivity: {
       isConnected: async () => isConnected,
       subscribe(listener) {
@@ -42,7 +48,7 @@ export function createTestDevice(content: Partial<Content> = {}, adapterOverride
     for (const listener of connectivityListeners) listener(isConnected);
   }
 
-  return { adapters, service, storage, location, externalApps, setConnected };
+  return { adapters, service, storage, location, photos, externalApps, setConnected };
 }
 
 export type TestDevice = ReturnType<typeof createTestDevice>;

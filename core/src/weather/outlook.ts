@@ -4,6 +4,7 @@ import type { Forecast } from '../schemas';
 
 export const FORECAST_STEP_MS = 3 * HOUR_MS;
 const OUTLOOK_STEP_COUNT = 8;
+const HAZARDOUS_CONDITIONS = ['heavy_rain', 'storm', 'fog'] as const;
 
 /** A forecast that holds from `startMs` for `FORECAST_STEP_MS`. */
 export type ForecastStep = Forecast & { startMs: number };
@@ -38,4 +39,11 @@ export function getOutlook(forecasts: readonly Forecast[], nowMs: number): Outlo
   ).filter((step) => step !== undefined);
   const lastStepMs = current.startMs + (OUTLOOK_STEP_COUNT - 1) * FORECAST_STEP_MS;
   return { current, steps, endMs, isRunningOut: endMs <= lastStepMs };
+}
+
+/** True for weather that calls for slower driving. */
+export function isHazardous(
+  step: ForecastStep,
+): step is ForecastStep & { condition: (typeof HAZARDOUS_CONDITIONS)[number] } {
+  return HAZARDOUS_CONDITIONS.some((condition) => condition === step.condition);
 }

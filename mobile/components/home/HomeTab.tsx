@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SavedTripsCard } from '@/components/trip/SavedTripsCard';
+import { LiveBanner } from '@/components/live/LiveBanner';
 import { ConnectionStatus } from './ConnectionStatus';
 import { Hero } from './Hero';
 import { TileGrid } from './TileGrid';
@@ -29,6 +30,7 @@ export function HomeTab(): ReactElement {
         <Hero />
         <View className="-mt-8 gap-3 px-4 pb-4">
           <ConnectionStatus />
+          <LiveBanner />
           <TileGrid />
           <SavedTripsCard />
         </View>

@@ -7,9 +7,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { FONT_FAMILIES, PALETTES } from '@/constants/theme';
 import type { ThemeName } from '@/constants/theme';
+import { useComplaintTasks } from '@/lib/complaints/useComplaintTasks';
 import { useCallPromptStore } from '@/lib/feedback/callPrompt';
 import { useThemeName } from '@/lib/hooks/usePalette';
 import { useLivePolling } from '@/lib/offline/useLivePolling';
+import { useStarredForecastPolling } from '@/lib/weather/useStarredForecastPolling';
 import { CallSheet } from './CallSheet';
 import { HeaderStack } from './HeaderStack';
 import { ToastHost } from './ToastHost';
@@ -29,6 +31,8 @@ const NAVIGATION_THEMES = { light: createNavigationTheme('light'), dark: createN
 /** A sibling of the navigator, so its subscriptions do not render the navigator again. */
 function GlobalTasks(): null {
   useLivePolling();
+  useComplaintTasks();
+  useStarredForecastPolling();
   return null;
 }
 

@@ -11,9 +11,15 @@ import { ScrollBody } from './ScrollBody';
 interface ContentBoundaryProps<Data> {
   state: ContentState<Data>;
   children: (data: Data) => ReactNode;
+  /** Shown above the loading and never-loaded states, for controls that work without the data. */
+  fallbackHeader?: ReactNode;
 }
 
-export function ContentBoundary<Data>({ state, children }: ContentBoundaryProps<Data>): ReactElement {
+export function ContentBoundary<Data>({
+  state,
+  children,
+  fallbackHeader,
+}: ContentBoundaryProps<Data>): ReactElement {
   const { t } = useTranslation();
   if (state.data !== undefined) {
     return (
@@ -25,6 +31,7 @@ export function ContentBoundary<Data>({ state, children }: ContentBoundaryProps<
   }
   return (
     <ScrollBody>
+      {fallbackHeader}
       {state.isLoading ? (
         <PlaceholderRows />
       ) : (

@@ -14,6 +14,7 @@ import { openRoadWeather } from '@/lib/weather/openRoadWeather';
 import { useRoadOutlook } from '@/lib/weather/useRoadOutlook';
 import { useStepStartLabel } from '@/lib/weather/useStepStartLabel';
 import { ConditionIcon } from './ConditionIcon';
+import { SourceCredit } from './SourceCredit';
 
 export function RoadWeatherCard({ road }: { road: Road }): ReactElement {
   const { t } = useTranslation();
@@ -40,6 +41,7 @@ export function RoadWeatherCard({ road }: { road: Road }): ReactElement {
           onPress={() => openRoadWeather(road.id, step.segment)}
         />
       ))}
+      <SourceCredit steps={steps} className="border-t border-line px-4 py-2" />
       {steps.length === 0 && (
         <Text tone="muted" className="border-t border-line px-4 py-3">
           {describeMissingForecast(state, t)}

@@ -1,8 +1,10 @@
 /** Everything that the app's entry point hands in: the service client and the device adapters. */
 import type { ComponentType } from 'react';
 import type { ContentApi } from '@/lib/api/contentApi';
+import type { PhotoDirectory, PhotoPicker } from '@/lib/complaints/photoAdapters';
 import type { LocationAdapter } from '@/lib/location/locationAdapter';
 import type { MapCanvasProps } from '@/lib/map/mapCanvas';
+import type { ArticleViewProps, RemotePictureProps } from '@/lib/news/newsAdapters';
 import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
 
 export interface Connectivity {
@@ -22,7 +24,11 @@ export interface Adapters {
   storage: KeyValueStorage;
   connectivity: Connectivity;
   externalApps: ExternalApps;
+  ArticleView: ComponentType<ArticleViewProps>;
+  RemotePicture: ComponentType<RemotePictureProps>;
   location: LocationAdapter;
+  photoPicker: PhotoPicker;
+  photoDirectory: PhotoDirectory;
   /** Null in an Android build without a maps key, where mounting the map would crash. */
   MapCanvas: ComponentType<MapCanvasProps> | null;
 }

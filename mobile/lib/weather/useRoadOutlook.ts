@@ -7,7 +7,7 @@ import { useNowMs } from '@/lib/hooks/useNowMs';
 import { useForecastQuery } from '@/lib/offline/feedQueries';
 import type { ContentState } from '@/lib/offline/useContentQuery';
 
-interface SegmentChoice {
+export interface SegmentChoice {
   segmentName?: string;
   /** Selects the nearest segment when none is called `segmentName`. */
   kmMarker?: number;

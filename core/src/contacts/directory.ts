@@ -1,0 +1,73 @@
+/** The call centre directory: every road and operator with its numbers, and search over it. */
+import { listRoadContacts, memoizeByObject, toSearchText } from '../network';
+import type { RoadContact, TollNetwork } from '../network';
+import type { Operator, Road } from '../schemas';
+
+export interface DirectoryEntry {
+  key: string;
+  /** The road's name, or that of an operator without a road. */
+  name: string;
+  /** Set on a road's entry. */
+  operatorName?: string;
+  contacts: RoadContact[];
+}
+
+interface IndexedEntry extends DirectoryEntry {
+  searchText: string;
+}
+
+function indexEntry(entry: DirectoryEntry, aliases: readonly string[] = []): IndexedEntry {
+  const contactTerms = entry.contacts.flatMap(({ label, number }) => [
+    label,
+    number,
+    number.replace(/\D/g, ''),
+  ]);
+  const terms = [entry.name, entry.operatorName, ...aliases, ...contactTerms];
+  return { ...entry, searchText: toSearchText(terms.join(' ')).toLowerCase() };
+}
+
+function createRoadEntry(network: TollNetwork, road: Road): IndexedEntry {
+  const operatorName = network.operatorsById.get(road.operatorId)?.name;
+  const contacts = listRoadContacts(network, road);
+  return indexEntry({ key: `road:${road.id}`, name: road.name, operatorName, contacts }, road.aliases);
+}
+
+function createOperatorEntry(network: TollNetwork, { id, name, callCentre }: Operator): IndexedEntry {
+  const contacts = network.callCentres
+    .filter((centre) => centre.operatorId === id)
+    .map(({ label, number }) => ({ label, number }));
+  if (callCentre && !contacts.some(({ number }) => number === callCentre)) {
+    contacts.push({ label: name, number: callCentre });
+  }
+  return indexEntry({ key: `operator:${id}`, name, contacts });
+}
+
+const getDirectory = memoizeByObject((network: TollNetwork) => {
+  const roadOperatorIds = new Set(network.roads.map((road) => road.operatorId));
+  const operatorEntries = network.operators
+    .filter((operator) => !roadOperatorIds.has(operator.id))
+    .map((operator) => createOperatorEntry(network, operator))
+    .filter((entry) => entry.contacts.length > 0);
+  // An open road is listed even without a number, so a driver on it learns that none is known.
+  const roadEntries = network.roads.flatMap((road) => {
+    const entry = createRoadEntry(network, road);
+    return road.status !== 'construction' || entry.contacts.length > 0 ? entry : [];
+  });
+  return [...roadEntries, ...operatorEntries].sort((left, right) =>
+    left.searchText < right.searchText ? -1 : 1,
+  );
+});
+
+/** Returns the entries that hold every word of `query`: those that it names first, then by name. */
+export function searchCallDirectory(network: TollNetwork, query: string): DirectoryEntry[] {
+  // Drivers type "tol Cipali", and road names omit that word.
+  const phrase = toSearchText(query)
+    .toLowerCase()
+    .replace(/^(jalan )?tol /, '');
+  const words = phrase.split(' ');
+  const matches = getDirectory(network).filter(({ searchText }) =>
+    words.every((word) => searchText.includes(word)),
+  );
+  const isNamed = (entry: IndexedEntry): boolean => entry.searchText.startsWith(phrase);
+  return [...matches.filter(isNamed), ...matches.filter((entry) => !isNamed(entry))];
+}

@@ -1,0 +1,32 @@
+/** Stands in for the web view, and serves the samples' articles and pictures from this origin. */
+import { useEffect } from 'react';
+import type { ReactElement } from 'react';
+import { DeviceRemotePicture } from '@/lib/adapters/DeviceRemotePicture';
+import type { ArticleViewProps, RemotePictureProps } from '@/lib/news/newsAdapters';
+import { toPreviewUrl } from '../samples/sampleUrls';
+
+const FRAME_STYLE = { flex: 1, border: 0, background: '#fff' };
+
+export function FrameArticleView({ url, onProgress, onError }: ArticleViewProps): ReactElement {
+  const previewUrl = toPreviewUrl(url);
+
+  // A frame fires `load` for an error page too, so a separate request detects a network failure.
+  useEffect(() => {
+    fetch(previewUrl, { method: 'HEAD', mode: 'no-cors' }).catch(onError);
+  }, [previewUrl, onError]);
+
+  // The sandbox forbids scripts, new windows and other apps, as the device's view does.
+  return (
+    <iframe
+      title={url}
+      src={previewUrl}
+      sandbox="allow-same-origin"
+      style={FRAME_STYLE}
+      onLoad={() => onProgress(1)}
+    />
+  );
+}
+
+export function PreviewRemotePicture({ url }: RemotePictureProps): ReactElement {
+  return <DeviceRemotePicture url={toPreviewUrl(url)} />;
+}

@@ -1,0 +1,1 @@
+export { AboutLajurScreen as default } from '@/components/more/AboutLajurScreen';

@@ -1,0 +1,1 @@
+export { CallCentreScreen as default } from '@/components/callCentre/CallCentreScreen';

@@ -1,0 +1,1 @@
+export { RelatedAppsScreen as default } from '@/components/relatedApps/RelatedAppsScreen';

@@ -1,0 +1,40 @@
+/** The road that the driver is on, with the position to read out and the numbers to call. */
+import { listRoadContacts } from '@lajur/core/network';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ContactRow } from '@/components/roads/ContactRow';
+import { WhereaboutsRows } from '@/components/roads/WhereaboutsRows';
+import { Card } from '@/components/ui/Card';
+import { GroupLabel } from '@/components/ui/GroupLabel';
+import { Text } from '@/components/ui/Text';
+import type { Whereabouts } from '@/lib/location/useWhereabouts';
+import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
+
+interface CurrentRoadCardProps {
+  whereabouts: Whereabouts;
+  callHint: string | undefined;
+}
+
+export function CurrentRoadCard({ whereabouts, callHint }: CurrentRoadCardProps): ReactElement | null {
+  const { t } = useTranslation();
+  const network = useTollNetwork();
+  if (!whereabouts.roadLocation) return null;
+
+  const contacts = listRoadContacts(network, whereabouts.roadLocation.road);
+  return (
+    <>
+      <GroupLabel label={t('callCentre.currentRoad')} />
+      <Card testID="current-road">
+        <WhereaboutsRows whereabouts={whereabouts} />
+        {contacts.map((contact) => (
+          <ContactRow key={contact.number} contact={{ ...contact, hint: callHint }} />
+        ))}
+        {contacts.length === 0 && (
+          <Text tone="muted" className="border-t border-line px-4 py-3">
+            {t('roads.noNumber')}
+          </Text>
+        )}
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+/** What the saved copy of the toll data holds, and when it was last confirmed. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/ui/Card';
+import { IconWell } from '@/components/ui/IconWell';
+import { ListRow } from '@/components/ui/ListRow';
+import { RefreshButton } from '@/components/ui/RefreshButton';
+import { useNowMs } from '@/lib/hooks/useNowMs';
+import { formatTimestamp } from '@/lib/i18n/dates';
+import { useLanguage } from '@/lib/i18n/LanguageProvider';
+import { useReference } from '@/lib/offline/ReferenceProvider';
+
+function useSavedDataStatus(): string {
+  const { t } = useTranslation();
+  const { data, fetchedAtMs, isLoading } = useReference();
+  const time = formatTimestamp(fetchedAtMs, useNowMs(), useLanguage());
+  if (!data) return t(isLoading ? 'common.loading' : 'common.neverLoaded');
+  const roadCount = t('about.roadCount', { count: data.roads.length });
+  return fetchedAtMs === 0 ? roadCount : `${roadCount} · ${t('about.updatedAt', { time })}`;
+}
+
+export function SavedDataCard(): ReactElement {
+  const { t } = useTranslation();
+  const state = useReference();
+  const status = useSavedDataStatus();
+  return (
+    <Card>
+      <ListRow
+        leading={<IconWell name="database" tone={state.data ? 'good' : 'muted'} />}
+        title={t('about.savedData')}
+        subtitle={status}
+        trailing={<RefreshButton state={state} />}
+      />
+    </Card>
+  );
+}

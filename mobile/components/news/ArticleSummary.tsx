@@ -1,0 +1,24 @@
+/** The saved part of an article, shown while its page is not. `children` say why. */
+import type { NewsItem } from '@lajur/core/schemas';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Text } from '@/components/ui/Text';
+import { ArticleByline } from './ArticleByline';
+import { ArticlePicture } from './ArticlePicture';
+
+export function ArticleSummary({
+  article,
+  children,
+}: PropsWithChildren<{ article: NewsItem }>): ReactElement {
+  return (
+    <ScrollBody>
+      {article.imageUrl !== '' && <ArticlePicture url={article.imageUrl} className="h-44 rounded-card" />}
+      <Text variant="title" role="heading" aria-level={2}>
+        {article.title}
+      </Text>
+      <ArticleByline article={article} />
+      {article.summary !== '' && <Text>{article.summary}</Text>}
+      {children}
+    </ScrollBody>
+  );
+}

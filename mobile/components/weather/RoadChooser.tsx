@@ -1,0 +1,71 @@
+/** The selected road with its star, and one-tap chips for the starred and current roads. */
+import type { Road } from '@lajur/core/schemas';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
+import type { IconName } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { StarButton } from './StarButton';
+
+export interface RoadShortcut {
+  road: Road;
+  icon: IconName;
+}
+
+interface RoadShortcutChipsProps {
+  road: Road;
+  shortcuts: readonly RoadShortcut[];
+  onSelect: (road: Road) => void;
+}
+
+function RoadShortcutChips({ road, shortcuts, onSelect }: RoadShortcutChipsProps): ReactElement | null {
+  const { t } = useTranslation();
+  if (shortcuts.every((shortcut) => shortcut.road.id === road.id)) return null;
+  return (
+    <View role="radiogroup" aria-label={t('weather.shortcuts')} className="flex-row flex-wrap gap-2">
+      {shortcuts.map((shortcut) => (
+        <Chip
+          key={shortcut.road.id}
+          role="radio"
+          label={shortcut.road.name}
+          icon={shortcut.icon}
+          isSelected={shortcut.road.id === road.id}
+          onPress={() => onSelect(shortcut.road)}
+          className="max-w-full"
+        />
+      ))}
+    </View>
+  );
+}
+
+interface RoadChooserProps extends RoadShortcutChipsProps {
+  onOpenPicker: () => void;
+}
+
+/** `children` are further rows of the card. */
+export function RoadChooser(props: PropsWithChildren<RoadChooserProps>): ReactElement {
+  const { road, shortcuts, onSelect, onOpenPicker, children } = props;
+  const { t } = useTranslation();
+  return (
+    <>
+      <RoadShortcutChips road={road} shortcuts={shortcuts} onSelect={onSelect} />
+      <Card>
+        <View className="flex-row items-center pr-3">
+          <ListRow
+            title={road.name}
+            accessibleName={t('weather.changeRoad', { road: road.name })}
+            leading={<Icon name="highway" tone="accent" size={22} />}
+            trailing={<Icon name="chevron-down" tone="muted" />}
+            onPress={onOpenPicker}
+            className="min-h-16 flex-1"
+          />
+          <StarButton road={road} />
+        </View>
+        {children}
+      </Card>
+    </>
+  );
+}

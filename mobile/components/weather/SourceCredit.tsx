@@ -1,0 +1,21 @@
+/** Credits the publishers of the steps on screen. */
+import type { ForecastStep } from '@lajur/core/weather';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from '@/components/ui/Text';
+
+interface SourceCreditProps {
+  steps: readonly ForecastStep[];
+  className?: string;
+}
+
+export function SourceCredit({ steps, className }: SourceCreditProps): ReactElement | null {
+  const { t } = useTranslation();
+  const sources = new Set(steps.flatMap((step) => step.source ?? []));
+  if (sources.size === 0) return null;
+  return (
+    <Text variant="caption" tone="muted" className={className}>
+      {t('weather.source', { sources: [...sources].join(', ') })}
+    </Text>
+  );
+}

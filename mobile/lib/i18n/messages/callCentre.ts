@@ -1,0 +1,28 @@
+import { defineMessages } from '../defineMessages';
+
+export const callCentre = defineMessages({
+  id: {
+    search: 'Cari ruas, operator, atau nomor',
+    currentRoad: 'Ruas yang Anda lalui',
+    readOut: 'Sebutkan posisi Anda: {{position}}.',
+    emergency: 'Nomor darurat',
+    services: { police: 'Polisi', ambulance: 'Ambulans', rescue: 'Basarnas' },
+    directory: 'Ruas dan operator',
+    otherNumber: 'Nomor lain',
+    noMatch: 'Ruas atau operator tidak ditemukan',
+    empty: 'Belum ada nomor operator',
+    emptyHint: 'Lihat nomor di rambu tepi jalan atau di struk tol.',
+  },
+  en: {
+    search: 'Search roads, operators or numbers',
+    currentRoad: 'The road you are on',
+    readOut: 'Tell them where you are: {{position}}.',
+    emergency: 'Emergency numbers',
+    services: { police: 'Police', ambulance: 'Ambulance', rescue: 'Rescue' },
+    directory: 'Roads and operators',
+    otherNumber: 'Another number',
+    noMatch: 'No road or operator found',
+    empty: 'No operator numbers yet',
+    emptyHint: 'Look for the number on a roadside sign or your toll receipt.',
+  },
+});
