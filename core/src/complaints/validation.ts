@@ -19,8 +19,11 @@ export function countCharacters(text: string): number {
   return [...text.trim()].length;
 }
 
+/** Any character but spaces, brackets, dashes and the direction marks that address books put around a number. */
+export const PHONE_CHARACTER_PATTERN = /[^\s()\u2010-\u2015\u200e\u200f\u202a-\u202e-]/;
+
 export function normalizeContactPhone(text: string): string {
-  return text.replace(/[\s()-]/g, '');
+  return [...text].filter((character) => PHONE_CHARACTER_PATTERN.test(character)).join('');
 }
 
 export const complaintSubmissionSchema = z.object({
@@ -42,3 +45,9 @@ export const complaintSubmissionSchema = z.object({
   revision: z.int().min(0).max(1_000_000).default(0),
 });
 export type ComplaintSubmission = z.infer<typeof complaintSubmissionSchema>;
+
+/** Maps each field that fails `complaintSubmissionSchema` to its error code. Empty when `submission` is valid. */
+export function findSubmissionErrors(submission: object): Record<string, string> {
+  const { error } = complaintSubmissionSchema.safeParse(submission, { error: () => 'invalid' });
+  return Object.fromEntries(error?.issues.map(({ path, message }) => [path[0], message]) ?? []);
+}

@@ -1,5 +1,5 @@
 /** The `ContentApi` implementation that calls the content service. */
-import { complaintProgressSchema, complaintReceiptSchema } from '@lajur/core/complaints';
+import { parseComplaintProgress, parseComplaintReceipt } from '@lajur/core/complaints';
 import type { ComplaintSubmission } from '@lajur/core/complaints';
 import { CONTENT_PATHS, parseContentResponse } from '@lajur/core/schemas';
 import type { Content, ContentKind } from '@lajur/core/schemas';
@@ -54,12 +54,12 @@ export function createHttpContentApi(serviceUrl: string): ContentApi {
       const timeoutMs = READ_TIMEOUT_MS + Math.ceil(photoBytes / MIN_UPLOAD_BYTES_PER_MS);
       const init = { method: 'POST', ...encodeComplaint(submission, photos) };
       const response = await requestJson(`${baseUrl}/complaints`, init, timeoutMs);
-      return complaintReceiptSchema.parse(response.body);
+      return parseComplaintReceipt(response.body);
     },
 
     async getComplaint(remoteId) {
       const response = await requestJson(getComplaintUrl(remoteId), {}, READ_TIMEOUT_MS);
-      return complaintProgressSchema.parse(response.body);
+      return parseComplaintProgress(response.body);
     },
 
     async deleteComplaint(complaintId) {

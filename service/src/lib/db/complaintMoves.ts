@@ -1,13 +1,11 @@
 /** The status moves that staff make: in_review, answered with a reply, closed. */
-import { remoteStatusSchema } from '@lajur/core/complaints';
+import { listRemoteSteps } from '@lajur/core/complaints';
 import type { RemoteStatus } from '@lajur/core/complaints';
 import type { Pool } from 'pg';
 import { appendChangeLog } from './changeLog';
 import { SCOPED_COMPLAINTS_SQL } from './complaintInbox';
 import { withTransaction } from './pool';
 import { toStorableText } from './text';
-
-const STATUSES = remoteStatusSchema.options;
 
 export interface ComplaintMove {
   reference: string;
@@ -46,7 +44,7 @@ export function moveComplaint(pool: Pool, move: ComplaintMove): Promise<MoveOutc
     );
     if (!stored) return 'not_found';
 
-    const steps = STATUSES.slice(STATUSES.indexOf(stored.status) + 1, STATUSES.indexOf(move.status) + 1);
+    const steps = listRemoteSteps(stored.status, move.status);
     const isCorrection = stored.status === 'answered' && move.status === 'answered';
     if (steps.length === 0 && !isCorrection) return 'invalid_move';
     const { expectedVersion = stored.version } = move;
