@@ -25,8 +25,8 @@ export const JSON_PROBLEM_MESSAGES = {
     id: 'Tidak ada tepat satu ruas bernama "{name}", jadi garisnya dilewati. Tambahkan nama itu sebagai alias ruasnya, lalu impor lagi. Ruas yang mirip: {suggestions}.',
   },
   line_too_complex: {
-    en: 'The line of {road} has more than {maxPartCount} parts or {maxPointCount} points.',
-    id: 'Garis {road} memiliki lebih dari {maxPartCount} bagian atau {maxPointCount} titik.',
+    en: 'The line of {road} has more than {maxPartCount} parts, {maxPointCount} points, or {maxThinnedCount} points after thinning.',
+    id: 'Garis {road} memiliki lebih dari {maxPartCount} bagian, {maxPointCount} titik, atau {maxThinnedCount} titik setelah disederhanakan.',
   },
   line_direction_unknown: {
     en: 'The line of {road} is left out: the road needs two gates or rest areas with a position to show which way its km rise.',

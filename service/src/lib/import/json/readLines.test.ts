@@ -132,9 +132,14 @@ describe("the ministry's lines", () => {
     });
   });
 
-  it('refuses a road of more than 100 parts', async () => {
-    const plan = await planFeatures([buildFeature(Array(101).fill('0,0 30,0'))]);
-    expect(plan.errors).toMatchObject([{ code: 'line_too_complex' }]);
+  it.each([
+    ['more than 100 parts', Array(101).fill('0,0 30,0')],
+    [
+      'a zigzag that thinning cannot reduce',
+      [Array.from({ length: 20_000 }, (_, index) => [index / 1000, (index % 2) / 10]).join(' ')],
+    ],
+  ])('refuses a road of %s', async (_, parts) => {
+    expect((await planFeatures([buildFeature(parts)])).errors).toMatchObject([{ code: 'line_too_complex' }]);
   });
 });
 

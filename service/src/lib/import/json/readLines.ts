@@ -17,8 +17,27 @@ const MAX_UNCHANGED_OFFSET_KM = 0.06;
 /** A section that never comes this close to the road's known line belongs to another road. */
 const MAX_ROAD_OFFSET_KM = 10;
 const MIN_SUGGESTION_SIMILARITY = 0.5;
-/** Per road. Tracing compares every part with every other. */
-const SURVEY_LIMITS = { maxPartCount: 100, maxPointCount: 100_000 };
+/** Per road. Tracing is quadratic in the parts, and comparing two lines is quadratic in their thinned points. */
+const SURVEY_LIMITS = { maxPartCount: 100, maxPointCount: 100_000, maxThinnedCount: 5_000 };
+/** Douglas-Peucker is quadratic on a zigzag, so it runs on batches of this many segments. */
+const THINNING_BATCH_SIZE = 500;
+
+function thinLine(points: LngLat[]): LngLat[] {
+  const thinnedPoints = points.slice(0, 1);
+  for (let index = 0; index < points.length - 1; index += THINNING_BATCH_SIZE) {
+    const batch = points.slice(index, index + THINNING_BATCH_SIZE + 1);
+    thinnedPoints.push(...simplifyLine(batch, TOLERANCE_KM).slice(1));
+  }
+  return thinnedPoints;
+}
+
+/** Returns null when `parts` exceed `SURVEY_LIMITS`. */
+function buildSections(parts: LngLat[][], guideLine: LngLat[]): LngLat[][] | null {
+  const { maxPartCount, maxPointCount, maxThinnedCount } = SURVEY_LIMITS;
+  if (parts.length > maxPartCount || parts.flat().length > maxPointCount) return null;
+  const sections = traceSections(parts, guideLine).map(thinLine);
+  return sections.flat().length > maxThinnedCount ? null : sections;
+}
 
 function stageLine(
   road: Road,
@@ -59,11 +78,6 @@ function getStarterLine(road: Road, { content }: JsonReadContext): LngLat[] {
 
 function readSurvey(road: Road, features: LineFeature[], context: JsonReadContext): void {
   const item = features[0]?.item;
-  const parts = features.flatMap((feature) => feature.parts);
-  if (parts.length > SURVEY_LIMITS.maxPartCount || parts.flat().length > SURVEY_LIMITS.maxPointCount) {
-    context.addError('line_too_complex', { road: road.name, ...SURVEY_LIMITS }, item);
-    return;
-  }
   const starterLine = getStarterLine(road, context);
   if (getLineLengthKm(starterLine) === 0) {
     context.addWarning('line_direction_unknown', { road: road.name }, item);
@@ -72,10 +86,18 @@ function readSurvey(road: Road, features: LineFeature[], context: JsonReadContex
 
   // The extension gives a direction to the stretches beyond the first and the last gate.
   const guideLine = extendLine(starterLine, road.lengthKm - getLineLengthKm(starterLine));
+  const sections = buildSections(
+    features.flatMap(({ parts }) => parts),
+    guideLine,
+  );
+  if (!sections) {
+    context.addError('line_too_complex', { road: road.name, ...SURVEY_LIMITS }, item);
+    return;
+  }
+
   const line = road.surveyed ? road.geometry.coordinates : starterLine;
   const newSections: LngLat[][] = [];
-  for (const points of traceSections(parts, guideLine)) {
-    const section = simplifyLine(points, TOLERANCE_KM);
+  for (const section of sections) {
     const offsetsKm = listOffsetsKm(section, line);
     const distanceKm = offsetsKm.reduce((left, right) => Math.min(left, right));
     if (distanceKm > MAX_ROAD_OFFSET_KM) {
