@@ -5,14 +5,18 @@ import type { Content } from '@lajur/core/schemas';
 import { READ_TIMEOUT_MS } from '@/constants/timing';
 import { HttpStatusError } from '@/lib/api/contentApi';
 import type { ContentApi } from '@/lib/api/contentApi';
+import { createFakeComplaints } from './fakeComplaints';
+import type { FakeComplaints } from './fakeComplaints';
 
 export interface Fault {
   delayMs?: number;
   isUnreachable?: boolean;
   status?: number;
+  /** The service handles the request, and the caller gets a network error. */
+  isResponseLost?: boolean;
 }
 
-export interface FakeContentService {
+export interface FakeContentService extends Pick<FakeComplaints, 'listComplaints' | 'moveComplaint'> {
   api: ContentApi;
   /** The name of each `api` method called so far, in order. */
   calls: (keyof ContentApi)[];
@@ -22,28 +26,33 @@ export interface FakeContentService {
   setFault(fault: Fault): void;
 }
 
-export function createFakeContentService(initialContent: Content): FakeContentService {
+/** With `autoAdvanceMs`, complaints move through in_review, answered and closed by themselves. */
+export function createFakeContentService(
+  initialContent: Content,
+  { autoAdvanceMs }: { autoAdvanceMs?: number } = {},
+): FakeContentService {
   const calls: FakeContentService['calls'] = [];
   let content = initialContent;
   let etag = String(Math.random());
   let fault: Fault = {};
+  const complaints = createFakeComplaints(() => content, autoAdvanceMs);
 
   async function respond<Result>(method: keyof ContentApi, handle: () => Result): Promise<Result> {
     calls.push(method);
-    const { delayMs = 0, isUnreachable, status } = fault;
+    const { delayMs = 0, isUnreachable, status, isResponseLost } = fault;
     if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, Math.min(delayMs, READ_TIMEOUT_MS)));
     if (delayMs >= READ_TIMEOUT_MS) throw new Error(`Request timed out after ${READ_TIMEOUT_MS} ms`);
     if (isUnreachable) throw new TypeError('Network request failed');
     if (status !== undefined) throw new HttpStatusError(status, null);
-    return handle();
-  }
-
-  function rejectAsNotFound(): never {
-    throw new HttpStatusError(404, null);
+    if (!isResponseLost) return handle();
+    await Promise.allSettled([Promise.resolve().then(handle)]);
+    throw new TypeError('Network connection was lost');
   }
 
   return {
     calls,
+    listComplaints: complaints.listComplaints,
+    moveComplaint: complaints.moveComplaint,
     api: {
       fetchReference: (saved) =>
         respond('fetchReference', () =>
@@ -53,9 +62,11 @@ export function createFakeContentService(initialContent: Content): FakeContentSe
       fetchNews: () => respond('fetchNews', () => content.news),
       fetchForecasts: (roadId) =>
         respond('fetchForecasts', () => content.forecasts.filter((forecast) => forecast.roadId === roadId)),
-      postComplaint: () => respond('postComplaint', rejectAsNotFound),
-      getComplaint: () => respond('getComplaint', rejectAsNotFound),
-      deleteComplaint: () => respond('deleteComplaint', rejectAsNotFound),
+      postComplaint: (submission, photos) =>
+        respond('postComplaint', () => complaints.postComplaint(submission, photos)),
+      getComplaint: (remoteId) => respond('getComplaint', () => complaints.getComplaint(remoteId)),
+      deleteComplaint: (complaintId) =>
+        respond('deleteComplaint', () => complaints.deleteComplaint(complaintId)),
     },
     publish(changes) {
       content = { ...content, ...changes };

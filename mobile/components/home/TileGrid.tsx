@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { ComplaintTileMark } from '@/components/complaints/ComplaintTileMark';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { SECTIONS } from '@/constants/sections';
@@ -44,7 +45,9 @@ export function TileGrid(): ReactElement {
   return (
     <View className="-m-[5px] flex-row flex-wrap">
       {SECTIONS.map((section) => (
-        <Tile key={section.key} section={section} />
+        <Tile key={section.key} section={section}>
+          {section.key === 'complaints' && <ComplaintTileMark />}
+        </Tile>
       ))}
     </View>
   );

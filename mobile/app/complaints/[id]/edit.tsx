@@ -1,0 +1,1 @@
+export { EditComplaintScreen as default } from '@/components/complaints/EditComplaintScreen';

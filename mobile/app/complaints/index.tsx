@@ -1,0 +1,1 @@
+export { ComplaintListScreen as default } from '@/components/complaints/ComplaintListScreen';

@@ -1,0 +1,28 @@
+/** Asks before deleting a complaint, and says what happens to the operator's copy. */
+import type { Complaint } from '@lajur/core/complaints';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { useIsConnected } from '@/lib/hooks/useDeviceState';
+
+interface DeleteSheetProps {
+  complaint: Complaint;
+  onConfirm: () => void;
+  onClose: () => void;
+}
+
+export function DeleteSheet({ complaint, onConfirm, onClose }: DeleteSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const withdrawalKey = useIsConnected() ? 'remote' : 'offline';
+  return (
+    <ConfirmSheet
+      title={t('complaints.deletion.title')}
+      message={t(`complaints.deletion.${complaint.postedRevision === null ? 'local' : withdrawalKey}`)}
+      confirmLabel={t('common.delete')}
+      confirmIcon="trash-can-outline"
+      isDestructive
+      onConfirm={onConfirm}
+      onClose={onClose}
+    />
+  );
+}
