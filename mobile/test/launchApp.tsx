@@ -43,6 +43,6 @@ export async function setAppState(state: AppStateStatus): Promise<void> {
 }
 
 export async function setConnected(device: TestDevice, isConnected: boolean): Promise<void> {
-  act(() => device.setConnected(isConnected));
+  device.setConnected(isConnected);
   await advanceTime();
 }

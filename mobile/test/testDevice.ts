@@ -1,6 +1,7 @@
 /** A simulated phone and content service: the adapters to hand in, and controls for the test. */
 import { readFileSync } from 'node:fs';
 import type { Content } from '@lajur/core/schemas';
+import { act } from '@testing-library/react-native';
 import type { Adapters } from '@/lib/runtime/adapters';
 import { createFakeContentService } from '../../dev/fake/fakeContentService';
 import { createFakeLocation } from './fakeLocation';
@@ -41,11 +42,11 @@ export function createTestDevice(content: Partial<Content> = {}, adapterOverride
     ...adapterOverrides,
   };
 
-  /** Also makes the service unreachable or reachable. Wrap it in `act` while the app is rendered. */
+  /** Also makes the service unreachable or reachable. */
   function setConnected(nextIsConnected: boolean): void {
     isConnected = nextIsConnected;
     service.setFault({ isUnreachable: !isConnected });
-    for (const listener of connectivityListeners) listener(isConnected);
+    for (const listener of connectivityListeners) act(() => listener(isConnected));
   }
 
   return { adapters, service, storage, location, photos, externalApps, setConnected };
