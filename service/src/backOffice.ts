@@ -3,12 +3,12 @@ import { randomBytes } from 'node:crypto';
 import helmet from '@fastify/helmet';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import next from 'next';
+import type { ServiceConfig } from './config';
 import { BASE_PATH } from './lib/basePath';
 
-interface BackOfficeOptions {
+interface BackOfficeOptions extends Pick<ServiceConfig, 'isDevelopment' | 'host' | 'port'> {
   /** The directory that holds `next.config.ts`. */
   directory: string;
-  isDevelopment: boolean;
 }
 
 function createNonceSource(): string {
@@ -17,9 +17,10 @@ function createNonceSource(): string {
 
 export async function backOfficeRoutes(
   scope: FastifyInstance,
-  { directory, isDevelopment }: BackOfficeOptions,
+  { directory, isDevelopment, host, port }: BackOfficeOptions,
 ): Promise<void> {
-  const nextServer = next({ dir: directory, dev: isDevelopment });
+  // Next forwards some actions to itself, with their cookies, and would otherwise assume localhost:3000.
+  const nextServer = next({ dir: directory, dev: isDevelopment, hostname: host, port });
   await nextServer.prepare();
   const handleNextRequest = nextServer.getRequestHandler();
   scope.addHook('onClose', () => nextServer.close());

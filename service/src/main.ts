@@ -3,7 +3,12 @@ import path from 'node:path';
 import { backOfficeRoutes } from './backOffice';
 import { runServer } from './lifecycle';
 
-await runServer(async (server, { isDevelopment }) => {
+await runServer(async (server, { isDevelopment, host, port }) => {
   // This file is one level below the service directory, both as `src/main.ts` and as `dist/main.js`.
-  await server.register(backOfficeRoutes, { directory: path.dirname(import.meta.dirname), isDevelopment });
+  await server.register(backOfficeRoutes, {
+    directory: path.dirname(import.meta.dirname),
+    isDevelopment,
+    host,
+    port,
+  });
 });

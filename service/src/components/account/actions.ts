@@ -1,11 +1,10 @@
 'use server';
 /** Sign-in, sign-out and password change. None of better-auth's HTTP endpoints is mounted. */
 import { headers } from 'next/headers';
-import { redirect } from 'next/navigation';
 import type { ActionFailure, ActionResult } from '@/lib/actions/actionResult';
 import { rejectFields } from '@/lib/actions/rejectFields';
 import { readText } from '@/lib/actions/formData';
-import { runStaffAction, SIGN_IN_PATH } from '@/lib/auth/access';
+import { runStaffAction } from '@/lib/auth/access';
 import { ATTEMPT_WINDOW_MINUTES, runPasswordAttempt } from '@/lib/auth/passwordAttempts';
 import type { AttemptOutcome } from '@/lib/auth/passwordAttempts';
 import { PASSWORD_LENGTH, passwordSchema } from '@/lib/auth/staff';
@@ -40,9 +39,9 @@ export async function signIn(formData: FormData): Promise<ActionResult> {
   return { status: 'success', redirectTo: '/' };
 }
 
+/** Removing the cookie renders the current page again, which then redirects to the sign-in page. */
 export async function signOut(): Promise<void> {
   await getAuth().api.signOut({ headers: await headers() });
-  redirect(SIGN_IN_PATH);
 }
 
 export async function changeOwnPassword(formData: FormData): Promise<ActionResult> {
