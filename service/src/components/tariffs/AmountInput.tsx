@@ -2,6 +2,7 @@
 import { use } from 'react';
 import type { ReactNode } from 'react';
 import { SubmissionContext } from '@/components/forms/submissionContext';
+import { useIsHydrated } from '@/components/forms/useIsHydrated';
 import { Input } from '@/components/ui/Input';
 import { mergeClasses } from '@/lib/classNames';
 import { APPROXIMATE_MARK, getCellKey } from '@/lib/tariffs/matrixCells';
@@ -26,6 +27,7 @@ export function AmountInput({
   label,
 }: AmountInputProps): ReactNode {
   const { fieldErrors } = use(SubmissionContext);
+  const isHydrated = useIsHydrated();
   const key = getCellKey(address);
   const storedText = matrix.cells[key] ?? '';
   const text = edits[key] ?? storedText;
@@ -35,6 +37,7 @@ export function AmountInput({
       aria-invalid={key in fieldErrors}
       inputMode="numeric"
       autoComplete="off"
+      readOnly={!isHydrated}
       value={text}
       placeholder={matrix.inheritedCells[key]}
       onChange={(event) => onEdit(address, event.currentTarget.value)}

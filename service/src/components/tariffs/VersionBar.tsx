@@ -1,10 +1,10 @@
-/** Links to a road's tariff versions. They load a new page, so the browser asks before edits are lost. */
+/** Links to a road's tariff versions. */
 import { Plus } from 'lucide-react';
+import Link from 'next/link';
 import type { ReactNode } from 'react';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import type { Tone } from '@/components/ui/tones';
-import { BASE_PATH } from '@/lib/basePath';
 import { formatCalendarDate } from '@/lib/i18n/dates';
 import { getLanguage } from '@/lib/i18n/server';
 import type { VersionStatus, VersionSummary } from '@/lib/tariffs/tariffVersions';
@@ -41,7 +41,7 @@ export async function VersionBar({ roadId, versions, selectedVersion }: VersionB
           aria-current={version === selectedVersion && 'page'}
         >
           {content}
-        </a>
+        </Link>
       </Button>
     );
   }

@@ -1,5 +1,6 @@
 /** The cells that were typed over a tariff version. They outlive a switch of class and a refused save. */
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { useLeaveWarning } from '@/components/forms/useLeaveWarning';
 import { getCellKey } from '@/lib/tariffs/matrixCells';
 import type { CellAddress, CellTexts } from '@/lib/tariffs/matrixCells';
 import type { TariffMatrix } from '@/lib/tariffs/tariffMatrix';
@@ -12,19 +13,10 @@ interface CellEdits {
   clearEdits: () => void;
 }
 
-function askBeforeLeaving(event: BeforeUnloadEvent): void {
-  event.preventDefault();
-}
-
 export function useCellEdits(matrix: TariffMatrix): CellEdits {
   const [state, setState] = useState<Pick<CellEdits, 'edits' | 'hash'> | null>(null);
   const { edits, hash } = state ?? { edits: {}, hash: matrix.hash };
-  const hasEdits = state !== null;
-
-  useEffect(() => {
-    if (hasEdits) window.addEventListener('beforeunload', askBeforeLeaving);
-    return () => window.removeEventListener('beforeunload', askBeforeLeaving);
-  }, [hasEdits]);
+  useLeaveWarning(state !== null);
 
   function editCells(addresses: CellAddress[], text: string): void {
     const newEdits = Object.fromEntries(addresses.map((address) => [getCellKey(address), text]));

@@ -2,6 +2,7 @@
 import { distance } from 'fastest-levenshtein';
 
 const GENERIC_PREFIX = /^(?:gerbang tol|pintu tol|gt|ruas jalan tol|ruas tol|jalan tol|ruas|tol|pt) /;
+const COMPANY_SUFFIX = /(?: persero)?(?: tbk)?$/;
 const MAX_COMPARED_LENGTH = 200;
 
 export interface Named {
@@ -17,7 +18,11 @@ export function splitWords(text: string): string[] {
 
 /** `GT Pasir Koja` and `PASIRKOJA` give one key. `SS Dawuan` and `JC Dawuan` do not. */
 export function normalizeName(name: string): string {
-  return splitWords(name).join(' ').replace(GENERIC_PREFIX, '').replaceAll(' ', '');
+  return splitWords(name)
+    .join(' ')
+    .replace(GENERIC_PREFIX, '')
+    .replace(COMPANY_SUFFIX, '')
+    .replaceAll(' ', '');
 }
 
 export function toSlug(text: string): string {

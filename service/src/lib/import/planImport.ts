@@ -8,6 +8,7 @@ import { readSources } from './readSources';
 import type { ImportContext } from './staging';
 import { readRecordTable } from './tables/readRecordTable';
 import type { Table } from './tables/table';
+import { checkCoverage } from './tariffs/coverage';
 import { checkPlausibility } from './tariffs/plausibility';
 import { readTariffTable } from './tariffs/readTariffTable';
 import { handleReverseDirections } from './tariffs/reverseDirections';
@@ -40,6 +41,7 @@ export async function planImport(
     await readTables(sources.tables, context);
     for (const jsonSource of sources.jsonSources) readJsonSource(jsonSource, context);
     handleReverseDirections(context);
+    checkCoverage(context);
     await checkPlausibility(context);
   }
   const changes = CONTENT_KINDS.flatMap((kind) => draft.listChanges(kind));

@@ -32,6 +32,7 @@ const ONCE_PER_TABLE: ReadonlySet<ProblemCode> = new Set([
   'effective_date_required',
   'filled_down',
   'gate_on_other_road',
+  'missing_column',
   'own_date_used',
   'own_road_used',
   'read_as_flat',

@@ -19,12 +19,17 @@ function logIssue(log: ProblemLog, issue: z.core.$ZodIssue, fields: object, loca
   const field = String(issue.path[0]);
   const value: unknown = Reflect.get(fields, field);
   const values = { column: toHeading(field), value: String(value) };
-  if (value === undefined || value === null) log.addError(location, 'missing_value', values);
-  else if (issue.code === 'too_big')
+  if (!(field in fields)) {
+    log.addError(location, 'missing_column', { column: values.column });
+  } else if (value === undefined || value === null) {
+    log.addError(location, 'missing_value', values);
+  } else if (issue.code === 'too_big') {
     log.addError(location, 'above_maximum', { ...values, limit: Number(issue.maximum) });
-  else if (issue.code === 'too_small')
+  } else if (issue.code === 'too_small') {
     log.addError(location, 'below_minimum', { ...values, limit: Number(issue.minimum) });
-  else log.addError(location, 'invalid_value', values);
+  } else {
+    log.addError(location, 'invalid_value', values);
+  }
 }
 
 export function stageFields(

@@ -4,7 +4,9 @@ import { tariffSchema } from '@lajur/core/schemas';
 import type { Tariff } from '@lajur/core/schemas';
 import { isAmountInThousands, parseAmount } from '../import/cells/numbers';
 
-export const APPROXIMATE_MARK = '~';
+export const APPROXIMATE_MARK = '≈';
+/** Keyboards have no ≈, so ~ is accepted in its place. */
+const APPROXIMATE_PATTERN = /^\s*[≈~]/;
 
 export type CellAddress = Pick<Tariff, 'fromGateId' | 'toGateId' | 'class'>;
 export type CellAmount = Pick<Tariff, 'amountIdr' | 'approximate'>;
@@ -20,8 +22,8 @@ export function formatCellAmount({ amountIdr, approximate }: CellAmount): string
 }
 
 export function parseCellAmount(text: string): CellAmount | null {
-  const approximate = text.trim().startsWith(APPROXIMATE_MARK);
-  const amountText = text.trim().slice(approximate ? APPROXIMATE_MARK.length : 0);
-  const amountIdr = tariffSchema.shape.amountIdr.safeParse(parseAmount(amountText.trim())).data;
+  const approximate = APPROXIMATE_PATTERN.test(text);
+  const amountText = text.replace(APPROXIMATE_PATTERN, '').trim();
+  const amountIdr = tariffSchema.shape.amountIdr.safeParse(parseAmount(amountText)).data;
   return amountIdr === undefined || isAmountInThousands(amountIdr) ? null : { amountIdr, approximate };
 }

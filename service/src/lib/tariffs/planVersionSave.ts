@@ -48,12 +48,21 @@ function listFilledCells(gates: MatrixGate[], texts: CellTexts): MatrixCell[] {
   );
 }
 
-async function listWarnings(content: Content, tariffs: Tariff[]): Promise<Problem[]> {
+/** Leaves unchanged tariffs out, so that the access check and the warnings concern only the edits. */
+async function planReplacement(
+  content: Content,
+  oldTariffs: Tariff[],
+  newTariffs: Tariff[],
+): Promise<VersionPlan> {
   const draft = new Draft(content);
   const log = new ProblemLog();
-  for (const tariff of tariffs) draft.stageRecord('tariffs', tariff, { file: '' });
+  for (const tariff of newTariffs) draft.stageRecord('tariffs', tariff, { file: '' });
   await checkPlausibility({ draft, log });
-  return log.warnings;
+  const upserts = draft.listChanges('tariffs').map(({ after }) => after);
+  const deletes = oldTariffs
+    .filter((tariff) => !draft.findStaged('tariffs', tariff))
+    .map((tariff) => getRecordKey('tariffs', tariff));
+  return { status: 'ready', changes: { tariffs: { upserts, deletes } }, warnings: log.warnings };
 }
 
 /** A changed `effectiveFrom` moves the whole version to that date. */
@@ -64,25 +73,21 @@ export async function planVersionSave(submission: VersionSubmission, content: Co
   if (effectiveFrom !== originalDate && listVersionTariffs(content, road, effectiveFrom).length)
     return { status: 'date_taken' };
 
-  const upserts: Tariff[] = [];
+  const tariffs: Tariff[] = [];
   const invalidCells: MatrixCell[] = [];
   for (const cell of listFilledCells(matrix.gates, { ...matrix.cells, ...submission.edits })) {
     const { fromGateId, toGateId } = cell;
     const roadId = road.fareGroup ? cell.from.roadId : road.id;
     const amount = parseCellAmount(cell.text);
-    if (amount) upserts.push({ roadId, fromGateId, toGateId, class: cell.class, effectiveFrom, ...amount });
+    if (amount) tariffs.push({ roadId, fromGateId, toGateId, class: cell.class, effectiveFrom, ...amount });
     else invalidCells.push(cell);
   }
   if (invalidCells.length) return { status: 'invalid_cells', cells: invalidCells };
-  if (!upserts.length) return { status: 'empty' };
+  if (!tariffs.length) return { status: 'empty' };
 
-  // The store ignores the removal of a key that is also upserted.
-  const deletes = listVersionTariffs(content, road, originalDate ?? effectiveFrom).map((tariff) =>
-    getRecordKey('tariffs', tariff),
+  return planReplacement(
+    content,
+    originalDate ? listVersionTariffs(content, road, originalDate) : [],
+    tariffs,
   );
-  return {
-    status: 'ready',
-    changes: { tariffs: { upserts, deletes } },
-    warnings: await listWarnings(content, upserts),
-  };
 }

@@ -1,16 +1,17 @@
 /** How complete and how recent each road's tariffs are. */
+import { setImmediate } from 'node:timers/promises';
 import { quoteFare } from '@lajur/core/fares';
 import { toZonedDate } from '@lajur/core/formats';
 import { groupBy } from '@lajur/core/network';
 import type { TollNetwork } from '@lajur/core/network';
 import type { Content, Gate, Road } from '@lajur/core/schemas';
 import { subYears } from 'date-fns';
-import { setImmediate } from 'node:timers/promises';
 import { listGroupRoads } from '../import/tariffs/flatTariffs';
+import { getPairKey } from '../import/tariffs/tariffHistory';
 import { getTollNetwork, listTripGates } from './tariffMatrix';
 import { listRoadTariffs, listVersions, selectEffectiveTariffs } from './tariffVersions';
 
-/** The law has tariffs reviewed every two years. */
+/** Tariffs are revised every two years. */
 const REVIEW_INTERVAL_YEARS = 2;
 
 export interface TariffStatus {
@@ -61,8 +62,7 @@ export async function listTariffStatuses(
       nextDate: listVersions(road, tariffs, nowMs).findLast(({ status }) => status === 'future')
         ?.effectiveFrom,
       outdatedDate: dates.find((date) => date < reviewDate),
-      approximatePairCount: groupBy(approximate, ({ fromGateId, toGateId }) => `${fromGateId} ${toGateId}`)
-        .size,
+      approximatePairCount: groupBy(approximate, getPairKey).size,
       unpricedPairCount: listUnpricedPairs(getTollNetwork(content), road, nowMs).length,
     });
     // This process also serves the public reads.

@@ -4,7 +4,8 @@ import Papa from 'papaparse';
 export type CsvValue = string | number | boolean | null | undefined;
 
 // Text that already has apostrophes before a formula character gets one more, so unescaping is exact.
-const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
+// A lone dash of any length is escaped too, because the importer reads it as an empty cell.
+const FORMULA_PATTERN = /^'*(?:[=+\-@\t\r]|[–—]$)/;
 
 /** The byte-order mark makes Excel read the file as UTF-8. Numbers are not escaped. */
 export function formatCsv(headings: readonly string[], rows: readonly CsvValue[][], delimiter = ','): string {

@@ -71,7 +71,10 @@ test("reads a time without a zone in the road's time zone", async () => {
 test('resolves references to later files and rows', async () => {
   const plan = await planFiles([
     toImportFile('a.csv', 'id,road,name,km,system,links\ng1,Baru,Satu,0,open,g2\ng2,coast,Dua,5,closed,'),
-    toImportFile('b.csv', 'id,name,operator,status,length_km\nnew,Baru,PT Alpha Tol,operating,5'),
+    toImportFile(
+      'b.csv',
+      'id,name,operator,status,length_km\nnew,Baru,PT Alpha Tol (Persero) Tbk,operating,5',
+    ),
   ]);
   expect(plan.changes[1].after).toMatchObject({ id: 'g1', roadId: 'new', links: ['g2'] });
 });
@@ -80,7 +83,8 @@ test.each([
   ['invalid_phone', ['id,call_centre,complaints_enabled', 'alpha,2607600600,true']],
   ['invalid_choice', ['id,system', 'coast-0,hybrid']],
   ['above_maximum', ['id,lat,system', 'coast-0,107.5,closed']],
-  ['missing_value', ['id,road_id,name,system', 'g1,coast,Baru,closed']],
+  ['missing_value', ['id,km,system', 'coast-0,,closed']],
+  ['missing_column', ['id,road_id,name,system', 'g1,coast,Baru,closed']],
   ['invalid_url', ['title,url,published_at', 'Berita,javascript:alert(1),2026-03-20']],
   ['conflicting_row', ['id,system', 'coast-0,open', 'coast-0,closed']],
 ])('reports %s', async (code, lines) => {

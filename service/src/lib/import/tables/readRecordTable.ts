@@ -15,8 +15,12 @@ import type { TableRow } from './tableRow';
 
 type Fields = Record<string, unknown>;
 
+function getEmptyFields(columns: Column[]): Fields {
+  return Object.fromEntries(columns.map(({ field, emptyValue }) => [field, emptyValue]));
+}
+
 function getNewRecordFields(kind: ContentKind, nowMs: number): Fields {
-  const fields = Object.fromEntries(COLUMNS[kind].map(({ field, emptyValue }) => [field, emptyValue]));
+  const fields = getEmptyFields(COLUMNS[kind].filter(({ emptyValue }) => emptyValue !== undefined));
   if (kind !== 'roads') return fields;
   return {
     ...fields,
@@ -66,7 +70,7 @@ export async function readRecordTable(
       );
     }
     if (Object.values(fields).includes(null)) return null;
-    return { ...Object.fromEntries(columns.map(({ field, emptyValue }) => [field, emptyValue])), ...fields };
+    return { ...getEmptyFields(columns), ...fields };
   }
 
   await forEachInBatches(table.rows, (row) => {

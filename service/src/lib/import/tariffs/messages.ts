@@ -64,6 +64,10 @@ export const TARIFF_PROBLEM_MESSAGES = {
     en: '{trip} has no new amount for class {class}, so the earlier amount still applies there.',
     id: '{trip} tidak memiliki tarif baru untuk Gol. {class}, jadi tarif sebelumnya tetap berlaku.',
   },
+  pairs_left_out: {
+    en: '{road}: gate pairs that are not in this version and keep their earlier tariff: {count}.',
+    id: '{road}: {count} pasangan gerbang tidak ada dalam versi ini dan tetap memakai tarif sebelumnya.',
+  },
   one_direction: {
     en: '{road}: gate pairs given in one direction only: {count}. The opposite direction stays as it is, unless you choose same both ways (--same-both-ways).',
     id: '{road}: {count} pasangan gerbang hanya diberikan satu arah. Arah sebaliknya tidak berubah, kecuali Anda memilih sama dua arah (--same-both-ways).',

@@ -5,7 +5,9 @@ import { formatProblem } from '../problemMessages';
 async function listWarnings(rows: string[], tariffs = [buildTariff()]) {
   const options = { road: 'coast', effectiveFrom: '2026-03-20', sameBothWays: false };
   const plan = await planCsv(['asal,tujuan,gol_I,gol_II', ...rows], options, { tariffs });
-  return plan.warnings.map((warning) => formatProblem(warning, 'en'));
+  return plan.warnings
+    .filter(({ code }) => code !== 'pairs_left_out')
+    .map((warning) => formatProblem(warning, 'en'));
 }
 
 test('accepts a rise of exactly 50%', async () => {

@@ -8,7 +8,7 @@ import { forEachInBatches } from '../../batches';
 import { buildContent } from '../draft';
 import type { ImportContext } from '../staging';
 import type { PlannedChange, ProblemValues } from '../types';
-import { buildTariffHistory } from './tariffHistory';
+import { buildTariffHistory, getPairKey } from './tariffHistory';
 import type { TariffHistory } from './tariffHistory';
 
 const MAX_CHANGE_RATIO = 0.5;
@@ -110,7 +110,7 @@ export async function checkPlausibility({ draft, log }: Pick<ImportContext, 'dra
     for (const [code, check] of CHECKS) {
       const values = check(change, lookups);
       if (!values) continue;
-      const key = `${code} ${after.fromGateId} ${after.toGateId} ${after.effectiveFrom}`;
+      const key = `${code} ${getPairKey(after)} ${after.effectiveFrom}`;
       if (reportedKeys.has(key)) continue;
       reportedKeys.add(key);
       const trip = formatTrip(after, network);

@@ -2,6 +2,7 @@
 import { groupBy } from '@lajur/core/network';
 import type { Tariff } from '@lajur/core/schemas';
 import type { ImportContext } from '../staging';
+import { getPairKey } from './tariffHistory';
 
 function reverseTariff(tariff: Tariff): Tariff {
   return { ...tariff, fromGateId: tariff.toGateId, toGateId: tariff.fromGateId };
@@ -17,7 +18,7 @@ export function handleReverseDirections({ draft, log, options }: ImportContext):
     return;
   }
   for (const [roadId, changes] of groupBy(oneWay, ({ after }) => after.roadId)) {
-    const count = new Set(changes.map(({ after }) => `${after.fromGateId} ${after.toGateId}`)).size;
+    const count = new Set(changes.map(({ after }) => getPairKey(after))).size;
     const road = draft.getRecord('roads', roadId)?.name ?? roadId;
     if (changes[0]) log.addWarning(changes[0].location, 'one_direction', { road, count });
   }

@@ -11,8 +11,12 @@ export interface TariffHistory {
   findPrevious(query: TariffQuery): Tariff | undefined;
 }
 
+export function getPairKey({ fromGateId, toGateId }: TariffQuery): string {
+  return `${fromGateId} ${toGateId}`;
+}
+
 function getSeriesKey(query: TariffQuery): string {
-  return `${query.fromGateId} ${query.toGateId} ${query.class}`;
+  return `${getPairKey(query)} ${query.class}`;
 }
 
 export function buildTariffHistory(tariffs: readonly Tariff[]): TariffHistory {
