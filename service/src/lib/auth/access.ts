@@ -3,6 +3,7 @@ import { cookies } from 'next/headers';
 import { notFound, redirect } from 'next/navigation';
 import { cache } from 'react';
 import type { ActionResult } from '../actions/actionResult';
+import { BASE_PATH } from '../basePath';
 import { publishContent } from '../db/publish';
 import type { PublishResult } from '../db/publishTypes';
 import { commonMessages } from '../i18n/commonMessages';
@@ -13,7 +14,7 @@ import type { RecordAddress } from './scope';
 import type { Staff } from './staff';
 import { findStaff } from './staffStore';
 
-export const SIGN_IN_PATH = '/sign-in';
+const SIGN_IN_PATH = '/sign-in';
 
 /** Thrown inside `runStaffAction`, which turns it into a `forbidden` result. */
 export class AccessDeniedError extends Error {}
@@ -27,9 +28,14 @@ export const findSignedInStaff = cache(async (): Promise<Staff | null> => {
   return staff && !staff.isDisabled ? staff : null;
 });
 
-/** For pages and route handlers. */
+/** For pages. */
 export async function requireStaff(): Promise<Staff> {
   return (await findSignedInStaff()) ?? redirect(SIGN_IN_PATH);
+}
+
+/** For route handlers, where `redirect` does not add the base path. */
+export async function requireStaffForDownload(): Promise<Staff> {
+  return (await findSignedInStaff()) ?? redirect(`${BASE_PATH}${SIGN_IN_PATH}`);
 }
 
 export async function requireAdministrator(): Promise<Staff> {

@@ -4,7 +4,7 @@ import type { NextRequest } from 'next/server';
 import { formatComplaintCsv } from '@/components/complaints/complaintCsv';
 import { countInView, getInboxView, toInboxFilter } from '@/components/complaints/inboxViews';
 import { complaintMessages } from '@/components/complaints/messages';
-import { requireStaff } from '@/lib/auth/access';
+import { requireStaffForDownload } from '@/lib/auth/access';
 import { countComplaints, listComplaints } from '@/lib/db/complaintInbox';
 import { getLanguage } from '@/lib/i18n/server';
 import { getPool } from '@/lib/runtime';
@@ -13,7 +13,7 @@ import { readQuery } from '@/lib/searchParams';
 const MAX_ROW_COUNT = 20_000;
 
 export async function GET(request: NextRequest): Promise<Response> {
-  const staff = await requireStaff();
+  const staff = await requireStaffForDownload();
   const language = await getLanguage();
   const text = complaintMessages[language];
   const query = await readQuery(Promise.resolve(Object.fromEntries(request.nextUrl.searchParams)));
