@@ -135,7 +135,7 @@ function findViaRoad(route: Route, otherRoute: Route): Road | undefined {
   return route.legs[scores.indexOf(Math.max(...scores))]?.road;
 }
 
-/** Returns the roads that tell `route` apart from the `routes` before it, and the first route from the second. */
+/** Returns the roads that tell `route`, one of `routes`, from those before it; for the first, from the second. */
 export function listViaRoads(route: Route, routes: readonly Route[]): Road[] {
   const index = routes.indexOf(route);
   const viaRoads = new Set<Road>();

@@ -10,7 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { openTripScreen } from '@/lib/trips/tripParams';
 import type { PricedTrip } from '@/lib/trips/tripParams';
-import { useRouteForecasts } from '@/lib/trips/useRouteForecasts';
+import { usePrefetchForecasts } from '@/lib/trips/usePrefetchForecasts';
 import { FareActions } from './FareActions';
 import { ClosureNotices, FareChangeNotices, MissingTariffNotices } from './FareNotices';
 import { GatesCard } from './GatesCard';
@@ -21,7 +21,7 @@ import { TripScreen } from './TripScreen';
 
 function FareResult({ trip, fare }: PricedTrip): ReactElement {
   const { t } = useTranslation();
-  useRouteForecasts(fare.route);
+  usePrefetchForecasts(fare.route);
   const hasRouteChanged = trip.roadIds.length > 0 && !hasRoadIds(fare.route, trip.roadIds);
   return (
     <ScrollBody>

@@ -2,7 +2,7 @@
 import { listNetworkNames, UNNAMED_NETWORK } from '@lajur/core/fares';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { GroupLabel } from '@/components/ui/GroupLabel';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
@@ -19,17 +19,19 @@ export function NetworkSelector({ value, onChange }: NetworkSelectorProps): Reac
   return (
     <View className="-mt-3 gap-3">
       <GroupLabel label={t('fare.network')} />
-      <View role="radiogroup" aria-label={t('fare.network')} className="flex-row flex-wrap gap-2">
-        {networkNames.map((networkName) => (
-          <Chip
-            key={networkName}
-            role="radio"
-            label={networkName === UNNAMED_NETWORK ? t('fare.unnamedNetwork') : networkName}
-            isSelected={networkName === value}
-            onPress={() => onChange(networkName)}
-          />
-        ))}
-      </View>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-4">
+        <View role="radiogroup" aria-label={t('fare.network')} className="flex-row gap-2 px-4">
+          {networkNames.map((networkName) => (
+            <Chip
+              key={networkName}
+              role="radio"
+              label={networkName === UNNAMED_NETWORK ? t('fare.unnamedNetwork') : networkName}
+              isSelected={networkName === value}
+              onPress={() => onChange(networkName)}
+            />
+          ))}
+        </View>
+      </ScrollView>
     </View>
   );
 }

@@ -25,19 +25,23 @@ function SectionRow({
   const { road, fromGate, toGate } = section.leg;
   const price = section.prices[vehicleClass];
   const year = price?.effectiveFrom?.slice(0, 4);
-  const gatePair = formatGatePair(fromGate, toGate);
   return (
     <ListRow
       title={road.name}
-      subtitle={year ? `${gatePair} · ${t('fare.tariffYear', { year })}` : gatePair}
+      subtitle={formatGatePair(fromGate, toGate)}
       hasDivider
       trailing={
-        <View className="items-end gap-1">
+        <View className="items-end">
           {price && !year ? (
             <Text tone="muted">{t('fare.included')}</Text>
           ) : (
             <Amount amountIdr={price?.amountIdr ?? null} />
           )}
+          {year ? (
+            <Text variant="caption" tone="muted">
+              {t('fare.tariffYear', { year })}
+            </Text>
+          ) : null}
           {price?.approximate && <Badge label={t('fare.approximate')} tone="caution" />}
         </View>
       }

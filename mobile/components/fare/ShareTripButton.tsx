@@ -1,5 +1,4 @@
 /** Hands the trip, as text with a link, to the system's share sheet. */
-import { findRoute, hasRoadIds } from '@lajur/core/fares';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
@@ -8,7 +7,7 @@ import { useLanguage } from '@/lib/i18n/LanguageProvider';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 import { useAdapters } from '@/lib/runtime/context';
 import type { PricedTrip } from '@/lib/trips/tripParams';
-import { formatShareText } from '@/lib/trips/tripText';
+import { formatShareText } from '@/lib/trips/shareText';
 
 export function ShareTripButton({ trip, fare }: PricedTrip): ReactElement {
   const { t } = useTranslation();
@@ -17,11 +16,8 @@ export function ShareTripButton({ trip, fare }: PricedTrip): ReactElement {
   const { externalApps } = useAdapters();
 
   function shareTrip(): void {
-    // The shortest route is the default, so its link needs no list of roads.
-    const shortest = findRoute(network, { ...trip, roadIds: [] });
-    const roadIds = shortest && hasRoadIds(shortest, fare.route.roadIds) ? [] : fare.route.roadIds;
     externalApps
-      .shareText(formatShareText({ ...trip, roadIds }, fare, t, language))
+      .shareText(formatShareText(network, { trip, fare }, t, language))
       .catch(() => showToast(t('fare.shareFailed'), 'warning'));
   }
 

@@ -22,7 +22,7 @@ export function TotalsCard({ trip, fare }: PricedTrip): ReactElement {
   const distance = formatDistance(fare.route.distanceKm, useLanguage());
   const displayClass = getDisplayClass(trip);
   return (
-    <Card>
+    <Card testID="fare-totals">
       <CardTitle icon="cash" title={t('fare.estimate')}>
         <Badge label={`${t('fare.sectionCount', { count: fare.sections.length })} · ${distance}`} />
       </CardTitle>

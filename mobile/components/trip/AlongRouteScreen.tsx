@@ -21,6 +21,7 @@ import type { PricedTrip } from '@/lib/trips/tripParams';
 import { BalanceCard } from './BalanceCard';
 import { EnergyGapsCard } from './EnergyGapsCard';
 import { LegCard } from './LegCard';
+import { RouteWeatherCredit } from './RouteWeatherCredit';
 
 function ReportSummary({
   liveFeed,
@@ -74,6 +75,7 @@ function TripSheetList({ trip, fare }: PricedTrip): ReactElement {
           {hasNoMatch && <Notice message={t('trip.noMatchingStop')} />}
         </View>
       }
+      ListFooterComponent={<RouteWeatherCredit route={fare.route} />}
     />
   );
 }

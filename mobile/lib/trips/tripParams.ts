@@ -39,8 +39,9 @@ export function openTripScreen(pathname: '/trip' | '/along-route' | '/route-map'
   router.navigate({ pathname, params: toTripParams(trip) });
 }
 
+/** Commas are legal in a query, and read better than `%2C` in a chat. */
 export function toTripUrl(trip: Trip): string {
-  return `lajur://trip?${new URLSearchParams(toTripParams(trip))}`;
+  return `lajur://trip?${new URLSearchParams(toTripParams(trip))}`.replaceAll('%2C', ',');
 }
 
 /** Returns the class to show where there is room for only one. */

@@ -80,6 +80,6 @@ export function formatFareText(fares: readonly RouteFare[]): string {
 export function describeMissingFare(quote: FareQuote): string {
   const reason = quote.route
     ? `No tariff is published for ${listUnpricedSections(quote.sections, 'I').map(describeSection).join('; ')}.`
-    : 'No open toll road connects the two gates.';
+    : 'The published network has no route between the two gates.';
   return `No fare found for this pair. ${reason}`;
 }
