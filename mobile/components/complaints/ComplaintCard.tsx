@@ -19,7 +19,7 @@ export function ComplaintCard({ complaint }: { complaint: Complaint }): ReactEle
       role="button"
       testID="complaint-card"
       onPress={() => router.navigate(`/complaints/${localId}`)}
-      className="mb-3 rounded-card bg-card active:bg-raised"
+      className="rounded-card bg-card active:bg-raised"
     >
       <ComplaintHeading complaint={complaint} />
       <View className="gap-1.5 px-4 pb-3">

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
+import { CardGap } from '@/components/ui/CardGap';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { OfflineStrip } from '@/components/ui/OfflineStrip';
 import { PlaceholderRows } from '@/components/ui/PlaceholderRows';
@@ -60,8 +61,13 @@ export function ComplaintListScreen(): ReactElement {
         keyExtractor={(complaint) => complaint.localId}
         renderItem={renderComplaint}
         maintainVisibleContentPosition={{ disabled: true }}
+        ItemSeparatorComponent={CardGap}
         ListEmptyComponent={EmptyList}
-        ListFooterComponent={<UnreadableRecordsNotice store={store} />}
+        ListFooterComponent={
+          <View className="pt-3">
+            <UnreadableRecordsNotice store={store} />
+          </View>
+        }
       />
       {complaints.length > 0 && (
         <View className="border-t border-line bg-bar px-4 pt-3" style={{ paddingBottom: bottom + GUTTER }}>

@@ -18,7 +18,7 @@ export function DeleteSheet({ complaint, onConfirm, onClose }: DeleteSheetProps)
     <ConfirmSheet
       title={t('complaints.deletion.title')}
       message={t(`complaints.deletion.${complaint.postedRevision === null ? 'local' : withdrawalKey}`)}
-      confirmLabel={t('common.delete')}
+      confirmLabel={t('complaints.deletion.confirm')}
       confirmIcon="trash-can-outline"
       isDestructive
       onConfirm={onConfirm}

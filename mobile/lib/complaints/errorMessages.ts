@@ -10,7 +10,7 @@ function isKeyOf<Messages extends object>(messages: Messages, key: string): key 
 
 /** Prefers the text for `code`, then that for `field`. A newer service may send a code that has neither. */
 export function describeFieldError(t: TFunction, field: string, code: string): string {
-  const key = [code, field].find((candidate) => isKeyOf(complaintForm.id.errors, candidate)) ?? 'invalid';
+  const key = [code, field].find((candidate) => isKeyOf(complaintForm.id.errors, candidate)) ?? 'unknown';
   return t(`complaintForm.errors.${key}`, COMPLAINT_LIMITS);
 }
 

@@ -67,6 +67,7 @@ export const complaints = defineMessages({
     },
     deletion: {
       title: 'Hapus pengaduan ini?',
+      confirm: 'Hapus pengaduan',
       local: 'Tulisan dan fotonya dihapus dari ponsel ini, dan tidak bisa dikembalikan.',
       remote:
         'Pengaduan dihapus dari ponsel ini dan ditarik dari operator, beserta foto dan nomor telepon Anda.',
@@ -151,6 +152,7 @@ export const complaints = defineMessages({
     },
     deletion: {
       title: 'Delete this complaint?',
+      confirm: 'Delete complaint',
       local: 'Its text and photos are removed from this phone. This cannot be undone.',
       remote:
         'It is removed from this phone and withdrawn from the operator, with your photos and phone number.',
