@@ -7,13 +7,13 @@ const POINTER_OFFSET_PX = PIN_SIZE_PX / 2 - 1;
 
 /** Gates stand above the road and rest areas hang below it, so neither hides the other or the line. */
 export const PIN_PLACEMENTS = {
+  driver: { offsetYPx: 0, zIndex: 1 },
   halo: { offsetYPx: 0, zIndex: 1 },
   gate: { offsetYPx: -POINTER_OFFSET_PX, zIndex: 2 },
   restArea: { offsetYPx: POINTER_OFFSET_PX, zIndex: 3 },
   incident: { offsetYPx: 0, zIndex: 4 },
   entry: { offsetYPx: -POINTER_OFFSET_PX, zIndex: 5 },
   exit: { offsetYPx: -POINTER_OFFSET_PX, zIndex: 5 },
-  driver: { offsetYPx: 0, zIndex: 6 },
 } satisfies Record<PinKind | 'halo' | 'driver', unknown>;
 
 export const GROUPED_PIN_KINDS = ['gate', 'restArea', 'incident'] as const;

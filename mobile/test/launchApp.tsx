@@ -6,6 +6,8 @@ import { AppState } from 'react-native';
 import type { AppStateStatus } from 'react-native';
 import { dismissCallPrompt } from '@/lib/feedback/callPrompt';
 import { hideToast } from '@/lib/feedback/toast';
+import { useTravelChoiceStore } from '@/lib/location/useWhereabouts';
+import { useLayerStore } from '@/lib/map/layerStore';
 import { RuntimeProvider } from '@/lib/runtime/RuntimeProvider';
 import type { TestDevice } from './testDevice';
 
@@ -24,6 +26,7 @@ export async function launchApp(device: TestDevice, url = '/', languageCode = 'e
   });
   dismissCallPrompt();
   hideToast();
+  for (const store of [useLayerStore, useTravelChoiceStore]) store.setState(store.getInitialState());
   renderRouter(`${__dirname}/../app`, {
     initialUrl: url,
     wrapper: ({ children }) => <RuntimeProvider adapters={device.adapters}>{children}</RuntimeProvider>,

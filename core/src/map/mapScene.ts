@@ -10,7 +10,7 @@ import { getDegreesPerPixel, getZoom, padBounds } from './viewport';
 import type { Viewport } from './viewport';
 
 export const MAX_PIN_COUNT = 150;
-const CELL_SIZE_PX = 52;
+const CELL_SIZE_PX = 68;
 const LINE_STEP_PX = 8;
 /** From this zoom pins are not grouped, so that sites at one position can be reached. */
 const UNGROUPED_ZOOM = 14;

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
-import { frameBounds, getZoom } from './viewport';
+import { getBoundsCentre } from '../geo';
+import { frameBounds, getBusiestBounds, getZoom } from './viewport';
 
 const frame = { widthPx: 400, heightPx: 800, topInsetPx: 100, bottomInsetPx: 300 };
 
@@ -16,4 +17,16 @@ it('frames a single point at street level', () => {
 
 it('reads bounds that cross the antimeridian as the widest zoom', () => {
   expect(getZoom({ bounds: { west: 100, east: -170, south: -60, north: 60 }, widthPx: 400 })).toBe(0);
+});
+
+it('centres the busiest region on the crowd and not between it and an outlier', () => {
+  const sites = [
+    { lat: 3.6, lng: 98.7 },
+    { lat: -6.1, lng: 106.7 },
+    { lat: -6.3, lng: 106.9 },
+  ];
+  expect(getBoundsCentre(getBusiestBounds(sites))).toEqual({
+    lat: expect.closeTo(-6.2),
+    lng: expect.closeTo(106.8),
+  });
 });

@@ -1,6 +1,8 @@
 /** The visible part of the map and its zoom level. */
-import { clamp, getBoundsCentre } from '../geo';
+import { clamp, getBounds, getBoundsAround, getBoundsCentre, toLngLat } from '../geo';
 import type { Bounds } from '../geo';
+import { groupBy } from '../network';
+import type { Position } from '../schemas';
 
 export interface Viewport {
   bounds: Bounds;
@@ -21,6 +23,7 @@ const FRAME_PADDING_PX = 36;
 const MAX_FRAMING_ZOOM = 14.5;
 const TILE_SIZE_PX = 256;
 const MAX_ZOOM = 20;
+const REGION_RADIUS_KM = 50;
 
 /** Returns the web map zoom level, rounded down to a half so that a pan keeps the same lines and groups. */
 export function getZoom({ bounds, widthPx }: Viewport): number {
@@ -67,4 +70,12 @@ export function frameBounds(
     east: lng + halfWidth,
     north: centreLat + halfHeight,
   };
+}
+
+/** Returns the region around the square degree with the most `sites`, or null when there are none. */
+export function getBusiestBounds(sites: readonly Position[]): Bounds | null {
+  const cells = [...groupBy(sites, ({ lat, lng }) => Math.round(lat) * 360 + Math.round(lng)).values()];
+  const busiestSites = cells.reduce((busiest, cell) => (cell.length > busiest.length ? cell : busiest), []);
+  const bounds = getBounds(busiestSites.map(toLngLat));
+  return bounds && getBoundsAround(getBoundsCentre(bounds), REGION_RADIUS_KM);
 }

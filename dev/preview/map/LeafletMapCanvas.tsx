@@ -60,6 +60,7 @@ export function LeafletMapCanvas({ ref, ...props }: MapCanvasProps): ReactElemen
     <div
       ref={attachMap}
       data-testid="map-canvas"
+      inert={!onBoundsChange}
       style={{ position: 'absolute', inset: 0, zIndex: 0, background: colors.sea }}
     >
       {map && lines.map((line) => <LeafletLine key={line.id} {...line} map={map} onPress={onLinePress} />)}

@@ -1,4 +1,5 @@
-/** Lays the round buttons (`children`) and the card over the bottom of a map. */
+/** Lays the header, the round buttons (`children`) and the card over a map, in one column so that none overlap. */
+import { clsx } from 'clsx';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -6,11 +7,13 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 
 interface MapOverlayProps {
+  header: ReactNode;
   card: ReactNode;
   onCloseCard?: () => void;
 }
 
 export function MapOverlay({
+  header,
   card,
   onCloseCard,
   children,
@@ -18,9 +21,10 @@ export function MapOverlay({
   const { t } = useTranslation();
   return (
     // The bottom padding leaves the map provider's logo and legal link uncovered, as their terms require.
-    <View className="absolute inset-0 justify-end gap-3 px-4 pb-9" pointerEvents="box-none">
-      <View className="flex-row-reverse items-end justify-between" pointerEvents="box-none">
-        <View className="gap-3" pointerEvents="box-none">
+    <View className="absolute inset-0 gap-3 pb-9" pointerEvents="box-none">
+      {header}
+      <View className="mt-auto flex-row-reverse items-end justify-between px-4" pointerEvents="box-none">
+        <View className={clsx('gap-3', Boolean(card) && 'flex-row')} pointerEvents="box-none">
           {children}
         </View>
         {onCloseCard && (
@@ -34,7 +38,11 @@ export function MapOverlay({
         )}
       </View>
       {card ? (
-        <View testID="map-card" aria-live="polite" className="max-h-[45%] rounded-card bg-card shadow-md">
+        <View
+          testID="map-card"
+          aria-live="polite"
+          className="mx-4 max-h-[45%] shrink rounded-card bg-card shadow-md"
+        >
           <Card className="shrink">
             <ScrollView alwaysBounceVertical={false}>{card}</ScrollView>
           </Card>

@@ -18,14 +18,17 @@ import { MapOverlay } from './MapOverlay';
 import { SelectionSummary } from './SelectionSummary';
 
 /** Framing keeps its target above this strip, where the card appears. */
-const CARD_INSET_PX = 170;
+const CARD_INSET_PX = 240;
 const DRIVER_VIEW_RADIUS_KM = 8;
 
 export interface MapContent {
   layers: readonly PinLayer[];
   highlight?: MapHighlight;
+  /** The first view, when it is not the one that the reset button shows. */
+  openingBounds?: Bounds | null;
   /** The card's content while nothing is selected. */
   summary?: ReactNode;
+  header?: ReactNode;
   extraButton?: ReactNode;
 }
 
@@ -44,7 +47,7 @@ function isOnMap(selection: MapSelection, layers: readonly PinLayer[]): boolean 
 }
 
 export function MapSurface(props: MapSurfaceProps): ReactElement {
-  const { MapCanvas, homeBounds, layers, highlight, summary, extraButton } = props;
+  const { MapCanvas, homeBounds, openingBounds, layers, highlight, summary, header, extraButton } = props;
   const frame = { ...props.frame, bottomInsetPx: CARD_INSET_PX };
   const { widthPx } = props.frame;
   const { t } = useTranslation();
@@ -53,7 +56,7 @@ export function MapSurface(props: MapSurfaceProps): ReactElement {
   const themeName = useThemeName();
   const location = useDeviceLocation();
   const canvasRef = useRef<MapCanvasHandle>(null);
-  const [bounds, setBounds] = useState(() => frameBounds(homeBounds, frame));
+  const [bounds, setBounds] = useState(() => frameBounds(openingBounds ?? homeBounds, frame));
   const [lastSelection, setSelection] = useState<MapSelection | null>(null);
   const selection = lastSelection && isOnMap(lastSelection, layers) ? lastSelection : null;
   const scene = useMemo(
@@ -98,6 +101,7 @@ export function MapSurface(props: MapSurfaceProps): ReactElement {
         onPinPress={handlePinPress}
       />
       <MapOverlay
+        header={header}
         card={selection ? <SelectionSummary selection={selection} location={location} /> : summary}
         onCloseCard={selection ? () => setSelection(null) : undefined}
       >

@@ -1,6 +1,6 @@
 /** The whole network on a full-screen map, under its layer chips and legend. */
 import { getRoadsBounds } from '@lajur/core/geo';
-import { getIncidentSites, getPlazaSites } from '@lajur/core/map';
+import { getBusiestBounds, getIncidentSites, getPlazaSites } from '@lajur/core/map';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
@@ -28,6 +28,7 @@ export function NetworkMap(): ReactElement {
   const liveItems = useLiveItems();
   const isShown = useLayerStore();
   const homeBounds = useMemo(() => getRoadsBounds(network.roads), [network]);
+  const openingBounds = useMemo(() => getBusiestBounds(getPlazaSites(network)), [network]);
   const layers = useMemo(
     (): SwitchableLayer[] => [
       { kind: 'gate', sites: getPlazaSites(network) },
@@ -39,27 +40,28 @@ export function NetworkMap(): ReactElement {
   const shownLayers = useMemo(() => layers.filter(({ kind }) => isShown[kind]), [layers, isShown]);
 
   return (
-    <>
-      <TollMap
-        homeBounds={homeBounds ?? INDONESIA_BOUNDS}
-        layers={shownLayers}
-        topInsetPx={top + CONTROLS_HEIGHT_PX}
-        extraButton={
-          <IconButton
-            variant="floating"
-            icon="format-list-bulleted"
-            label={t('roads.listTitle')}
-            onPress={() => router.push('/roads')}
-          />
-        }
-      />
-      <View className="absolute inset-x-0" style={{ top }} pointerEvents="box-none">
-        <OfflineStrip state={reference} />
-        <View className="gap-2 pt-3" pointerEvents="box-none">
+    <TollMap
+      homeBounds={homeBounds ?? INDONESIA_BOUNDS}
+      openingBounds={openingBounds}
+      layers={shownLayers}
+      topInsetPx={top + CONTROLS_HEIGHT_PX}
+      header={
+        <View className="gap-2" style={{ paddingTop: top }} pointerEvents="box-none">
+          <View className="pb-1">
+            <OfflineStrip state={reference} />
+          </View>
           <LayerChips layers={layers} />
           <MapLegend />
         </View>
-      </View>
-    </>
+      }
+      extraButton={
+        <IconButton
+          variant="floating"
+          icon="format-list-bulleted"
+          label={t('roads.listTitle')}
+          onPress={() => router.push('/roads')}
+        />
+      }
+    />
   );
 }

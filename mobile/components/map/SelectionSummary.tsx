@@ -27,7 +27,7 @@ export function SelectionSummary({ selection, location }: SelectionSummaryProps)
     }
     case 'restArea': {
       const restArea = network.restAreasById.get(selection.id);
-      return restArea && <RestAreaRow restArea={restArea} showsRoad />;
+      return restArea && <RestAreaRow restArea={restArea} showsName showsRoad />;
     }
     default: {
       const gate = network.gatesById.get(selection.id);

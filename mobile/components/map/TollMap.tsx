@@ -14,7 +14,7 @@ import type { MapContent } from './MapSurface';
 
 interface TollMapProps extends MapContent {
   homeBounds: Bounds | null;
-  /** The height of any controls that the screen lays over the top of the map. */
+  /** The height of `header`, which framing keeps clear. */
   topInsetPx?: number;
 }
 

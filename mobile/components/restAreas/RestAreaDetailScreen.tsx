@@ -1,8 +1,10 @@
 /** One rest area: its pin, side, facilities and road, and Navigate. */
+import { getBoundsAround } from '@lajur/core/geo';
 import type { RestArea } from '@lajur/core/schemas';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StillMap } from '@/components/map/StillMap';
 import { MissingRecord } from '@/components/roads/MissingRecord';
 import { RoadRow } from '@/components/roads/RoadRow';
 import { Button } from '@/components/ui/Button';
@@ -16,9 +18,11 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import { useMapsNavigation } from '@/lib/hooks/useMapsNavigation';
 import { useRoadLabels } from '@/lib/hooks/useRoadLabels';
+import { toPlainPin } from '@/lib/map/mapDrawing';
 import { useReference, useTollNetwork } from '@/lib/offline/ReferenceProvider';
 import { FacilityList } from './FacilityList';
-import { RestAreaMap } from './RestAreaMap';
+
+const MAP_RADIUS_KM = 0.5;
 
 function RestAreaDetail({ restArea }: { restArea: RestArea }): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +33,10 @@ function RestAreaDetail({ restArea }: { restArea: RestArea }): ReactElement {
   return (
     <ScrollBody>
       <Card>
-        <RestAreaMap restArea={restArea} />
+        <StillMap
+          target={getBoundsAround(restArea, MAP_RADIUS_KM)}
+          pins={[toPlainPin('restArea', restArea)]}
+        />
         <ListRow
           leading={<KmPlate kind="restArea" kmMarker={kmMarker} direction={direction} />}
           title={name}

@@ -41,11 +41,12 @@ export function RestAreaFinder(props: RestAreaFinderProps): ReactElement {
     [network, fix, roadLocation],
   );
 
+  async function showNearestOnceAllowed(): Promise<void> {
+    if (await enableLocation()) onPickRoad(null);
+  }
+
   function renderLocationState(): ReactElement {
-    if (!fix)
-      return (
-        <LocationNotice status={status} onEnable={() => enableLocation().then(() => onPickRoad(null))} />
-      );
+    if (!fix) return <LocationNotice status={status} onEnable={showNearestOnceAllowed} />;
     if (nearbyRows.length === 0)
       return <Notice message={t('restAreas.noneNearby', { km: NEARBY_RADIUS_KM })} />;
     return (

@@ -15,18 +15,28 @@ import { useLanguage } from '@/lib/i18n/LanguageProvider';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 import { FacilityIcons } from './FacilityIcons';
 
+/** A name of this form only repeats the km plate. */
+const PLATE_NAME_PATTERN = /^rest area km \d+ ?[ab]?$/i;
+
 interface RestAreaRowProps extends Partial<ListedRestArea> {
   restArea: RestArea;
+  /** Set it where the row stands among other kinds of place. */
+  showsName?: boolean;
   showsRoad?: boolean;
   hasDivider?: boolean;
 }
 
 export function RestAreaRow(props: RestAreaRowProps): ReactElement {
-  const { restArea, distanceKm = null, relation, showsRoad, hasDivider } = props;
+  const { restArea, distanceKm = null, relation, showsName, showsRoad, hasDivider } = props;
   const { t } = useTranslation();
   const language = useLanguage();
   const { describeDirection } = useRoadLabels();
   const road = useTollNetwork().roadsById.get(restArea.roadId);
+  const [title = '', ...details] = [
+    ...(showsName || !PLATE_NAME_PATTERN.test(restArea.name) ? [restArea.name] : []),
+    describeDirection(road, restArea.direction),
+    ...(showsRoad && road ? [road.name] : []),
+  ];
   const isUnreachable = relation === 'otherSide' || relation === 'passed';
   const trailing = (
     <View className="items-end gap-0.5">
@@ -41,8 +51,8 @@ export function RestAreaRow(props: RestAreaRowProps): ReactElement {
   return (
     <ListRow
       leading={<KmPlate kind="restArea" kmMarker={restArea.kmMarker} direction={restArea.direction} />}
-      title={describeDirection(road, restArea.direction)}
-      subtitle={showsRoad ? road?.name : undefined}
+      title={title}
+      subtitle={details.join(' · ')}
       trailing={distanceKm !== null || isUnreachable ? trailing : undefined}
       hasDivider={hasDivider}
       onPress={() => router.push(`/rest-areas/${restArea.id}`)}

@@ -38,7 +38,7 @@ export function RoadDetailScreen(): ReactElement {
   return (
     <Screen title={t('roads.detailTitle')} testID="road-screen">
       <ContentBoundary state={useReference()}>
-        {({ roadsById }) => <RoadDetail road={roadsById.get(id)} />}
+        {({ roadsById }) => <RoadDetail key={id} road={roadsById.get(id)} />}
       </ContentBoundary>
     </Screen>
   );

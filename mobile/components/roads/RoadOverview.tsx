@@ -1,23 +1,26 @@
 /** The top card of a road's detail: operator, status, size and call centre numbers. */
 import { formatDistance, formatKmRange } from '@lajur/core/formats';
+import { getBounds } from '@lajur/core/geo';
 import { listRoadContacts } from '@lajur/core/network';
 import type { Road } from '@lajur/core/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { StillMap } from '@/components/map/StillMap';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useLanguage } from '@/lib/i18n/LanguageProvider';
+import { ROAD_STATUS_TONES } from '@/lib/map/mapDrawing';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 import { ContactRow } from './ContactRow';
 import { RoadStatusBadge } from './RoadStatusBadge';
 
 function Figure({ label, value }: { label: string; value: string | number }): ReactElement {
   return (
-    <View accessible className="grow basis-20 rounded-card bg-raised px-3 py-2.5">
+    <View accessible className="min-w-[30%] grow rounded-card bg-raised px-3 py-2.5">
       <Text variant="tag" tone="muted">
         {label}
       </Text>
@@ -30,10 +33,15 @@ export function RoadOverview({ road }: { road: Road }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const network = useTollNetwork();
+  const { coordinates } = road.geometry;
   const contacts = listRoadContacts(network, road);
   const plazas = network.gatesByRoadId.get(road.id)?.filter((gate) => gate.placement !== 'junction') ?? [];
   return (
     <Card>
+      <StillMap
+        target={getBounds(coordinates)}
+        highlight={{ coordinates, tone: ROAD_STATUS_TONES[road.status] }}
+      />
       <View className="gap-3 p-4">
         <View>
           <Text variant="title" role="heading" aria-level={2}>

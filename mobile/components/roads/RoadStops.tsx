@@ -19,7 +19,7 @@ export function RoadStops({ road }: { road: Road }): ReactElement {
       <CardTitle icon="map-marker-distance" title={t('roads.stops')} />
       {stops.map((stop) =>
         'facilities' in stop ? (
-          <RestAreaRow key={`rest area ${stop.id}`} restArea={stop} hasDivider />
+          <RestAreaRow key={`rest area ${stop.id}`} restArea={stop} showsName hasDivider />
         ) : (
           <GateRow key={`gate ${stop.id}`} gate={stop} hasDivider />
         ),

@@ -12,8 +12,8 @@ import type { LocationState } from './watchLocation';
 const KEEP_FIX_MS = 60_000;
 
 export type DeviceLocation = LocationState & {
-  /** Opens the permission prompt or the system settings, so call it only from a press. Never rejects. */
-  enableLocation: () => Promise<void>;
+  /** Opens the prompt or the system settings, so call it only from a press. True if the prompt was accepted. */
+  enableLocation: () => Promise<boolean>;
 };
 
 export function useDeviceLocation(): DeviceLocation {
@@ -37,15 +37,20 @@ export function useDeviceLocation(): DeviceLocation {
     };
   }, [adapter, isFocused, isInForeground, promptCount]);
 
-  async function enableLocation(): Promise<void> {
+  async function enableLocation(): Promise<boolean> {
     try {
-      if (state.status === 'disabled') await adapter.openSettings('service');
-      else if (state.status === 'blocked') await adapter.openSettings('permission');
-      else await adapter.requestPermission();
+      if (state.status === 'disabled' || state.status === 'blocked') {
+        await adapter.openSettings(state.status === 'disabled' ? 'service' : 'permission');
+        return false;
+      }
+      const permission = await adapter.requestPermission();
+      // Restarts the watch, which would otherwise see the answer only at its next poll.
+      setPromptCount((count) => count + 1);
+      return permission === 'granted';
     } catch {
       showToast(t('location.useSettings'), 'warning');
+      return false;
     }
-    setPromptCount((count) => count + 1);
   }
 
   return { ...state, enableLocation };

@@ -5,14 +5,14 @@ import type { Position } from '@lajur/core/schemas';
 import type { TFunction } from 'i18next';
 import { PIN_COUNTS, PIN_PLACEMENTS } from '@/constants/pins';
 import type { PinImage } from '@/constants/pins';
-import type { Palette } from '@/constants/theme';
+import type { ColorToken, Palette } from '@/constants/theme';
 import type { CanvasLine, CanvasPin } from './mapCanvas';
 
 export type MapSelection = { kind: PinKind | 'road'; id: string } | { kind: 'driver' };
 
 export interface MapHighlight {
   coordinates: readonly LngLat[];
-  tone: 'info' | 'bad';
+  tone: ColorToken;
 }
 
 export const ROAD_STATUS_TONES = { operating: 'good', partial: 'accent', construction: 'muted' } as const;
