@@ -36,12 +36,12 @@ export async function VersionBar({ roadId, versions, selectedVersion }: VersionB
         variant="outline"
         className="aria-[current=page]:border-accent aria-[current=page]:ring aria-[current=page]:ring-accent"
       >
-        <a
-          href={BASE_PATH + getVersionHref(roadId, version)}
+        <Link
+          href={getVersionHref(roadId, version)} prefetch={false}
           aria-current={version === selectedVersion && 'page'}
         >
           {content}
-        </Link>
+        </a>
       </Button>
     );
   }
