@@ -37,11 +37,12 @@ export async function VersionBar({ roadId, versions, selectedVersion }: VersionB
         className="aria-[current=page]:border-accent aria-[current=page]:ring aria-[current=page]:ring-accent"
       >
         <Link
-          href={getVersionHref(roadId, version)} prefetch={false}
+          href={getVersionHref(roadId, version)}
+          prefetch={false}
           aria-current={version === selectedVersion && 'page'}
         >
           {content}
-        </a>
+        </Link>
       </Button>
     );
   }
