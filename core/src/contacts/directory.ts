@@ -32,13 +32,9 @@ function createRoadEntry(network: TollNetwork, road: Road): IndexedEntry {
   return indexEntry({ key: `road:${road.id}`, name: road.name, operatorName, contacts }, road.aliases);
 }
 
-function createOperatorEntry(network: TollNetwork, { id, name, callCentre }: Operator): IndexedEntry {
-  const contacts = network.callCentres
-    .filter((centre) => centre.operatorId === id)
-    .map(({ label, number }) => ({ label, number }));
-  if (callCentre && !contacts.some(({ number }) => number === callCentre)) {
-    contacts.push({ label: name, number: callCentre });
-  }
+function createOperatorEntry(network: TollNetwork, { id, name }: Operator): IndexedEntry {
+  // No road has an empty id, so this selects only the operator's general numbers.
+  const contacts = listRoadContacts(network, { id: '', operatorId: id });
   return indexEntry({ key: `operator:${id}`, name, contacts });
 }
 

@@ -9,7 +9,7 @@ export interface RoadContact {
 }
 
 /** Returns distinct numbers, most specific first: the road's own, the operator's lines, its general number. */
-export function listRoadContacts(network: TollNetwork, road: Road): RoadContact[] {
+export function listRoadContacts(network: TollNetwork, road: Pick<Road, 'id' | 'operatorId'>): RoadContact[] {
   const operator = network.operatorsById.get(road.operatorId);
   const contacts: RoadContact[] = [
     ...network.callCentres.filter((centre) => centre.roadIds.includes(road.id)),

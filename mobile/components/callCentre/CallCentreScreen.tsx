@@ -1,7 +1,6 @@
 /** Call Centre: the current road's numbers, the emergency numbers, and every road and operator. */
 import { searchCallDirectory } from '@lajur/core/contacts';
 import type { DirectoryEntry } from '@lajur/core/contacts';
-import type { RoadLocation } from '@lajur/core/geo';
 import type { TollNetwork } from '@lajur/core/network';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
@@ -18,18 +17,20 @@ import { useRoadLabels } from '@/lib/hooks/useRoadLabels';
 import { useScrollProps } from '@/lib/hooks/useScrollProps';
 import { useDeviceLocation } from '@/lib/location/useDeviceLocation';
 import { useWhereabouts } from '@/lib/location/useWhereabouts';
+import type { Whereabouts } from '@/lib/location/useWhereabouts';
 import { useReference } from '@/lib/offline/ReferenceProvider';
 import { CurrentRoadCard } from './CurrentRoadCard';
 import { DirectoryCard } from './DirectoryCard';
 import { EmergencyNumbers } from './EmergencyNumbers';
 
 /** Returns the position to read out during a call. */
-function useCallHint(location: RoadLocation | null): string | undefined {
+function useCallHint({ roadLocation: location, isCertain }: Whereabouts): string | undefined {
   const { t } = useTranslation();
   const { describeDirection, describeLocation } = useRoadLabels();
   if (!location) return undefined;
   const direction = location.direction ? `, ${describeDirection(location.road, location.direction)}` : '';
-  return t('callCentre.readOut', { position: describeLocation(location) + direction });
+  const position = describeLocation(location) + direction;
+  return t(isCertain ? 'callCentre.readOut' : 'callCentre.readOutLikely', { position });
 }
 
 function renderEntry({ item }: { item: DirectoryEntry }): ReactElement {
@@ -44,7 +45,7 @@ interface CallDirectoryProps {
 function CallDirectory({ network, onRefresh }: CallDirectoryProps): ReactElement {
   const { t } = useTranslation();
   const whereabouts = useWhereabouts(useDeviceLocation().fix);
-  const callHint = useCallHint(whereabouts.roadLocation);
+  const callHint = useCallHint(whereabouts);
   const [query, setQuery] = useState('');
   const entries = useMemo(() => searchCallDirectory(network, query), [network, query]);
   const isSearching = query.trim() !== '';

@@ -59,9 +59,12 @@ export function ForecastStepRow(props: ForecastStepRowProps): ReactElement {
       accessible
       role="listitem"
       aria-label={[dayLabel, clock, condition, temperature, rainChance].filter(Boolean).join(', ')}
-      className={clsx('min-h-14 flex-row items-center gap-3 px-4 py-2', hasDivider && 'border-t border-line')}
+      className={clsx(
+        'min-h-14 flex-row flex-wrap items-center gap-x-3 px-4 py-2',
+        hasDivider && 'border-t border-line',
+      )}
     >
-      <View className="min-w-14">
+      <View className="min-w-16">
         <Text variant="strong" tabular>
           {clock}
         </Text>
@@ -71,16 +74,16 @@ export function ForecastStepRow(props: ForecastStepRowProps): ReactElement {
           </Text>
         )}
       </View>
-      <ConditionIcon step={step} timeZone={timeZone} size={26} />
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text className="shrink">{condition}</Text>
-        <View className="shrink flex-row flex-wrap items-center gap-x-4">
+      <View className="max-w-full grow flex-row items-center gap-3">
+        <ConditionIcon step={step} timeZone={timeZone} size={28} />
+        <View className="shrink">
+          <Text>{condition}</Text>
           {step.rainProb !== null && <RainChance percent={step.rainProb} />}
-          <Text variant="heading" tabular>
-            {temperature}
-          </Text>
         </View>
       </View>
+      <Text variant="heading" tabular>
+        {temperature}
+      </Text>
     </View>
   );
 }
