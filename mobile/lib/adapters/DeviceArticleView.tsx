@@ -3,10 +3,12 @@ import { isHttpsUrl } from '@lajur/core/formats';
 import { useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { WebView } from 'react-native-webview';
+import type { WebViewProps } from 'react-native-webview';
 import type { ArticleViewProps } from '@/lib/news/newsAdapters';
 
 /** The library hands a URL outside this list to another app, without asking `shouldStartLoad`. */
 const ANY_ORIGIN = ['*'];
+const NO_DATA_DETECTORS: WebViewProps['dataDetectorTypes'] = ['none'];
 
 interface NavigationRequest {
   url: string;
@@ -46,7 +48,7 @@ export function DeviceArticleView({ url, onProgress, onError }: ArticleViewProps
       thirdPartyCookiesEnabled={false}
       // On iOS a link preview opens Safari, and a detected phone number opens the dialler.
       allowsLinkPreview={false}
-      dataDetectorTypes={['none']}
+      dataDetectorTypes={NO_DATA_DETECTORS}
       onLoad={() => {
         hasLoaded.current = true;
       }}
