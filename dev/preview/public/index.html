@@ -24,6 +24,10 @@
       #root {
         display: flex;
       }
+      /* Tailwind's reset would override the colour that react-native-web sets. */
+      html body ::placeholder {
+        color: var(--placeholderTextColor);
+      }
       input:focus,
       textarea:focus {
         outline: none;
