@@ -1,7 +1,7 @@
 /** Chooses the routes between two gates by distance. Price never chooses a route. */
 import { groupBy } from '../network';
 import type { TollNetwork } from '../network';
-import type { Gate, Road } from '../schemas';
+import type { Road } from '../schemas';
 import { buildRoute } from './buildRoute';
 import type { RouteEnds } from './buildRoute';
 import { getMinDistinctKm, listDetourGates, listDetours, MAX_ROUTE_STRETCH } from './detours';

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { defineNetwork, quoteTrip, TEST_NOW_MS } from '../../../dev/testing/fareNetworks';
 import { buildLiveItem } from '../../../dev/testing/minimalContent';
-import { buildRestArea } from '../../../dev/testing/straightRoads';
+import { buildRestArea, toGridPosition } from '../../../dev/testing/straightRoads';
 import { buildTripSheet, filterSections } from './tripSheet';
 
 /** From `entry` to `exit`, the route drives `north` from KM 10 to 100, then `south` from KM 260 down to 220. */
@@ -92,6 +92,45 @@ describe('a live item', () => {
     ['on another road', { roadId: 'east', kmFrom: 40, kmTo: 50 }],
   ])('%s is left out', (_, fields) => {
     expect(findLiveDistanceKm(fields)).toBeUndefined();
+  });
+});
+
+describe('a link of 6 km', () => {
+  function listIncidentIds(kmEnd) {
+    const linkedNetwork = defineNetwork([
+      {
+        id: 'north',
+        kmStart: 0,
+        kmEnd,
+        gates: [
+          ['entry', 0],
+          ['plaza', 50, { ...toGridPosition(50), links: ['start'] }],
+        ],
+      },
+      {
+        id: 'south',
+        gates: [
+          ['start', 0, toGridPosition(56)],
+          ['exit', 10],
+        ],
+      },
+    ]);
+    const liveItems = [buildLiveItem({ id: 'incident', kmFrom: 53, kmTo: 53 })];
+    const sheet = buildTripSheet(
+      linkedNetwork,
+      quoteTrip(linkedNetwork, 'entry', 'exit'),
+      liveItems,
+      TEST_NOW_MS,
+    );
+    return listStops(sheet).map(([id]) => id);
+  }
+
+  it("includes an incident between the last gate and the road's end", () => {
+    expect(listIncidentIds(57)).toEqual(['incident']);
+  });
+
+  it('leaves out an incident beyond the gate when it turns off a road that runs on', () => {
+    expect(listIncidentIds(100)).toEqual([]);
   });
 });
 
