@@ -61,6 +61,11 @@ function readLocalComplaints(page: Page) {
   );
 }
 
+async function pressSend(page: Page, expectedStatus: string) {
+  await getButton(page, 'Send').click();
+  await expect(getStatus(page)).toHaveText(expectedStatus);
+}
+
 async function deleteComplaint(page: Page) {
   await getButton(page, 'Delete').click();
   await getButton(page, 'Delete complaint').click();
@@ -86,8 +91,7 @@ test('check 7: a complaint sent offline is queued, then sent on reconnect', asyn
 }) => {
   const description = await fillForm(page);
   await context.setOffline(true);
-  await getButton(page, 'Send').click();
-  await expect(getStatus(page)).toHaveText('Queued');
+  await pressSend(page, 'Queued');
 
   await context.setOffline(false);
   await expect(getStatus(page)).toHaveText('Sent');
@@ -118,8 +122,7 @@ test('a photo queued offline arrives after a restart, upright and at 1600 pixels
   const description = await fillForm(page);
   await context.setOffline(true);
   await attachPhoto(page);
-  await getButton(page, 'Send').click();
-  await expect(getStatus(page)).toHaveText('Queued');
+  await pressSend(page, 'Queued');
   await page.close();
 
   await context.setOffline(false);
@@ -155,14 +158,13 @@ test('staff answer a complaint with a photo, and the driver reads the reply', as
 }) => {
   const description = await fillForm(page);
   await attachPhoto(page);
-  await getButton(page, 'Send').click();
-  await expect(getStatus(page)).toHaveText('Sent');
+  await pressSend(page, 'Sent');
 
   const staffPage = await context.newPage();
   await signIn(staffPage, service, STAFF_LOGINS.jasaMarga);
   const [{ reference }] = await listStoredComplaints(service, description);
   await staffPage.goto(`${service.url}/admin/complaints?q=${reference}`);
-  await staffPage.getByRole('link', { name: reference }).click();
+  await staffPage.getByRole('link', { name: 'Road damage · Cipularang' }).click();
   await expect(staffPage.getByRole('img', { name: 'Photo 1 from the driver' })).toHaveJSProperty(
     'naturalHeight',
     1600,
@@ -181,8 +183,7 @@ test('staff answer a complaint with a photo, and the driver reads the reply', as
 test('deleting a sent complaint erases it and its photo on the service', async ({ page, service }) => {
   const description = await fillForm(page);
   await attachPhoto(page);
-  await getButton(page, 'Send').click();
-  await expect(getStatus(page)).toHaveText('Sent');
+  await pressSend(page, 'Sent');
 
   await deleteComplaint(page);
   await expect(page.getByTestId('toast')).toContainText('withdrawn from the operator');

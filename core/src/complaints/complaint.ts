@@ -4,7 +4,7 @@ import { parseKmMarker } from '../formats';
 import { dateTimeSchema } from '../schemas';
 import { complaintCategorySchema, errorBodySchema } from './schemas';
 import { complaintStatusSchema } from './statuses';
-import { findSubmissionErrors, normalizeContactPhone, complaintSubmissionSchema } from './validation';
+import { complaintSubmissionSchema, findSubmissionErrors, normalizeContactPhone } from './validation';
 import type { ComplaintSubmission } from './validation';
 
 /** The form's values exactly as typed, so they may be incomplete or invalid. */
@@ -116,6 +116,7 @@ function toSubmissionFields(input: ComplaintInput): object {
 
 /** Maps each submission field that `input` leaves invalid to its error code. */
 export function findInputErrors(input: ComplaintInput): Record<string, string> {
+  // `localId` is not a form field, so its error is dropped.
   const { localId, ...errors } = findSubmissionErrors(toSubmissionFields(input));
   return errors;
 }

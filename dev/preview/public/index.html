@@ -25,6 +25,7 @@
         display: flex;
       }
       /* Tailwind's reset would override the colour that react-native-web sets. */
+      html body :placeholder-shown,
       html body ::placeholder {
         color: var(--placeholderTextColor);
       }

@@ -1,7 +1,8 @@
 import { MINUTE_MS } from '@lajur/core/formats';
 import { screen, within } from '@testing-library/react-native';
-import { pressControl, readStoredComplaints, storeComplaint } from '@/test/complaintSteps';
 import { advanceTime, launchApp, restartApp, setAppState, setConnected } from '@/test/launchApp';
+import { pressControl } from '@/test/pressControl';
+import { readStoredComplaints, storeComplaint } from '@/test/storedComplaints';
 import { createTestDevice, readStarterContent } from '@/test/testDevice';
 import type { TestDevice } from '@/test/testDevice';
 

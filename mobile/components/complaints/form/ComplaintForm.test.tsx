@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { CameraPermissionError } from '@/lib/complaints/photoAdapters';
-import { pressControl, readStoredComplaints, storeComplaint } from '@/test/complaintSteps';
 import { advanceTime, launchApp, restartApp } from '@/test/launchApp';
+import { pressControl } from '@/test/pressControl';
+import { readStoredComplaints, storeComplaint } from '@/test/storedComplaints';
 import { createTestDevice, readStarterContent } from '@/test/testDevice';
 import type { TestDevice } from '@/test/testDevice';
 

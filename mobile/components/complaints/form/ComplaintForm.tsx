@@ -1,5 +1,5 @@
 /** The form for a new, draft or failed complaint. */
-import { COMPLAINT_LIMITS, EMPTY_COMPLAINT_INPUT, isSameInput } from '@lajur/core/complaints';
+import { EMPTY_COMPLAINT_INPUT, isSameInput } from '@lajur/core/complaints';
 import { useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

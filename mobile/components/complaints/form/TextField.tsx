@@ -35,7 +35,7 @@ export function TextField(props: FormFieldProps & TextInputProps): ReactElement 
           registry?.clearFocusedField(name);
         }}
         className={clsx(
-          'rounded-card border bg-card px-3.5 py-3 font-regular text-[16px] text-ink placeholder:text-muted',
+          'rounded-card border bg-card px-3.5 py-3 font-regular text-[16px] text-ink',
           // A multiline input scrolls inside a fixed height, so its cursor stays above the keyboard.
           inputProps.multiline ? 'h-40' : 'min-h-[52px]',
           error ? 'border-bad' : validBorderClass,

@@ -54,7 +54,7 @@ export const complaints = defineMessages({
       complaints_disabled:
         'Operator ruas ini kini hanya menerima pengaduan lewat call center. Tulisan Anda tetap tersimpan.',
       withdrawn: 'Pengaduan ini sudah ditarik atau dihapus dari layanan, jadi tidak bisa dikirim ulang.',
-      refused: 'Layanan menolak pengaduan ini. Tulisan Anda tetap tersimpan; periksa, lalu kirim ulang.',
+      refused: 'Pengaduan ini belum bisa diterima. Tulisan Anda tetap tersimpan; periksa, lalu kirim ulang.',
     },
     results: {
       sent: 'Pengaduan terkirim',
@@ -139,7 +139,7 @@ export const complaints = defineMessages({
       complaints_disabled:
         'This road’s operator now takes complaints only through its call centre. Your text is saved.',
       withdrawn: 'This complaint was withdrawn or erased from the service, so it cannot be sent again.',
-      refused: 'The service refused this complaint. Your text is saved; check it and send it again.',
+      refused: 'This complaint could not be accepted. Your text is saved; check it and send it again.',
     },
     results: {
       sent: 'Complaint sent',

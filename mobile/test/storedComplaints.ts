@@ -1,15 +1,8 @@
-/** Steps that the complaint screen tests share. */
+/** Writes and reads a test device's complaint rows. */
 import type { Complaint, ComplaintEvent, ComplaintInput } from '@lajur/core/complaints';
-import { fireEvent, screen } from '@testing-library/react-native';
 import { COMPLAINT_RECORDS } from '@/lib/complaints/complaintStore';
 import { buildComplaint } from '../../dev/testing/localComplaints';
-import { advanceTime } from './launchApp';
 import type { TestDevice } from './testDevice';
-
-export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
-  await advanceTime();
-}
 
 /** Writes a complaint about Jagorawi to storage, before the app is launched. */
 export function storeComplaint(
