@@ -55,6 +55,13 @@
   --color-plate-rest-area: #1a58b0;
   --color-plate-foreground: #ffffff;
   --font-sans: 'Plus Jakarta Sans Variable', system-ui, sans-serif;
+
+  /* The common paddings and gaps do not grow with the text, which leaves large text more room on a phone. */
+  --padding-3: 12px;
+  --padding-4: 16px;
+  --padding-5: 20px;
+  --padding-6: 24px;
+  --gap-3: 12px;
 }
 
 /* As many equal columns as fit, each at least that many spacing units wide. Follows the text size. */

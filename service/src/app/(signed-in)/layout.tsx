@@ -34,7 +34,7 @@ export default async function SignedInLayout({ children }: { children: ReactNode
           <AccountMenu name={staff.name} email={staff.email} />
         </div>
       </header>
-      <div className="mx-auto max-w-5xl px-[16px] pt-4 pb-24">
+      <div className="mx-auto max-w-5xl px-4 pt-4 pb-24">
         <SectionBar isAdministrator={staff.role === 'administrator'} />
         <main id="content" className="mt-6 flex flex-col gap-4">
           {children}

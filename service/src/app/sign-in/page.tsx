@@ -22,7 +22,7 @@ export default async function SignInPage(): Promise<ReactNode> {
   const { backOffice } = await getMessages(frameMessages);
 
   return (
-    <main className="mx-auto flex min-h-dvh max-w-md flex-col justify-center gap-4 px-[16px] py-8">
+    <main className="mx-auto flex min-h-dvh max-w-md flex-col justify-center gap-4 px-4 py-8">
       <div className="flex flex-wrap items-center justify-between gap-2">
         <Wordmark caption={backOffice} />
         <LanguageSwitch />

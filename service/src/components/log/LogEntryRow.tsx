@@ -1,6 +1,7 @@
 /** One entry of the change log. It opens to show each record's old and new values. */
 import { ChevronDown } from 'lucide-react';
 import type { ReactNode } from 'react';
+import { complaintMessages } from '@/components/complaints/messages';
 import { describeValue, listDifferingFields } from '@/components/editor/describeValue';
 import type { DisplayContext } from '@/components/editor/displayContext';
 import { fieldMessages } from '@/components/editor/fieldMessages';
@@ -38,7 +39,10 @@ function ChangedFields({ subject, change: { before, after }, context }: ChangePr
 
   function describeField(record: object, name: string): string {
     const value = describeValue(record, name, context) || '–';
-    const codeLabels: Record<string, string> = text.values;
+    const codeLabels: Record<string, string> = {
+      ...text.roles,
+      ...complaintMessages[context.language].views,
+    };
     return subject === 'complaints' || name === 'role' ? (codeLabels[value] ?? value) : value;
   }
 

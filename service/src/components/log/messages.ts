@@ -22,13 +22,9 @@ export const logMessages = defineMessages({
       isDisabled: 'Nonaktif',
       isPasswordReset: 'Kata sandi diatur ulang',
     },
-    values: {
+    roles: {
       administrator: 'Administrator',
       staff: 'Petugas',
-      sent: 'Baru',
-      in_review: 'Ditinjau',
-      answered: 'Dijawab',
-      closed: 'Selesai',
     },
   },
   en: {
@@ -51,13 +47,9 @@ export const logMessages = defineMessages({
       isDisabled: 'Disabled',
       isPasswordReset: 'Password reset',
     },
-    values: {
+    roles: {
       administrator: 'Administrator',
       staff: 'Staff',
-      sent: 'New',
-      in_review: 'In review',
-      answered: 'Answered',
-      closed: 'Closed',
     },
   },
 });

@@ -4,7 +4,7 @@ import type { Auth, BetterAuthOptions } from 'better-auth';
 import { nextCookies } from 'better-auth/next-js';
 import type { Pool } from 'pg';
 import { BASE_PATH } from '../basePath';
-import { findStaff } from './staffStore';
+import { deleteExpiredSessions, findStaff } from './staffStore';
 
 const SESSION_LIFETIME_SECONDS = 24 * 60 * 60;
 
@@ -38,6 +38,7 @@ export function createAuth(
           before: async ({ userId }) => {
             if ((await findStaff(pool, userId))?.isDisabled) throw new APIError('UNAUTHORIZED');
           },
+          after: () => deleteExpiredSessions(pool),
         },
       },
     },

@@ -52,6 +52,14 @@ describe('signing in', () => {
     expect(attributes).toEqual(expect.arrayContaining(['Path=/admin', 'HttpOnly', 'Secure', 'SameSite=Lax']));
   });
 
+  test('deletes expired sessions', async () => {
+    const account = await createAccount('ayu');
+    await signIn(account);
+    await pool.query('UPDATE staff_sessions SET "expiresAt" = now()');
+    await signIn(account);
+    expect((await pool.query('SELECT FROM staff_sessions')).rowCount).toBe(1);
+  });
+
   test('offers no sign-up', async () => {
     await expect(api.signUpEmail({ body: buildStaff('ayu') })).rejects.toThrow('not enabled');
   });
@@ -61,6 +69,11 @@ describe('addStaff', () => {
   test('refuses an email that has an account', async () => {
     await createAccount('ayu');
     expect(await addStaff(pool, 'test', buildStaff('ayu'))).toBe('email_taken');
+  });
+
+  test('is left out of the log that other staff read', async () => {
+    await createAccount('ayu');
+    expect(await listChangeLog(pool, { omitsStaff: true, limit: 10 })).toEqual([]);
   });
 
   test('refuses an unknown operator', async () => {

@@ -10,7 +10,7 @@ export interface NewChangeLogEntry {
   actor: string;
   subject: ContentKind | 'complaints' | 'staff';
   action: ChangeAction;
-  /** The operator whose staff may read the entry; null for administrators only. */
+  /** The operator whose staff may read the entry; null if it belongs to no operator. */
   operatorId: string | null;
   changes: readonly { key: string; before: object | null; after: object | null }[];
 }
@@ -40,14 +40,15 @@ export async function appendChangeLog(
 /** Returns entries newest first. `beforeId` continues from the last entry of the previous page. */
 export async function listChangeLog(
   database: Queryable,
-  filter: { operatorId?: string; beforeId?: number; limit: number },
+  filter: { operatorId?: string; omitsStaff?: boolean; beforeId?: number; limit: number },
 ): Promise<ChangeLogEntry[]> {
   const { rows } = await database.query<Omit<ChangeLogEntry, 'at'> & { at: Date }>(
     `SELECT id, at, actor, subject, action, operator_id AS "operatorId", record_count AS "recordCount", changes
      FROM change_log
      WHERE ($1::text IS NULL OR operator_id = $1) AND ($2::bigint IS NULL OR id < $2)
+       AND NOT ($4 AND subject = 'staff')
      ORDER BY id DESC LIMIT $3`,
-    [filter.operatorId, filter.beforeId, filter.limit],
+    [filter.operatorId, filter.beforeId, filter.limit, filter.omitsStaff ?? false],
   );
   return rows.map((row) => ({ ...row, at: row.at.toISOString() }));
 }

@@ -34,6 +34,7 @@ export default async function ChangeLogPage({
   // One entry more than a page shows whether there is an older page.
   const entries = await listChangeLog(getPool(), {
     operatorId: staff.operatorId ?? undefined,
+    omitsStaff: staff.role !== 'administrator',
     beforeId,
     limit: PAGE_SIZE + 1,
   });
