@@ -5,9 +5,11 @@ import manifest from './package.json';
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: { main: 'src/main.ts', lajur: 'src/cli/main.ts' },
+  entryPoints: { main: 'src/main.ts', backOfficeWorker: 'src/backOfficeWorker.ts', lajur: 'src/cli/main.ts' },
   outdir: 'dist',
   bundle: true,
+  // Keeps the import of Next out of the main thread's bundle.
+  splitting: true,
   platform: 'node',
   target: 'node20',
   format: 'esm',

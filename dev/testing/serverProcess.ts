@@ -1,6 +1,6 @@
 /** Starts a server in a child process, for tests of signals and for benchmarks. */
 import { spawn } from 'node:child_process';
-import type { ChildProcess } from 'node:child_process';
+import type { ChildProcessWithoutNullStreams } from 'node:child_process';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
@@ -10,7 +10,7 @@ const PUBLIC_API_ARGUMENTS = ['--import', 'tsx', path.join(import.meta.dirname, 
 
 export interface ServerProcess {
   url: string;
-  child: ChildProcess;
+  child: ChildProcessWithoutNullStreams;
   /** Sends `signal` and resolves with the exit code. */
   stop: (signal: NodeJS.Signals) => Promise<number | null>;
 }

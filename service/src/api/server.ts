@@ -1,18 +1,15 @@
 /** Creates and stops the HTTP server that carries the public API. */
-import { readFileSync } from 'node:fs';
 import swagger from '@fastify/swagger';
-import { MINUTE_MS } from '@lajur/core/formats';
 import Fastify, { LogController } from 'fastify';
-import type { FastifyError, FastifyInstance, FastifyServerOptions } from 'fastify';
+import type { FastifyError, FastifyInstance } from 'fastify';
 import type { ServiceConfig } from '../config';
 import { createPool } from '../lib/db/pool';
 import { ResponseCache } from './content/responseCache';
 import { ApiError, sendError } from './errors';
+import { createHttpServer } from './httpServer';
 import { getOpenApiOptions } from './openApi';
 import { publicApi } from './publicApi';
 
-/** Long enough for three full-size photos on a weak mobile link. */
-const REQUEST_TIMEOUT_MS = 10 * MINUTE_MS;
 const QUERY_TIMEOUT_MS = 15_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 
@@ -26,28 +23,25 @@ export function createServer(
   config: ServiceConfig,
   logStream?: { write: (line: string) => void },
 ): { server: FastifyInstance; cache: ResponseCache } {
-  const options: FastifyServerOptions = {
+  const pool = createPool(config.databaseUrl, QUERY_TIMEOUT_MS);
+  const cache = new ResponseCache(pool);
+  const server = Fastify({
+    serverFactory: (routeRequest) => createHttpServer(config.tls, cache, routeRequest),
     logger: { level: config.logLevel, stream: logStream, serializers: { err: serializeError } },
     // Fastify's request log would hold each URL and client address.
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
-    requestTimeout: REQUEST_TIMEOUT_MS,
     // Start-up loads all content, so its duration has no fixed bound.
     pluginTimeout: 0,
     return503OnClosing: false,
     frameworkErrors: sendError,
-  };
-  const { tls } = config;
-  const https = tls && { cert: readFileSync(tls.certFile), key: readFileSync(tls.keyFile) };
-  const server = Fastify({ ...options, ...(https && { https }) });
+  });
 
   server.setErrorHandler(sendError);
   server.setNotFoundHandler(() => {
     throw new ApiError('not_found');
   });
   server.register(swagger, getOpenApiOptions(config.publicUrl));
-  const pool = createPool(config.databaseUrl, QUERY_TIMEOUT_MS);
-  const cache = new ResponseCache(pool);
   server.register(publicApi, { config, pool, cache });
   return { server, cache };
 }

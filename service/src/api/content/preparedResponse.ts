@@ -12,7 +12,7 @@ import { PUBLIC_API_HEADERS } from '../headers';
 /** Phones always revalidate. A CDN may answer for 15 seconds, which also bounds how long a set is torn. */
 const CACHE_CONTROL = 'public, max-age=0, s-maxage=15';
 /** Higher qualities take seconds on the tariffs, and a publish must be served within one. */
-const BROTLI_QUALITY = 6;
+const BROTLI_PARAMETERS = { [zlib.constants.BROTLI_PARAM_QUALITY]: 5, [zlib.constants.BROTLI_PARAM_LGWIN]: 18 };
 const ENCODINGS_BY_PREFERENCE = ['br', 'gzip'] as const;
 
 const compressGzip = promisify(zlib.gzip);
@@ -20,6 +20,10 @@ const compressBrotli = promisify(zlib.brotliCompress);
 
 type Encoding = (typeof ENCODINGS_BY_PREFERENCE)[number] | 'identity';
 type Headers = Record<string, string>;
+
+/** Phones send only a few distinct `Accept-Encoding` values, so each is parsed once. */
+const encodingsByHeader = new Map<unknown, Encoding>();
+const MAX_CACHED_HEADER_COUNT = 100;
 
 export interface PreparedResponse {
   /** The ETag without its weak prefix. One tag covers all encodings, as a CDN may recompress. */
@@ -70,7 +74,7 @@ export async function prepareResponse(json: Buffer, revision?: string): Promise<
 
   const [gzipBody, brotliBody] = await Promise.all([
     compressGzip(json),
-    compressBrotli(json, { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: BROTLI_QUALITY } }),
+    compressBrotli(json, { params: BROTLI_PARAMETERS }),
   ]);
   const variants = {
     identity: createVariant('identity', json),
@@ -81,8 +85,15 @@ export async function prepareResponse(json: Buffer, revision?: string): Promise<
 }
 
 function selectEncoding(request: IncomingMessage): Encoding {
-  const accepted = new Negotiator(request).encodings();
-  return ENCODINGS_BY_PREFERENCE.find((encoding) => accepted.includes(encoding)) ?? 'identity';
+  const header = request.headers['accept-encoding'];
+  let encoding = encodingsByHeader.get(header);
+  if (!encoding) {
+    const accepted = new Negotiator(request).encodings();
+    encoding = ENCODINGS_BY_PREFERENCE.find((candidate) => accepted.includes(candidate)) ?? 'identity';
+    if (encodingsByHeader.size >= MAX_CACHED_HEADER_COUNT) encodingsByHeader.clear();
+    encodingsByHeader.set(header, encoding);
+  }
+  return encoding;
 }
 
 export function sendPreparedResponse(prepared: PreparedResponse, request: IncomingMessage, response: ServerResponse): void {

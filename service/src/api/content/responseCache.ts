@@ -1,7 +1,7 @@
 /** The prepared responses of all reads, in four groups that are rebuilt independently. */
 import { withStarterLines } from '@lajur/core/geo';
 import { groupBy } from '@lajur/core/network';
-import { REFERENCE_KINDS } from '@lajur/core/schemas';
+import { CONTENT_PATHS, REFERENCE_KINDS } from '@lajur/core/schemas';
 import type { Content, ContentKind, ReferenceData } from '@lajur/core/schemas';
 import type { Pool } from 'pg';
 import { CoalescedTask } from '../../lib/coalescedTask';
@@ -11,54 +11,51 @@ import { hashBodies, prepareResponse, serializeRecords } from './preparedRespons
 import type { PreparedResponse } from './preparedResponse';
 import { getSelectionTimeMs, selectForecasts, selectLiveItems, selectNews, selectTariffs } from './selection';
 
-interface KindResponses {
-  all: PreparedResponse;
-  /** Only forecasts can be filtered by road. `empty` answers for a road that has none. */
-  byRoad?: { responses: Map<string, PreparedResponse>; empty: PreparedResponse };
-}
-
-type ResponsesByKind = Partial<Record<ContentKind, KindResponses>>;
+type ResponsesByUrl = Map<string, PreparedResponse>;
 
 interface ResponseGroup {
+  findResponse: (url: string) => PreparedResponse | undefined;
   isCurrent: (revisions: ContentRevisions) => boolean;
   rebuildTask: CoalescedTask;
+}
+
+export function getRoadForecastUrl(roadId: string): string {
+  return `${CONTENT_PATHS.forecasts}?roadId=${roadId}`;
 }
 
 async function prepareRecords(records: readonly object[]): Promise<PreparedResponse> {
   return prepareResponse(await serializeRecords(records));
 }
 
-async function buildReference(stored: ReferenceData, timeMs: number): Promise<ResponsesByKind> {
-  const reference = { ...withStarterLines(stored), tariffs: await selectTariffs(stored.tariffs, timeMs) };
+async function buildReference(stored: ReferenceData, timeMs: number): Promise<ResponsesByUrl> {
+  const reference = { ...withStarterLines(stored), tariffs: selectTariffs(stored.tariffs, timeMs) };
   const bodies = new Map<ContentKind, Buffer>();
   for (const kind of REFERENCE_KINDS) bodies.set(kind, await serializeRecords(reference[kind]));
 
   const revision = hashBodies(bodies.values());
-  const responses: ResponsesByKind = {};
-  for (const [kind, body] of bodies) responses[kind] = { all: await prepareResponse(body, revision) };
+  const responses: ResponsesByUrl = new Map();
+  for (const [kind, body] of bodies) responses.set(CONTENT_PATHS[kind], await prepareResponse(body, revision));
   return responses;
 }
 
-async function buildLive(stored: Pick<Content, 'liveItems'>, timeMs: number): Promise<ResponsesByKind> {
-  return { liveItems: { all: await prepareRecords(selectLiveItems(stored.liveItems, timeMs)) } };
+async function buildLive(stored: Pick<Content, 'liveItems'>, timeMs: number): Promise<ResponsesByUrl> {
+  return new Map([[CONTENT_PATHS.liveItems, await prepareRecords(selectLiveItems(stored.liveItems, timeMs))]]);
 }
 
-async function buildNews(stored: Pick<Content, 'news'>): Promise<ResponsesByKind> {
-  return { news: { all: await prepareRecords(selectNews(stored.news)) } };
+async function buildNews(stored: Pick<Content, 'news'>): Promise<ResponsesByUrl> {
+  return new Map([[CONTENT_PATHS.news, await prepareRecords(selectNews(stored.news))]]);
 }
 
-async function buildForecasts(stored: Pick<Content, 'forecasts'>, timeMs: number): Promise<ResponsesByKind> {
+async function buildForecasts(stored: Pick<Content, 'forecasts'>, timeMs: number): Promise<ResponsesByUrl> {
   const forecasts = selectForecasts(stored.forecasts, timeMs);
-  const responses = new Map<string, PreparedResponse>();
+  const responses = new Map([[CONTENT_PATHS.forecasts, await prepareRecords(forecasts)]]);
   for (const [roadId, roadForecasts] of groupBy(forecasts, (forecast) => forecast.roadId)) {
-    responses.set(roadId, await prepareRecords(roadForecasts));
+    responses.set(getRoadForecastUrl(roadId), await prepareRecords(roadForecasts));
   }
-  const byRoad = { responses, empty: await prepareRecords([]) };
-  return { forecasts: { all: await prepareRecords(forecasts), byRoad } };
+  return responses;
 }
 
 export class ResponseCache {
-  private readonly responses: ResponsesByKind = {};
   private readonly groups = [
     this.createGroup(REFERENCE_KINDS, buildReference),
     this.createGroup(['liveItems'], buildLive),
@@ -68,11 +65,12 @@ export class ResponseCache {
 
   constructor(private readonly pool: Pool) {}
 
-  getResponse(kind: ContentKind, roadId?: string): PreparedResponse {
-    const kindResponses = this.responses[kind];
-    if (!kindResponses) throw new Error(`The ${kind} response was requested before the first refresh`);
-    const { all, byRoad } = kindResponses;
-    return roadId && byRoad ? (byRoad.responses.get(roadId) ?? byRoad.empty) : all;
+  findResponse(url: string): PreparedResponse | undefined {
+    for (const group of this.groups) {
+      const response = group.findResponse(url);
+      if (response) return response;
+    }
+    return undefined;
   }
 
   /** Rebuilds the groups that were built from other revisions, or in an earlier hour. */
@@ -87,9 +85,9 @@ export class ResponseCache {
 
   private createGroup<Kind extends ContentKind>(
     kinds: readonly Kind[],
-    build: (stored: Pick<Content, Kind>, timeMs: number) => Promise<ResponsesByKind>,
+    build: (stored: Pick<Content, Kind>, timeMs: number) => Promise<ResponsesByUrl>,
   ): ResponseGroup {
-    let built: { revisions: ContentRevisions; timeMs: number } | undefined;
+    let built: { revisions: ContentRevisions; timeMs: number; responses: ResponsesByUrl } | undefined;
 
     function isCurrent(revisions: ContentRevisions): boolean {
       return (
@@ -103,9 +101,8 @@ export class ResponseCache {
       if (isCurrent(revisions)) return;
       const timeMs = getSelectionTimeMs(Date.now());
       // A group's responses are replaced in one step, so this instance never serves a torn set.
-      Object.assign(this.responses, await build(content, timeMs));
-      built = { revisions, timeMs };
+      built = { revisions, timeMs, responses: await build(content, timeMs) };
     });
-    return { isCurrent, rebuildTask };
+    return { findResponse: (url) => built?.responses.get(url), isCurrent, rebuildTask };
   }
 }

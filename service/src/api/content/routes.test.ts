@@ -45,6 +45,21 @@ describe('bodies', () => {
     expect(JSON.parse(decode(await buffer(response)))).toEqual(MINIMAL_CONTENT.gates);
   });
 
+  test('tariffs published in any order are served without the superseded versions', async () => {
+    const versions = ['2099-01-01', '2020-01-01'].map((effectiveFrom) => ({ ...MINIMAL_CONTENT.tariffs[0], effectiveFrom }));
+    await service.publish({ tariffs: { upserts: versions } });
+    expect(await fetchJson('/tariffs')).toMatchObject([{ effectiveFrom: '2025-01-01' }, { effectiveFrom: '2099-01-01' }]);
+  });
+
+  test('an unknown query parameter is ignored', async () => {
+    expect(await fetchJson('/gates?cache=1')).toEqual(MINIMAL_CONTENT.gates);
+  });
+
+  test('HEAD has the ETag of GET', async () => {
+    const { headers } = await fetch(`${service.url}/gates`, { method: 'HEAD' });
+    expect(headers.get('etag')).toBe(await fetchHeader('/gates', 'etag'));
+  });
+
   test('a read takes no database connection', async () => {
     const connect = vi.spyOn(pg.Pool.prototype, 'connect');
     await Promise.all(Object.values(CONTENT_PATHS).map(fetchJson));

@@ -1,9 +1,10 @@
-/** The ten content reads. */
+/** The routes of the ten reads. They answer what `httpServer.ts` does not: HEAD, and other query strings. */
 import { CONTENT_KINDS, CONTENT_PATHS, RECORD_SCHEMAS } from '@lajur/core/schemas';
 import type { ContentKind } from '@lajur/core/schemas';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
-import { sendPreparedResponse } from './preparedResponse';
+import { prepareResponse, sendPreparedResponse } from './preparedResponse';
+import { getRoadForecastUrl } from './responseCache';
 import type { ResponseCache } from './responseCache';
 
 const SUMMARIES: Record<ContentKind, string> = {
@@ -20,8 +21,7 @@ const SUMMARIES: Record<ContentKind, string> = {
 };
 
 export async function contentRoutes(scope: FastifyInstance, { cache }: { cache: ResponseCache }): Promise<void> {
-  // Reads log nothing, so they need no logger of their own.
-  scope.setChildLoggerFactory((logger) => logger);
+  const emptyResponse = await prepareResponse(Buffer.from('[]'));
 
   for (const kind of CONTENT_KINDS) {
     const schema = {
@@ -30,9 +30,10 @@ export async function contentRoutes(scope: FastifyInstance, { cache }: { cache: 
       response: { 200: z.array(RECORD_SCHEMAS[kind]), 304: z.null().describe('`If-None-Match` holds the current ETag') },
     };
     scope.get<{ Querystring: { roadId?: string } }>(CONTENT_PATHS[kind], { schema }, (request, reply) => {
-      const prepared = cache.getResponse(kind, request.query.roadId);
+      const { roadId } = request.query;
+      const url = kind === 'forecasts' && roadId ? getRoadForecastUrl(roadId) : CONTENT_PATHS[kind];
       reply.hijack();
-      sendPreparedResponse(prepared, request.raw, reply.raw);
+      sendPreparedResponse(cache.findResponse(url) ?? emptyResponse, request.raw, reply.raw);
     });
   }
 }

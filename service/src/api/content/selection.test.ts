@@ -12,14 +12,14 @@ test.each([
   ['a future version beside the current one', ['2024-01-01', '2026-09-01'], ['2024-01-01', '2026-09-01']],
   ['a version that was superseded last week', ['2024-01-01', '2026-06-08'], ['2024-01-01', '2026-06-08']],
   ['no version that was superseded long ago', ['2020-01-01', '2022-01-01', '2024-01-01'], ['2024-01-01']],
-])('tariffs include %s', async (_name, storedDates, expectedDates) => {
-  const selected = await selectTariffs(storedDates.map((effectiveFrom) => ({ ...tariff, effectiveFrom })), NOW_MS);
+])('tariffs include %s', (_name, storedDates, expectedDates) => {
+  const selected = selectTariffs(storedDates.map((effectiveFrom) => ({ ...tariff, effectiveFrom })), NOW_MS);
   expect(selected.map(({ effectiveFrom }) => effectiveFrom)).toEqual(expectedDates);
 });
 
-test("one class's new tariff does not supersede another class's", async () => {
-  const tariffs = [tariff, { ...tariff, class: 'II', effectiveFrom: '2020-01-01' }];
-  expect(await selectTariffs(tariffs, NOW_MS)).toEqual(tariffs);
+test("one class's new tariff does not supersede another class's", () => {
+  const tariffs = [{ ...tariff, class: 'II', effectiveFrom: '2020-01-01' }, tariff];
+  expect(selectTariffs(tariffs, NOW_MS)).toEqual(tariffs);
 });
 
 test('live items come newest first, without those that expired long ago', () => {

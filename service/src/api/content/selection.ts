@@ -1,7 +1,6 @@
 /** Selects the stored records that a phone can still use, so that responses do not grow with history. */
 import { DAY_MS, HOUR_MS, toZonedDate } from '@lajur/core/formats';
 import type { Forecast, LiveItem, NewsItem, Tariff } from '@lajur/core/schemas';
-import { forEachInBatches } from '../../lib/batches';
 
 // The grace periods cover a phone whose clock is behind.
 const SUPERSEDED_TARIFF_GRACE_MS = 30 * DAY_MS;
@@ -14,28 +13,25 @@ export function getSelectionTimeMs(nowMs: number): number {
   return nowMs - (nowMs % HOUR_MS);
 }
 
-function getFareKey({ roadId, fromGateId, toGateId, class: vehicleClass }: Tariff): string {
-  return `${roadId} ${fromGateId} ${toGateId} ${vehicleClass}`;
+function isSameGatePair(left: Tariff, right: Tariff): boolean {
+  return left.toGateId === right.toGateId && left.fromGateId === right.fromGateId && left.roadId === right.roadId;
 }
 
-/** Keeps current and future versions, and drops those that were superseded before the grace period. */
-export async function selectTariffs(tariffs: readonly Tariff[], timeMs: number): Promise<Tariff[]> {
+/**
+ * Keeps current and future versions, and drops those that were superseded before the grace period.
+ * `sortedTariffs` must be in key order, in which a gate pair's versions are adjacent and oldest first.
+ */
+export function selectTariffs(sortedTariffs: readonly Tariff[], timeMs: number): Tariff[] {
   const cutoffDate = toZonedDate(timeMs - SUPERSEDED_TARIFF_GRACE_MS);
-  const oldestUsableDates = new Map<string, string>();
-  function isUsable(tariff: Tariff): boolean {
-    return tariff.effectiveFrom >= (oldestUsableDates.get(getFareKey(tariff)) ?? '');
-  }
 
-  await forEachInBatches(tariffs, (tariff) => {
-    if (tariff.effectiveFrom <= cutoffDate && isUsable(tariff)) {
-      oldestUsableDates.set(getFareKey(tariff), tariff.effectiveFrom);
+  function isSuperseded(tariff: Tariff, index: number): boolean {
+    for (let laterIndex = index + 1; ; laterIndex++) {
+      const later = sortedTariffs[laterIndex];
+      if (!later || !isSameGatePair(tariff, later) || later.effectiveFrom > cutoffDate) return false;
+      if (later.class === tariff.class) return true;
     }
-  });
-  const usableTariffs: Tariff[] = [];
-  await forEachInBatches(tariffs, (tariff) => {
-    if (isUsable(tariff)) usableTariffs.push(tariff);
-  });
-  return usableTariffs;
+  }
+  return sortedTariffs.filter((tariff, index) => !isSuperseded(tariff, index));
 }
 
 export function selectLiveItems(items: readonly LiveItem[], timeMs: number): LiveItem[] {

@@ -1,7 +1,7 @@
 /** Bulk SQL for the content tables. Identifiers come from `TABLES` and the schemas, never from input. */
 import type { Content, ContentKind, ContentRecord } from '@lajur/core/schemas';
 import type { PoolClient } from 'pg';
-import { splitIntoBatches } from '../batches';
+import { forEachInBatches, splitIntoBatches } from '../batches';
 import { DATE_FIELDS, getFieldValue, listFields, TABLES } from './tables';
 import type { FieldDefinition } from './tables';
 
@@ -28,6 +28,26 @@ function getSelectExpression(kind: ContentKind, { name: field, isOptional }: Fie
   return DATE_FIELDS.has(field) ? `to_char(${toIdentifier(field)}, 'YYYY-MM-DD')` : toIdentifier(field);
 }
 
+function createRowConverter(fields: readonly FieldDefinition[]): (row: unknown[]) => object {
+  // Ids and dates repeat in thousands of tariffs, so equal strings share one instance.
+  const strings = new Map<string, string>();
+
+  function convertValue(value: unknown): unknown {
+    if (value instanceof Date) return value.toISOString();
+    if (typeof value !== 'string') return value;
+    if (!strings.has(value)) strings.set(value, value);
+    return strings.get(value);
+  }
+
+  return (row) => {
+    const record: Record<string, unknown> = {};
+    fields.forEach(({ name, isOptional }, index) => {
+      if (row[index] !== null || !isOptional) record[name] = convertValue(row[index]);
+    });
+    return record;
+  };
+}
+
 export async function selectRecords<Kind extends ContentKind>(
   client: PoolClient,
   kind: Kind,
@@ -38,14 +58,10 @@ export async function selectRecords<Kind extends ContentKind>(
            FROM ${toIdentifier(kind)} AS record ORDER BY ${getKeyColumns(kind)}`,
     rowMode: 'array',
   });
-  return rows.map((row) => {
-    const record: Record<string, unknown> = {};
-    fields.forEach(({ name, isOptional }, index) => {
-      const value = row[index];
-      if (value !== null || !isOptional) record[name] = value instanceof Date ? value.toISOString() : value;
-    });
-    return record;
-  }) as Content[Kind];
+  const toRecord = createRowConverter(fields);
+  const records: object[] = [];
+  await forEachInBatches(rows, (row) => records.push(toRecord(row)));
+  return records as Content[Kind];
 }
 
 /** Serializes `fields` of `records` under their column names, as the input of `json_populate_recordset`. */

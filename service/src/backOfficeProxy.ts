@@ -1,0 +1,77 @@
+/**
+ * Forwards the back office's requests to a worker thread. On the main thread, rendering and imports
+ * would stall the public reads, and Next's AsyncLocalStorage would slow every request.
+ */
+import { once } from 'node:events';
+import http from 'node:http';
+import path from 'node:path';
+import { pipeline } from 'node:stream';
+import { Worker } from 'node:worker_threads';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { BASE_PATH } from './lib/basePath';
+
+const WORKER_PATH = path.join(import.meta.dirname, 'backOfficeWorker.js');
+const WORKER_HOST = '127.0.0.1';
+/** V8's default of 48 MB buys throughput that the back office does not need. */
+const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 12 };
+
+export interface BackOfficeWorkerData {
+  directory: string;
+  host: string;
+}
+
+function ignoreDisconnect(): void {
+  // Browsers abort requests routinely, and `pipeline` has already closed both sides.
+}
+
+function omitHopByHopHeaders(headers: http.IncomingHttpHeaders): http.IncomingHttpHeaders {
+  return Object.fromEntries(
+    Object.entries(headers).filter(([name]) => !/^(connection|keep-alive|upgrade)$/.test(name)),
+  );
+}
+
+export async function backOfficeProxy(
+  scope: FastifyInstance,
+  { directory, workerPath = WORKER_PATH }: { directory: string; workerPath?: string | URL },
+): Promise<void> {
+  let workerPort: Promise<number> | undefined;
+
+  async function startWorker(): Promise<number> {
+    const workerData: BackOfficeWorkerData = { directory, host: WORKER_HOST };
+    const worker = new Worker(workerPath, { workerData, resourceLimits: RESOURCE_LIMITS });
+    worker.on('error', (error) => scope.log.error({ err: error }, 'The back office stopped'));
+    worker.once('exit', () => (workerPort = undefined));
+    const [port] = await once(worker, 'message');
+    worker.unref();
+    return port;
+  }
+
+  /** Starts the worker if it is not running, so that the first request after a crash restarts it. */
+  function getWorkerPort(): Promise<number> {
+    return (workerPort ??= startWorker());
+  }
+
+  async function forwardRequest(request: FastifyRequest, reply: FastifyReply): Promise<void> {
+    const workerRequest = http.request({
+      host: WORKER_HOST,
+      port: await getWorkerPort(),
+      method: request.method,
+      path: request.url,
+      headers: {
+        ...omitHopByHopHeaders(request.headers),
+        'x-forwarded-for': request.ip,
+        'x-forwarded-proto': request.protocol,
+      },
+    });
+    pipeline(request.raw, workerRequest, ignoreDisconnect);
+    const [response] = (await once(workerRequest, 'response')) as [http.IncomingMessage];
+    reply.hijack();
+    reply.raw.writeHead(response.statusCode ?? 502, omitHopByHopHeaders(response.headers));
+    pipeline(response, reply.raw, ignoreDisconnect);
+  }
+
+  await getWorkerPort();
+  scope.removeAllContentTypeParsers();
+  scope.addContentTypeParser('*', (_request, _payload, done) => done(null));
+  for (const url of [BASE_PATH, `${BASE_PATH}/*`]) scope.all(url, forwardRequest);
+}
