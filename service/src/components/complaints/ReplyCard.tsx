@@ -31,7 +31,7 @@ export async function ReplyCard({ complaint }: { complaint: InboxComplaint }): P
 
   return (
     <Card>
-      <ActionForm action={submitComplaintMove} className="p-4">
+      <ActionForm action={submitComplaintMove} warnsOnLeave className="p-4">
         <HiddenFields values={{ reference, version: String(version) }} />
         <TextareaField
           name="reply"
