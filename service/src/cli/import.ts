@@ -43,7 +43,7 @@ async function runImportCommand(path: string, { match, ...flags }: ImportFlags):
   if (plan.omittedProblemCount) console.log(`${plan.omittedProblemCount} more problems are not shown.`);
 
   if (!isAccepted) throw new Error('Nothing was imported.');
-  if (!plan.changes.length) console.log('No changes.');
+  if (!plan.changes.length) console.log(`No changes. Records already up to date: ${plan.unchangedCount}.`);
   else console.log(flags.dryRun ? 'Dry run: nothing was published.' : 'Published.');
 }
 

@@ -20,6 +20,7 @@ export const IMPORT_LIMITS = {
   /** All tables together. */
   maxRowCount: 100_000,
   maxColumnCount: 100,
+  maxCellLength: 25_000,
   /** Each of errors, warnings and unknown names. Further ones are only counted. */
   maxProblemCount: 300,
 } as const;

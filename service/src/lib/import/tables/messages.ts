@@ -16,6 +16,10 @@ export const TABLE_PROBLEM_MESSAGES = {
     en: 'The table has more than {limit} columns.',
     id: 'Tabel berisi lebih dari {limit} kolom.',
   },
+  cell_too_long: {
+    en: 'A cell has more than {limit} characters.',
+    id: 'Ada sel yang berisi lebih dari {limit} karakter.',
+  },
   workbook_too_large: {
     en: 'The workbook is larger than {limitMb} MB when unpacked. Save only the sheets to import.',
     id: 'Buku kerja lebih besar dari {limitMb} MB setelah dibuka. Simpan hanya lembar yang akan diimpor.',

@@ -56,6 +56,10 @@ describe('errors', () => {
   test.each([
     ['unknown_headings', toImportFile('empty.csv', '')],
     ['not_utf8', toImportFile('legacy.csv', new Uint8Array([0x41, 0x96, 0x42]))],
+    [
+      'cell_too_long',
+      toImportFile('wide.csv', `asal,tujuan\na,${'b'.repeat(IMPORT_LIMITS.maxCellLength + 1)}`),
+    ],
     ['unsupported_file', toImportFile('decree.pdf', '%PDF')],
     ['invalid_json', toImportFile('lines.geojson', '{"type":')],
     ['too_large', toImportFile('large.csv', new Uint8Array(IMPORT_LIMITS.maxTotalBytes + 1))],

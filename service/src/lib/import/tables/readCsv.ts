@@ -7,6 +7,8 @@ import type { Row } from './header';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 64 * 1024;
+/** Excel's row count: it saves every formatted row, even an empty one. */
+const MAX_LINE_COUNT = 2 ** 20;
 
 /** Title rows and decimal commas mislead a count of delimiters, so the one that reveals the headings wins. */
 function chooseDelimiter(text: string): string | undefined {
@@ -31,7 +33,7 @@ export function readCsvRows(file: string, text: string): Row[] {
     newline,
     step({ data, errors }) {
       if (errors.length) throw new FileError({ file, line }, 'invalid_quotes');
-      if (rows.length > IMPORT_LIMITS.maxRowCount) {
+      if (rows.length > IMPORT_LIMITS.maxRowCount || line > MAX_LINE_COUNT + 1) {
         throw new FileError({ file }, 'too_many_rows', { limit: IMPORT_LIMITS.maxRowCount });
       }
       const cells = data.map((cell) => cell.trim());

@@ -8,6 +8,8 @@ import type { ImportContext } from '../staging';
 import type { TableRow } from './tableRow';
 
 const MIN_DUPLICATE_SIMILARITY = 0.8;
+/** Comparing names is slow, and more new records than this are a bulk load and not typos. */
+const MAX_COMPARED_ROW_COUNT = 200;
 const MAX_SLUG_LENGTH = 80;
 
 /** A record is identified by `nameField` among the records that share its `scopeFields`. */
@@ -54,7 +56,8 @@ export function createIdentityFinder(
     // The row may spell the name differently or use an alias; renaming a record takes its id.
     if (matches[0]) return { id: matches[0].id, [nameField]: matches[0].name };
 
-    const [similar] = findSimilar(name, candidates, MIN_DUPLICATE_SIMILARITY);
+    const comparedRecords = newIdsByName.size < MAX_COMPARED_ROW_COUNT ? candidates : [];
+    const [similar] = findSimilar(name, comparedRecords, MIN_DUPLICATE_SIMILARITY);
     if (similar) log.addWarning(row.location, 'similar_name', { name, otherName: similar.name });
     const key = `${scope} ${normalizeName(name)}`;
     const id = newIdsByName.get(key) ?? generateId(`${scope} ${name}`);

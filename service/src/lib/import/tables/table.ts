@@ -46,6 +46,9 @@ function mapColumns(
 }
 
 function isDataRow(row: Row, header: Header, location: SourceLocation, log: ProblemLog): boolean {
+  if (row.cells.some((cell) => cell.length > IMPORT_LIMITS.maxCellLength)) {
+    throw new FileError(location, 'cell_too_long', { limit: IMPORT_LIMITS.maxCellLength });
+  }
   // A table that was copied from a PDF repeats its headings on every page.
   if (header.rows.some(({ cells }) => cells.every((cell, index) => cell === row.cells[index]))) return false;
   if (isCaptionRow(row)) return false;
