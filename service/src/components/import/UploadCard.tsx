@@ -1,22 +1,21 @@
 /** The file input, and the choices for what a file may lack. */
 import { Eye } from 'lucide-react';
-import type { MouseEvent, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ChipsField } from '@/components/forms/ChoiceFields';
 import { SelectField, TextField } from '@/components/forms/Fields';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useMessages } from '@/components/frame/LanguageProvider';
 import { Card, CardContent } from '@/components/ui/Card';
 import type { SelectOption } from '@/components/ui/Input';
-import { FORMATS_BY_EXTENSION, IMPORT_LIMITS, MEGABYTE } from '@/lib/import/limits';
+import { FileField } from './FileField';
+import type { FileFieldProps } from './FileField';
 import { importMessages } from './messages';
 
-interface UploadCardProps {
-  files: File[];
+interface UploadCardProps extends FileFieldProps {
   roadOptions: SelectOption[];
   defaultRoadId?: string;
   defaultSegment?: string;
   asksDirections: boolean;
-  onChooseFiles: (files: File[]) => void;
 }
 
 export function UploadCard({
@@ -29,26 +28,10 @@ export function UploadCard({
 }: UploadCardProps): ReactNode {
   const text = useMessages(importMessages);
 
-  /** A browser reports no change when the same file is chosen again, even after it was edited. */
-  function clearFiles(event: MouseEvent<HTMLInputElement>): void {
-    event.currentTarget.value = '';
-    onChooseFiles([]);
-  }
-
   return (
     <Card>
       <CardContent className="flex flex-col gap-4">
-        <TextField
-          type="file"
-          multiple
-          name="files"
-          accept={Object.keys(FORMATS_BY_EXTENSION).join(',')}
-          label={text.files}
-          hint={text.filesHint(IMPORT_LIMITS.maxTotalBytes / MEGABYTE)}
-          onClick={clearFiles}
-          onChange={(event) => onChooseFiles([...(event.currentTarget.files ?? [])])}
-          className="[&_input]:cursor-pointer [&_input]:border-dashed [&_input]:bg-muted/40 [&_input]:p-6"
-        />
+        <FileField files={files} onChooseFiles={onChooseFiles} />
         <div className="grid-fit-56 gap-4">
           <SelectField
             name="road"

@@ -5,7 +5,7 @@ export const importMessages = defineMessages({
   id: {
     title: 'Impor',
     description: 'Unggah SK tarif atau tabel lain, periksa perubahannya, lalu terbitkan sekaligus.',
-    files: 'Berkas',
+    dropFiles: 'Pilih berkas, atau seret ke sini',
     filesHint: (limitMb: number): string =>
       `Excel (.xlsx), CSV, GeoJSON kementerian, atau prakiraan BMKG. Maksimal ${limitMb} MB.`,
     chooseFile: 'Pilih berkas yang akan diimpor.',
@@ -50,7 +50,7 @@ export const importMessages = defineMessages({
   en: {
     title: 'Import',
     description: 'Upload a tariff decree or another table, check what changes, then publish it all at once.',
-    files: 'Files',
+    dropFiles: 'Choose files, or drop them here',
     filesHint: (limitMb) =>
       `Excel (.xlsx), CSV, the ministry’s GeoJSON or a BMKG forecast. Up to ${limitMb} MB.`,
     chooseFile: 'Choose a file to import.',

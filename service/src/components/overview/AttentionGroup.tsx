@@ -10,7 +10,7 @@ import { getMessages } from '@/lib/i18n/server';
 import { overviewMessages } from './messages';
 
 export const MAX_ROW_COUNT = 50;
-const HEADING_CLASSES = 'flex min-h-15 items-center gap-3 px-4 py-2';
+const HEADING_CLASSES = 'flex min-h-15 flex-wrap items-center gap-3 px-4 py-2';
 
 interface AttentionGroupProps {
   icon: LucideIcon;
@@ -39,7 +39,7 @@ export async function AttentionGroup({
   const heading = (
     <>
       <Icon className="size-9 shrink-0 rounded-lg bg-muted p-2 text-accent" />
-      <span className="min-w-0 flex-1 font-semibold">{title}</span>
+      <span className="min-w-0 flex-1 basis-32 font-semibold">{title}</span>
       <Badge tone={count ? tone : 'good'} className="text-sm tabular-nums">
         {count || text.none}
       </Badge>

@@ -56,22 +56,16 @@ export async function FareTester({ query }: { query: Query }): Promise<ReactNode
       <CardHeader icon={Calculator} title={text.tester} description={text.testerHelp} />
       <CardContent className="flex flex-col gap-4">
         <Form action="/" scroll={false} prefetch={false} className="grid-fit-44 items-end gap-3">
-          <TextField
-            key={`entry ${entry}`}
-            name="entry"
-            label={text.entry}
-            defaultValue={entry}
-            list={GATE_LIST_ID}
-            autoComplete="off"
-          />
-          <TextField
-            key={`exit ${exit}`}
-            name="exit"
-            label={text.exit}
-            defaultValue={exit}
-            list={GATE_LIST_ID}
-            autoComplete="off"
-          />
+          {(['entry', 'exit'] as const).map((name) => (
+            <TextField
+              key={`${name} ${query[name]}`}
+              name={name}
+              label={text[name]}
+              defaultValue={query[name]}
+              list={GATE_LIST_ID}
+              autoComplete="off"
+            />
+          ))}
           <TextField key={date} type="date" name="date" label={text.date} defaultValue={date} />
           <Button type="submit">{text.calculate}</Button>
           <datalist id={GATE_LIST_ID}>

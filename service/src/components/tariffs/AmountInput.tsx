@@ -44,7 +44,7 @@ export function AmountInput({
       // In a spreadsheet Enter ends a cell. Here it would publish a half-typed version.
       onKeyDown={(event) => event.key === 'Enter' && event.preventDefault()}
       className={mergeClasses(
-        'min-w-24 rounded-lg px-2 text-right font-semibold tabular-nums placeholder:font-normal placeholder:italic sm:min-w-21',
+        'min-w-24 rounded-lg px-2 text-right font-semibold tabular-nums placeholder:font-normal sm:min-w-21',
         text.startsWith(APPROXIMATE_MARK) && 'text-caution',
         text !== storedText && 'border-accent bg-primary/15',
       )}

@@ -25,7 +25,7 @@ export const tariffMessages = defineMessages({
     newVersion: 'Versi baru',
     versionTitle: (date: string): string => `Versi ${date}`,
     matrixHelp:
-      'Dalam rupiah. Awali dengan ~ untuk perkiraan (≈). Sel kosong memakai versi sebelumnya, yang tampil miring.',
+      'Dalam rupiah. Awali dengan tilde (~) untuk perkiraan (≈). Sel kosong memakai versi sebelumnya, yang tampil samar.',
     effectiveFrom: 'Berlaku mulai',
     sameBothWays: 'Isi juga arah sebaliknya',
     axes: 'Masuk ↓ Keluar →',
@@ -77,7 +77,7 @@ export const tariffMessages = defineMessages({
     newVersion: 'New version',
     versionTitle: (date) => `Version of ${date}`,
     matrixHelp:
-      'In rupiah. Start with ~ for an approximate amount (≈). An empty cell keeps the earlier version, shown in italics.',
+      'In rupiah. Start with a tilde (~) for an approximate amount (≈). An empty cell keeps the earlier version, shown faintly.',
     effectiveFrom: 'Effective from',
     sameBothWays: 'Also fill the opposite direction',
     axes: 'Entry ↓ Exit →',
