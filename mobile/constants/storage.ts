@@ -9,5 +9,4 @@ export const USER_RECORD_PREFIXES = {
   complaints: 'lajur.complaints.v1',
   trips: 'lajur.trips.v1',
   favourites: 'lajur.favourites.v1',
-  preferences: 'lajur.preferences.v1',
 } as const;

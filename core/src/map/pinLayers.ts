@@ -20,7 +20,7 @@ export interface PinLayer {
 }
 
 /** Omits junctions and gates without a position. */
-export function toGateSites(gates: readonly Gate[]): MapSite[] {
+function toGateSites(gates: readonly Gate[]): MapSite[] {
   return gates.filter(
     (gate): gate is Gate & Position => gate.placement !== 'junction' && !!getGatePosition(gate),
   );

@@ -1,10 +1,12 @@
 /** The line and pins that show a fare's route on the map. */
+import { findPlacePosition } from '../fares';
 import type { Route } from '../fares';
 import { sliceRoad, toLngLat } from '../geo';
 import type { LngLat } from '../geo';
 import type { TollNetwork } from '../network';
-import { toGateSites, toPlazaSites } from './pinLayers';
-import type { PinLayer } from './pinLayers';
+import type { Gate } from '../schemas';
+import { toPlazaSites } from './pinLayers';
+import type { MapSite, PinLayer } from './pinLayers';
 
 export interface RouteOverlay {
   /** From the entry gate to the exit gate. Empty when no position on the route is known. */
@@ -12,9 +14,14 @@ export interface RouteOverlay {
   layers: PinLayer[];
 }
 
+function listEndSites(network: TollNetwork, gate: Gate): MapSite[] {
+  const position = findPlacePosition(network, gate);
+  return position ? [{ id: gate.id, name: gate.name, ...position }] : [];
+}
+
 export function buildRouteOverlay(network: TollNetwork, { entryGate, exitGate, legs }: Route): RouteOverlay {
-  const entrySites = toGateSites([entryGate]);
-  const exitSites = toGateSites([exitGate]);
+  const entrySites = listEndSites(network, entryGate);
+  const exitSites = listEndSites(network, exitGate);
   const innerGates = legs
     .flatMap((leg) => [leg.fromGate, ...leg.passedGates, leg.toGate])
     .filter(({ name }) => name !== entryGate.name && name !== exitGate.name);

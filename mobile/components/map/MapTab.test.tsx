@@ -6,6 +6,7 @@ import MapView from 'react-native-maps';
 import { PALETTES } from '@/constants/theme';
 import { selectDeviceMapCanvas } from '@/lib/adapters/DeviceMapCanvas';
 import { advanceTime, launchApp } from '@/test/launchApp';
+import { pressControl } from '@/test/pressControl';
 import { createTestDevice } from '@/test/testDevice';
 
 const animateToRegion = jest.spyOn(MapView.prototype, 'animateToRegion').mockImplementation();
@@ -97,7 +98,7 @@ describe('pins', () => {
 
   test('removes only the layer that is switched off', async () => {
     await openMapAtKm57();
-    await pressElement(screen.getByRole('checkbox', { name: 'Rest areas' }));
+    await pressControl('Rest areas', 'checkbox');
     const pinTestIds = new Set(screen.getAllByTestId(/^map-pin-/).map((pin) => pin.props.testID));
     expect([...pinTestIds]).toEqual(['map-pin-gate', 'map-pin-incident']);
   });
@@ -133,9 +134,9 @@ describe('pins', () => {
 
 test('moves to the driver and names the road once location is allowed', async () => {
   const device = await openMap();
-  await pressElement(screen.getByRole('button', { name: 'My position' }));
+  await pressControl('My position');
   device.location.setFix({ lat: -6.36844, lng: 107.3606 });
-  await pressElement(screen.getByRole('button', { name: 'Allow location' }));
+  await pressControl('Allow location');
   expect(animateToRegion.mock.lastCall[0].longitude).toBeCloseTo(107.3606);
   expect(screen.getByTestId('map-card')).toHaveTextContent(/Probably Jakarta–Cikampek, about KM 57/);
 });

@@ -16,6 +16,8 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useLanguage } from '@/lib/i18n/LanguageProvider';
 import { useReference, useTollNetwork } from '@/lib/offline/ReferenceProvider';
+import { parseTripParams } from '@/lib/trips/tripParams';
+import { formatGatePair } from '@/lib/trips/tripText';
 import { HomeBarSpacer } from './HomeBarSpacer';
 import { TollMap } from './TollMap';
 
@@ -32,7 +34,7 @@ function RouteMap({ route }: { route: Route }): ReactElement {
       summary={
         <ListRow
           leading={<IconWell name="map-marker-path" tone="info" />}
-          title={`${route.entryGate.name} → ${route.exitGate.name}`}
+          title={formatGatePair(route.entryGate, route.exitGate)}
           subtitle={[...roadNames].join(' · ')}
           trailing={
             <Text variant="strong" tabular>
@@ -47,21 +49,18 @@ function RouteMap({ route }: { route: Route }): ReactElement {
 
 export function RouteMapScreen(): ReactElement {
   const { t } = useTranslation();
-  const {
-    entry = '',
-    exit = '',
-    roads = '',
-  } = useLocalSearchParams<{ entry?: string; exit?: string; roads?: string }>();
   const reference = useReference();
-  const network = useTollNetwork();
-  const route = useMemo(
-    () => findRoute(network, { entryGateId: entry, exitGateId: exit, roadIds: String(roads).split(',') }),
-    [network, entry, exit, roads],
-  );
+  const route = findRoute(useTollNetwork(), parseTripParams(useLocalSearchParams()));
   return (
     <Screen title={t('map.routeTitle')} testID="route-map-screen">
       <ContentBoundary state={reference}>
-        {() => (route ? <RouteMap route={route} /> : <MissingRecord title={t('map.routeNotFound')} />)}
+        {() =>
+          route ? (
+            <RouteMap key={`${route.entryGate.id} ${route.exitGate.id}`} route={route} />
+          ) : (
+            <MissingRecord title={t('map.routeNotFound')} />
+          )
+        }
       </ContentBoundary>
       <HomeBarSpacer />
     </Screen>

@@ -1,7 +1,8 @@
 import { MINUTE_MS } from '@lajur/core/formats';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { FIX_TIMEOUT_MS } from '@/lib/location/watchLocation';
 import { advanceTime, launchApp, restartApp, setAppState } from '@/test/launchApp';
+import { pressControl } from '@/test/pressControl';
 import { createTestDevice } from '@/test/testDevice';
 
 const JAPEK_KM_47 = { lat: -6.3513, lng: 107.271 };
@@ -14,11 +15,6 @@ async function openRestAreas({ fix, ...locationState } = {}, url = '/rest-areas'
   Object.assign(device.location, locationState);
   await launchApp(device, url);
   return device;
-}
-
-async function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
 }
 
 function listPlates(count) {
@@ -55,7 +51,7 @@ describe('with a position', () => {
 
   test('lets a stationary driver pick the direction', async () => {
     await openRestAreas({ fix: JAPEK_KM_47 });
-    await pressControl('radio', 'towards Jakarta');
+    await pressControl('towards Jakarta', 'radio');
     expect(screen.getByRole('button', { name: 'KM 50 A' })).toHaveTextContent(/Other side/);
   });
 
@@ -67,7 +63,7 @@ describe('with a position', () => {
 
   test('asks for the direction again after a long stop', async () => {
     await openRestAreas({ fix: JAPEK_KM_47 });
-    await pressControl('radio', 'towards Jakarta');
+    await pressControl('towards Jakarta', 'radio');
     await advanceTime(31 * MINUTE_MS);
     await advanceTime(MINUTE_MS);
     expect(screen.getByText('Which way are you going?')).toBeVisible();
@@ -75,14 +71,14 @@ describe('with a position', () => {
 
   test('lets the driver choose between roads that run close together', async () => {
     await openRestAreas({ fix: EASTBOUND });
-    await pressControl('radio', 'Layang MBZ');
+    await pressControl('Layang MBZ', 'radio');
     expect(screen.getByText(/^Layang MBZ, about KM/)).toBeVisible();
   });
 
   test('filters by facility and by "ahead on my side"', async () => {
     await openRestAreas({ fix: EASTBOUND });
-    await pressControl('checkbox', 'Ahead on my side');
-    await pressControl('checkbox', 'Fuel');
+    await pressControl('Ahead on my side', 'checkbox');
+    await pressControl('Fuel', 'checkbox');
     const nearbyPlates = ['KM 39 A', 'KM 42 B', 'KM 50 A', 'KM 57 A'];
     expect(nearbyPlates.filter((plate) => screen.queryByLabelText(plate))).toEqual(['KM 57 A']);
   });
@@ -95,7 +91,7 @@ describe('with a position', () => {
 
   test('stops watching under another screen', async () => {
     const device = await openRestAreas({ fix: JAPEK_KM_47 });
-    await pressControl('button', 'KM 50 A');
+    await pressControl('KM 50 A');
     expect(device.location.countWatchers()).toBe(0);
   });
 });
@@ -115,28 +111,28 @@ describe('without a usable position', () => {
 
   test('prompts once, on a press, and not again after a denial and a restart', async () => {
     const device = await openRestAreas({ promptAnswer: 'denied' });
-    await pressControl('button', 'Allow location');
+    await pressControl('Allow location');
     await restartApp(device, '/rest-areas');
     expect(device.location.requestPermission).toHaveBeenCalledTimes(1);
   });
 
   test('lists the nearest as soon as location is allowed', async () => {
     await openRestAreas({ fix: JAPEK_KM_47, permission: 'undetermined' });
-    await pressControl('button', 'Cipali');
-    await pressControl('button', 'Allow location');
+    await pressControl('Cipali');
+    await pressControl('Allow location');
     expect(listPlates(1)).toEqual(['KM 50 A']);
   });
 
   test('keeps the picked road after a second denial', async () => {
     await openRestAreas({ permission: 'denied', promptAnswer: 'blocked' });
-    await pressControl('button', 'Cipali');
-    await pressControl('button', 'Turn on location');
+    await pressControl('Cipali');
+    await pressControl('Turn on location');
     expect(listPlates(1)).toEqual(['KM 86 A']);
   });
 
   test('opens the system settings when the permission is blocked', async () => {
     const device = await openRestAreas({ permission: 'blocked' });
-    await pressControl('button', 'Open settings');
+    await pressControl('Open settings');
     expect(device.location.openSettings).toHaveBeenCalledWith('permission');
   });
 });
@@ -144,7 +140,7 @@ describe('without a usable position', () => {
 describe('detail', () => {
   test('hands the position to the maps app', async () => {
     const device = await openRestAreas({}, '/rest-areas/japek.57a');
-    await pressControl('button', 'Navigate');
+    await pressControl('Navigate');
     expect(device.externalApps.openUrl).toHaveBeenCalledWith(expect.stringContaining('-6.36844,107.3606'));
   });
 
