@@ -7,7 +7,7 @@ import type { ServiceConfig } from './config';
 import { BASE_PATH } from './lib/basePath';
 
 interface BackOfficeOptions extends Pick<ServiceConfig, 'isDevelopment' | 'host' | 'port'> {
-  /** The directory that holds `next.config.ts`. */
+  /** The directory that holds `next.config.mjs`. */
   directory: string;
 }
 

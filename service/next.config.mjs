@@ -1,8 +1,9 @@
-import type { NextConfig } from 'next';
-import { BASE_PATH } from './src/lib/basePath';
+// Not TypeScript, because Next would then load its compiler at every production start.
 
-const config: NextConfig = {
-  basePath: BASE_PATH,
+/** @type {import('next').NextConfig} */
+const config = {
+  // Equals BASE_PATH in src/lib/basePath.ts.
+  basePath: '/admin',
   poweredByHeader: false,
   devIndicators: false,
   agentRules: false,
