@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '@lajur/core/formats';
+import { HOUR_MS } from '@lajur/core/formats';
 import type { Page } from '@playwright/test';
 import { buildTimedLiveItem } from '../dev/testing/feedRecords';
 import { publishTestChanges } from '../dev/testing/testDatabase';

@@ -1,16 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { advanceTime, launchApp } from '@/test/launchApp';
+import { pressControl } from '@/test/pressControl';
 import { createTestDevice, readStarterContent } from '@/test/testDevice';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 const REST_AREA_KM_57 = readStarterContent().restAreas.find(({ id }) => id === 'japek.57a');
-
-async function pressByText(text) {
-  fireEvent.press(screen.getByText(text));
-  await advanceTime();
-}
 
 async function launchAndSearch(query, content = {}) {
   const device = createTestDevice(content);
@@ -22,18 +18,18 @@ async function launchAndSearch(query, content = {}) {
 
 test('dials an operator’s digits only after the confirmation', async () => {
   const device = await launchAndSearch('cipali');
-  await pressByText('Lintas Marga Sedaya');
+  await pressControl(/^Cipali/);
   expect(device.externalApps.openUrl).not.toHaveBeenCalled();
-  await pressByText('Call');
+  await pressControl('Call');
   expect(device.externalApps.openUrl).toHaveBeenCalledWith('tel:02607600600');
 });
 
 test('copies the number when the device has no dialler', async () => {
   const device = await launchAndSearch('cipali');
   device.externalApps.openUrl.mockRejectedValue(new Error('No activity found to handle the intent'));
-  await pressByText('Lintas Marga Sedaya');
-  await pressByText('Call');
-  await pressByText('Copy number');
+  await pressControl(/^Cipali/);
+  await pressControl('Call');
+  await pressControl('Copy number');
   expect(setStringAsync).toHaveBeenCalledWith('(0260) 7600600');
 });
 
@@ -58,16 +54,16 @@ test('offers the emergency numbers when a search finds nothing', async () => {
 });
 
 test.each([
-  ['Police', 'tel:110'],
-  ['Ambulance', 'tel:119'],
-  ['Rescue', 'tel:115'],
-])('calls %s when nothing was ever loaded', async (label, expectedUrl) => {
+  ['Police', '110'],
+  ['Ambulance', '119'],
+  ['Rescue', '115'],
+])('calls %s when nothing was ever loaded', async (label, number) => {
   const device = createTestDevice();
   device.setConnected(false);
   await launchApp(device, '/call-centre');
-  await pressByText(label);
-  await pressByText('Call');
-  expect(device.externalApps.openUrl).toHaveBeenCalledWith(expectedUrl);
+  await pressControl(`Call ${label}, ${number}`);
+  await pressControl('Call');
+  expect(device.externalApps.openUrl).toHaveBeenCalledWith(`tel:${number}`);
 });
 
 test('never asks for the location permission', async () => {
@@ -89,8 +85,8 @@ describe('with location already allowed', () => {
   });
 
   test('gives the position to read out in an emergency call', async () => {
-    await pressByText('towards Cikampek');
-    await pressByText('Ambulance');
+    await pressControl('towards Cikampek', 'radio');
+    await pressControl('Call Ambulance, 119');
     expect(screen.getByText(/Jakarta–Cikampek, about KM 57, towards Cikampek\./)).toBeVisible();
   });
 });

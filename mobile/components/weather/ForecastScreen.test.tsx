@@ -1,6 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@lajur/core/formats';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { advanceTime, launchApp, restartApp, setConnected } from '@/test/launchApp';
+import { pressControl } from '@/test/pressControl';
 import { createTestDevice, readStarterContent } from '@/test/testDevice';
 import { buildForecasts } from '../../../dev/testing/feedRecords';
 
@@ -13,11 +14,6 @@ async function launchWithForecasts(forecasts, url = '/weather?road=japek') {
   const device = createTestDevice({ forecasts });
   await launchApp(device, url);
   return device;
-}
-
-async function pressByLabel(label) {
-  fireEvent.press(screen.getByLabelText(label));
-  await advanceTime();
 }
 
 async function restartOffline(device, nowMs) {
@@ -90,7 +86,7 @@ describe('a saved forecast', () => {
 describe('a starred road', () => {
   test('has its forecast saved while only Home is open', async () => {
     const device = await launchWithForecasts([]);
-    await pressByLabel('Star Jakarta–Cikampek');
+    await pressControl('Star Jakarta–Cikampek');
     await restartApp(device, '/');
     device.service.publish({ forecasts: buildForecasts(FIRST_STEP_MS, 12) });
     await advanceTime(5 * MINUTE_MS);
@@ -100,16 +96,16 @@ describe('a starred road', () => {
 
   test('stays on screen when its star is removed', async () => {
     const device = await launchWithForecasts([]);
-    await pressByLabel('Star Jakarta–Cikampek');
+    await pressControl('Star Jakarta–Cikampek');
     await restartApp(device, '/weather');
-    await pressByLabel('Remove the star from Jakarta–Cikampek');
+    await pressControl('Remove the star from Jakarta–Cikampek');
     expect(screen.getByLabelText('Star Jakarta–Cikampek')).toBeVisible();
   });
 
   test('is not shown as starred when the write fails', async () => {
     const device = await launchWithForecasts([]);
     jest.spyOn(device.storage, 'setItem').mockRejectedValue(new Error('Storage is full'));
-    await pressByLabel('Star Jakarta–Cikampek');
+    await pressControl('Star Jakarta–Cikampek');
     expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Star Jakarta–Cikampek')).toBeVisible();
   });

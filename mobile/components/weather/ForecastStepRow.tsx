@@ -81,7 +81,7 @@ export function ForecastStepRow(props: ForecastStepRowProps): ReactElement {
           {step.rainProb !== null && <RainChance percent={step.rainProb} />}
         </View>
       </View>
-      <Text variant="heading" tabular>
+      <Text variant="heading" tabular className="ml-auto">
         {temperature}
       </Text>
     </View>

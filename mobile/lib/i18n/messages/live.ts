@@ -20,7 +20,6 @@ export const live = defineMessages({
     filter: 'Saring ruas: {{road}}',
     reportCount_one: '{{count}} laporan',
     reportCount_other: '{{count}} laporan',
-    noReports: 'Tidak ada laporan',
     noReportsAsOf: 'Tidak ada laporan per {{time}}',
     noReportsHint: 'Belum tentu semua kejadian sudah dilaporkan. Tetap ikuti rambu dan arahan petugas.',
     showAllRoads: 'Lihat semua ruas',
@@ -44,7 +43,6 @@ export const live = defineMessages({
     filter: 'Filter by road: {{road}}',
     reportCount_one: '{{count}} report',
     reportCount_other: '{{count}} reports',
-    noReports: 'No reports',
     noReportsAsOf: 'No reports as of {{time}}',
     noReportsHint:
       'An incident may not have been reported yet. Follow the signs and the officers on the road.',
