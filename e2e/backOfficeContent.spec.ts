@@ -54,7 +54,7 @@ test('staff post a closure, and the app shows it after a refresh', async ({ page
   await expect(appPage.getByText(TYPED_TEXT).filter({ visible: true })).toBeVisible();
 });
 
-test('"End now" takes a live item out of the feed', async ({ page, service }) => {
+test('"End now" expires a live item', async ({ page, service }) => {
   await publishItem(service, ITEM);
   await page.goto(`${service.url}/admin/live?q=${TEXT_PREFIX}`);
   await clickButton(page, 'End now');

@@ -16,8 +16,9 @@ async function visitEveryPage(page, checkPage) {
   async function visitPath(path) {
     const response = await page.goto(`${target.service.url}/admin${path}`);
     expect(response.status(), path).toBeLessThan(500);
-    await page.getByRole('heading', { level: 1 }).waitFor();
-    await checkPage(path);
+    // The language switch is enabled once the page's scripts have run.
+    await page.locator('button[lang]:enabled').waitFor();
+    await checkPage?.(path);
   }
   await visitPath('/sign-in');
   await signIn(page, target.service, STAFF_LOGINS.administrator);
@@ -55,7 +56,7 @@ test('no back-office page violates the content security policy or throws', async
     'console',
     (message) => message.text().includes('Content Security Policy') && errors.push(message.text()),
   );
-  await visitEveryPage(page, () => page.locator('button[lang]:enabled').waitFor());
+  await visitEveryPage(page);
   expect(errors).toEqual([]);
 });
 

@@ -5,7 +5,7 @@ import { ROOT_DIRECTORY } from '../../dev/runner/processes';
 
 export type ActionFields = Record<string, string | File>;
 
-export interface Caller {
+interface Caller {
   serviceUrl: string;
   /** Request headers, such as a session cookie. */
   headers?: Record<string, string>;

@@ -22,6 +22,7 @@ const SEARCHED_FIELDS = [
   'operatorId',
   'roadId',
   'roadIds',
+  'links',
   'network',
   'kind',
   'facilities',

@@ -18,7 +18,7 @@ export interface SectionPageProps {
   searchParams: SearchParams;
 }
 
-export interface Section {
+interface Section {
   staff: Staff;
   kind: EditorKind;
   /** Only what `staff` may see. */

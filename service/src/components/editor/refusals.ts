@@ -1,9 +1,11 @@
 /** Puts the reasons for refusing a save or a removal into the user's words. */
+import type { TollNetwork } from '@lajur/core/network';
 import type { ActionFailure } from '@/lib/actions/actionResult';
 import { rejectFields } from '@/lib/actions/rejectFields';
 import type { Dependants, PublishError } from '@/lib/db/publishTypes';
 import { getRecordVersion } from '@/lib/db/records';
 import { TABLES } from '@/lib/db/tables';
+import type { ReferencedKind } from '@/lib/db/tables';
 import type { FieldErrors } from '@/lib/editor/fieldErrors';
 import type { FieldName } from '@/lib/editor/fields';
 import type { SavePlan } from '@/lib/editor/planSave';
@@ -11,6 +13,7 @@ import { getListHref } from '@/lib/editor/sections';
 import type { EditorKind } from '@/lib/editor/sections';
 import { commonMessages } from '@/lib/i18n/commonMessages';
 import { getMessages } from '@/lib/i18n/server';
+import { buildHref } from '@/lib/searchParams';
 import { describeValue, listDifferingFields } from './describeValue';
 import { getDisplayContext } from './displayContext';
 import { errorMessages } from './errorMessages';
@@ -56,12 +59,15 @@ export async function explainRefusedSave(
 function getDependantsHref(
   { kind, key }: PublishError,
   dependantKind: Dependants['kind'],
-  gateRoadId: string | undefined,
+  network: TollNetwork,
 ): string | undefined {
-  const roadId = kind === 'roads' ? key : undefined;
-  if (dependantKind === 'tariffs') return `/tariffs/${roadId ?? gateRoadId}`;
-  if (dependantKind === 'staff' || dependantKind === 'complaints' || !roadId) return undefined;
-  return getListHref(dependantKind, roadId);
+  if (dependantKind === 'staff' || dependantKind === 'complaints') return undefined;
+  if (dependantKind === 'tariffs')
+    return `/tariffs/${kind === 'roads' ? key : network.gatesById.get(key)?.roadId}`;
+  if (kind === 'roads' && dependantKind !== 'callCentres') return getListHref(dependantKind, key);
+  // These lists have no filter for the record, but their search finds its name.
+  const recordsById = network[`${kind as ReferencedKind}ById`];
+  return buildHref(getListHref(dependantKind), { q: recordsById.get(key)?.name });
 }
 
 export async function explainPublishErrors([error]: PublishError[]): Promise<ActionFailure> {
@@ -79,7 +85,7 @@ export async function explainPublishErrors([error]: PublishError[]): Promise<Act
     const list = kind === 'tariffs' || kind === 'forecasts' ? text.recordCount(count) : names.join(', ');
     return {
       label: `${text.subjects[kind]}: ${list}`,
-      href: getDependantsHref(error, kind, network.gatesById.get(error.key)?.roadId),
+      href: getDependantsHref(error, kind, network),
     };
   });
   return { status: 'invalid', message: text.hasDependants, details };

@@ -9,7 +9,7 @@ import { describeValue } from './describeValue';
 import type { DisplayContext } from './displayContext';
 import { editorMessages } from './messages';
 
-export interface RecordSummary {
+interface RecordSummary {
   title: string;
   /** Empty items are not shown. */
   details: (string | undefined)[];

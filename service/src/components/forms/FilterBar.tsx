@@ -11,7 +11,7 @@ import { commonMessages } from '@/lib/i18n/commonMessages';
 import type { Query } from '@/lib/searchParams';
 import { HiddenFields } from './HiddenFields';
 
-export interface ListFilter {
+interface ListFilter {
   name: string;
   label: string;
   /** The option that turns the filter off. */

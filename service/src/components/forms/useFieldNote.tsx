@@ -3,7 +3,7 @@ import { use, useId } from 'react';
 import type { ReactNode } from 'react';
 import { SubmissionContext } from './submissionContext';
 
-export interface FieldNote {
+interface FieldNote {
   controlProps: { id: string; 'aria-invalid': boolean; 'aria-describedby': string };
   note: ReactNode;
 }

@@ -6,7 +6,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { mergeClasses } from '@/lib/classNames';
 
 const getButtonClasses = cva(
-  'inline-flex min-h-11 max-w-full items-center justify-center gap-2 rounded-xl text-sm font-semibold transition active:opacity-80 disabled:opacity-60 [&_svg]:size-4 [&_svg]:shrink-0',
+  'inline-flex min-h-11 max-w-full items-center justify-center gap-2 rounded-xl text-sm font-semibold transition-colors active:opacity-80 disabled:opacity-60 [&_svg]:size-4 [&_svg]:shrink-0',
   {
     variants: {
       variant: {

@@ -24,7 +24,7 @@ export interface SelectOption {
   label: string;
 }
 
-export type SelectProps = ComponentProps<'select'> & {
+type SelectProps = ComponentProps<'select'> & {
   options: readonly SelectOption[];
   /** The label of a first option with an empty value. */
   placeholder?: string;

@@ -5,7 +5,7 @@ import { z } from 'zod';
 export const PASSWORD_LENGTH = { min: 12, max: 128 };
 export const passwordSchema = z.string().min(PASSWORD_LENGTH.min).max(PASSWORD_LENGTH.max);
 
-export const staffRoleSchema = z.enum(['administrator', 'staff']);
+const staffRoleSchema = z.enum(['administrator', 'staff']);
 
 export const newStaffSchema = z.object({
   name: nameSchema,

@@ -9,8 +9,8 @@ import type { NewStaff, Staff } from './staff';
 
 const STAFF_COLUMNS = 'id, name, email, role, operator_id AS "operatorId", is_disabled AS "isDisabled"';
 
-export type StaffChanges = Partial<Pick<Staff, 'name' | 'role' | 'operatorId' | 'isDisabled'>>;
-export type StaffRefusal = 'email_taken' | 'unknown_operator' | 'unknown_staff' | 'last_administrator';
+type StaffChanges = Partial<Pick<Staff, 'name' | 'role' | 'operatorId' | 'isDisabled'>>;
+type StaffRefusal = 'email_taken' | 'unknown_operator' | 'unknown_staff' | 'last_administrator';
 export type StaffOutcome = 'saved' | StaffRefusal;
 
 export async function listStaff(database: Queryable): Promise<Staff[]> {

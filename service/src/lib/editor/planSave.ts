@@ -14,7 +14,7 @@ import type { EditorKind, EditorRecord } from './sections';
 
 const MAX_SLUG_LENGTH = 80;
 
-export interface RecordSubmission {
+interface RecordSubmission {
   kind: EditorKind;
   formValues: FormValues;
   /** The record that the form was opened on, and its version then. Absent for a new record. */

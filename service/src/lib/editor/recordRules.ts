@@ -21,7 +21,7 @@ const IDENTITY_FIELDS: Record<EditorKind, [FieldName, ...FieldName[]]> = {
   forecasts: ['time', 'roadId', 'segment'],
 };
 
-export interface RuleContext {
+interface RuleContext {
   content: Content;
   /** The version that is being replaced. */
   storedRecord: ContentRecord | undefined;
