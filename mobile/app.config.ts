@@ -16,12 +16,14 @@ const PERMISSION_REASONS = {
   id: {
     NSLocationWhenInUseUsageDescription:
       'Lokasi dipakai untuk mencari rest area terdekat dan ruas yang sedang Anda lalui. Lokasi tidak dikirim ke mana pun.',
+    NSMotionUsageDescription: 'Lajur tidak membaca data gerak.',
     NSCameraUsageDescription: 'Kamera dipakai untuk melampirkan foto pada pengaduan.',
     NSPhotoLibraryUsageDescription: 'Galeri dipakai untuk melampirkan foto pada pengaduan.',
   },
   en: {
     NSLocationWhenInUseUsageDescription:
       'Your location finds the nearest rest area and the road you are on. It never leaves your phone.',
+    NSMotionUsageDescription: 'Lajur does not read motion data.',
     NSCameraUsageDescription: 'The camera attaches a photo to a complaint.',
     NSPhotoLibraryUsageDescription: 'Your library attaches a photo to a complaint.',
   },
@@ -54,7 +56,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleDevelopmentRegion: 'id' },
+    infoPlist: { CFBundleDevelopmentRegion: 'id', LSApplicationQueriesSchemes: ['tel'] },
   },
   android: {
     package: APPLICATION_ID,
@@ -89,7 +91,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: PERMISSION_REASONS.id.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // Never requested, but the module links CoreMotion and the App Store rejects a binary without this text.
+        motionUsagePermission: PERMISSION_REASONS.id.NSMotionUsageDescription,
       },
     ],
     [

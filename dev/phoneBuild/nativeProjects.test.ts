@@ -70,6 +70,8 @@ describe('generated native projects', () => {
       // Debug builds only: see the next test.
       'NSLocalNetworkUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      // Required by the App Store, and never requested.
+      'NSMotionUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
   });

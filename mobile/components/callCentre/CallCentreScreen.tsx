@@ -13,25 +13,14 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { GroupLabel } from '@/components/ui/GroupLabel';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
-import { useRoadLabels } from '@/lib/hooks/useRoadLabels';
 import { useScrollProps } from '@/lib/hooks/useScrollProps';
+import { useCallHint } from '@/lib/location/useCallHint';
 import { useDeviceLocation } from '@/lib/location/useDeviceLocation';
 import { useWhereabouts } from '@/lib/location/useWhereabouts';
-import type { Whereabouts } from '@/lib/location/useWhereabouts';
 import { useReference } from '@/lib/offline/ReferenceProvider';
 import { CurrentRoadCard } from './CurrentRoadCard';
 import { DirectoryCard } from './DirectoryCard';
 import { EmergencyNumbers } from './EmergencyNumbers';
-
-/** Returns the position to read out during a call. */
-function useCallHint({ roadLocation: location, isCertain }: Whereabouts): string | undefined {
-  const { t } = useTranslation();
-  const { describeDirection, describeLocation } = useRoadLabels();
-  if (!location) return undefined;
-  const direction = location.direction ? `, ${describeDirection(location.road, location.direction)}` : '';
-  const position = describeLocation(location) + direction;
-  return t(isCertain ? 'callCentre.readOut' : 'callCentre.readOutLikely', { position });
-}
 
 function renderEntry({ item }: { item: DirectoryEntry }): ReactElement {
   return <DirectoryCard entry={item} />;

@@ -35,6 +35,7 @@ function FareResult({ trip, fare }: PricedTrip): ReactElement {
       <MissingTariffNotices fare={fare} />
       <FareChangeNotices trip={trip} fare={fare} />
       <FareActions trip={trip} fare={fare} />
+      <SectionsCard trip={trip} fare={fare} />
       <Card>
         <ListRow
           title={t('trip.alongRoute')}
@@ -44,7 +45,6 @@ function FareResult({ trip, fare }: PricedTrip): ReactElement {
         />
       </Card>
       <RoutesCard trip={trip} fare={fare} />
-      <SectionsCard trip={trip} fare={fare} />
       <GatesCard route={fare.route} />
     </ScrollBody>
   );

@@ -1,10 +1,12 @@
-/** The Fare tab: the fare form and the newest saved trips. */
+/** The Fare tab: the fare form, the newest saved trips and the age of the tariffs. */
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { SavedTripsCard } from '@/components/trip/SavedTripsCard';
 import { ContentBoundary } from '@/components/ui/ContentBoundary';
 import { IconButton } from '@/components/ui/IconButton';
+import { SavedDataCard } from '@/components/ui/SavedDataCard';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { useReference } from '@/lib/offline/ReferenceProvider';
@@ -26,7 +28,10 @@ export function FareTab(): ReactElement {
         {(network) => (
           <ScrollBody onRefresh={reference.refresh}>
             <FareForm network={network} />
-            <SavedTripsCard className="mt-3" />
+            <View className="mt-3 gap-3">
+              <SavedTripsCard />
+              <SavedDataCard />
+            </View>
           </ScrollBody>
         )}
       </ContentBoundary>

@@ -8,6 +8,7 @@ import { useMemo, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { TextInput } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { KmPlate } from '@/components/ui/KmPlate';
@@ -49,6 +50,7 @@ export function GatePickerSheet(props: GatePickerSheetProps): ReactElement {
   const { t } = useTranslation();
   const network = useTollNetwork();
   const listRef = useRef<FlashListRef<PickerRow>>(null);
+  const inputRef = useRef<TextInput>(null);
   const [query, setQuery] = useState('');
   const rows = useMemo(() => listRows(network, networkName, query), [network, networkName, query]);
 
@@ -79,9 +81,14 @@ export function GatePickerSheet(props: GatePickerSheetProps): ReactElement {
   }
 
   return (
-    <Sheet title={title} onClose={onClose} isTall>
+    <Sheet title={title} onClose={onClose} onShow={() => inputRef.current?.focus()} isTall>
       <View className="px-4 pb-3">
-        <SearchField label={t('fare.picker.search')} value={query} onChangeText={changeQuery} autoFocus />
+        <SearchField
+          label={t('fare.picker.search')}
+          value={query}
+          onChangeText={changeQuery}
+          ref={inputRef}
+        />
       </View>
       <FlashList
         ref={listRef}

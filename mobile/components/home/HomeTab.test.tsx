@@ -24,3 +24,15 @@ test.each(['id', 'in', 'jv', 'de'])('uses Indonesian for device language %s', as
   await launchApp(createTestDevice(), '/', languageCode);
   expect(screen.getByText('Info dan tarif jalan tol')).toBeVisible();
 });
+
+test('shows the road, the next rest area and the number to call while driving', async () => {
+  const device = createTestDevice();
+  device.location.setFix({ lat: -6.3595, lng: 107.335, headingDeg: 110, speedMps: 25 });
+  await launchApp(device);
+  expect(screen.getByTestId('on-road-card')).toHaveTextContent(/Jakarta–Cikampek.*57 A.*14080/);
+});
+
+test('shows no road without location permission', async () => {
+  await launchApp(createTestDevice());
+  expect(screen.queryByTestId('on-road-card')).toBeNull();
+});

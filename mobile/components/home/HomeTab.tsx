@@ -1,4 +1,4 @@
-/** Home: the newest live item, the nine sections and the saved trips. */
+/** Home: the newest live item, the nine sections, the current road and the saved trips. */
 import { Stack, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
@@ -8,6 +8,7 @@ import { SavedTripsCard } from '@/components/trip/SavedTripsCard';
 import { LiveBanner } from '@/components/live/LiveBanner';
 import { ConnectionStatus } from './ConnectionStatus';
 import { Hero } from './Hero';
+import { OnRoadCard } from './OnRoadCard';
 import { TileGrid } from './TileGrid';
 
 /** Keeps the light status bar legible over the scene and over whatever scrolls under it. */
@@ -32,7 +33,8 @@ export function HomeTab(): ReactElement {
           <ConnectionStatus />
           <LiveBanner />
           <TileGrid />
-          <SavedTripsCard />
+          <OnRoadCard />
+          <SavedTripsCard showsEmptyHint />
         </View>
       </ScrollView>
       <StatusBarScrim />

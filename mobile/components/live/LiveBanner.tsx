@@ -7,7 +7,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { IconWell } from '@/components/ui/IconWell';
 import { KmPlate } from '@/components/ui/KmPlate';
 import { Text } from '@/components/ui/Text';
@@ -39,7 +38,6 @@ function BannerButton({ leading, title, subtitle }: BannerButtonProps): ReactEle
           {subtitle}
         </Text>
       </View>
-      <Icon name="chevron-right" tone="muted" />
     </Pressable>
   );
 }

@@ -9,12 +9,12 @@ import { GroupLabel } from '@/components/ui/GroupLabel';
 import { IconWell } from '@/components/ui/IconWell';
 import { ListRow } from '@/components/ui/ListRow';
 import { OfflineStrip } from '@/components/ui/OfflineStrip';
+import { SavedDataCard } from '@/components/ui/SavedDataCard';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import { useReference } from '@/lib/offline/ReferenceProvider';
 import { version } from '@/package.json';
-import { SavedDataCard } from './SavedDataCard';
 
 const ICON_STYLE = { width: 72, height: 72, borderRadius: 16, marginBottom: 8 };
 

@@ -29,15 +29,17 @@ export function BalanceCard({ trip, fare, balance }: PricedTrip & { balance: Tri
           </Text>
         )}
       </View>
-      <View className="flex-row flex-wrap gap-3 border-t border-line px-4 py-3">
-        {(['inward', 'roundTrip'] as const).map((part) => (
-          <View key={part} className="min-w-[45%] grow">
-            <Text variant="caption" tone="muted">
-              {t(`trip.${part}`)}
-            </Text>
-            <Amount amountIdr={balance[part][vehicleClass]} />
-          </View>
-        ))}
+      <View className="border-t border-line px-4 py-3">
+        <View className="flex-row flex-wrap gap-3">
+          {(['inward', 'roundTrip'] as const).map((part) => (
+            <View key={part} className="min-w-[45%] grow">
+              <Text variant="caption" tone="muted">
+                {t(`trip.${part}`)}
+              </Text>
+              <Amount amountIdr={balance[part][vehicleClass]} />
+            </View>
+          ))}
+        </View>
       </View>
     </Card>
   );

@@ -1,4 +1,4 @@
-/** The newest saved trips, on Home and under the fare form. With none, it renders nothing. */
+/** The newest saved trips, on Home and under the fare form. */
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,15 +11,21 @@ import { SavedTripRow } from './SavedTripRow';
 
 const MAX_TRIP_COUNT = 5;
 
-export function SavedTripsCard({ className }: { className?: string }): ReactElement | null {
+interface SavedTripsCardProps {
+  /** With no trips, explains how to save one instead of rendering nothing. */
+  showsEmptyHint?: boolean;
+}
+
+export function SavedTripsCard({ showsEmptyHint }: SavedTripsCardProps): ReactElement | null {
   const { t } = useTranslation();
   const { trips } = useSavedTrips();
   const { data: network } = useReference();
-  if (!network || trips.length === 0) return null;
+  if (!network || (trips.length === 0 && !showsEmptyHint)) return null;
   return (
-    <Card className={className}>
+    <Card>
       <ListRow
         title={t('trip.savedTrips')}
+        subtitle={trips.length === 0 ? t('trip.emptyHint') : undefined}
         accessibleName={t('trip.showAll')}
         leading={<Icon name="bookmark" />}
         onPress={() => router.navigate('/saved-trips')}

@@ -1,6 +1,7 @@
 /** An inline message: an explanation, a warning or an error. */
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { Text } from './Text';
@@ -26,6 +27,7 @@ export function Notice({
   icon,
   children,
 }: PropsWithChildren<NoticeProps>): ReactElement {
+  useAnnouncement(tone === 'bad' ? message : undefined);
   return (
     <Tint tone={tone} className="gap-3 rounded-card p-3">
       <View className="flex-row gap-2.5">

@@ -1,5 +1,5 @@
 /** A search box with a clear button. */
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { usePalette } from '@/lib/hooks/usePalette';
@@ -12,16 +12,17 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
-  autoFocus?: boolean;
+  ref?: Ref<TextInput>;
 }
 
-export function SearchField({ label, value, onChangeText, autoFocus }: SearchFieldProps): ReactElement {
+export function SearchField({ label, value, onChangeText, ref }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   return (
     <View className="flex-row items-center gap-2 rounded-card bg-raised pl-3">
       <Icon name="magnify" tone="muted" />
       <TextInput
+        ref={ref}
         role="searchbox"
         aria-label={label}
         placeholder={label}
@@ -31,7 +32,6 @@ export function SearchField({ label, value, onChangeText, autoFocus }: SearchFie
         onChangeText={onChangeText}
         maxLength={MAX_QUERY_LENGTH}
         maxFontSizeMultiplier={2}
-        autoFocus={autoFocus}
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"

@@ -19,9 +19,17 @@ interface SheetProps {
   onClose: () => void;
   /** Fills the window's height, which a virtualised list needs. */
   isTall?: boolean;
+  /** Focus a field here: on Android, `autoFocus` runs before the sheet's window can open the keyboard. */
+  onShow?: () => void;
 }
 
-export function Sheet({ title, onClose, isTall, children }: PropsWithChildren<SheetProps>): ReactElement {
+export function Sheet({
+  title,
+  onClose,
+  isTall,
+  onShow,
+  children,
+}: PropsWithChildren<SheetProps>): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { gesture, dragStyle } = useSheetDrag(onClose);
@@ -32,6 +40,7 @@ export function Sheet({ title, onClose, isTall, children }: PropsWithChildren<Sh
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      onShow={onShow}
       onRequestClose={onClose}
     >
       <GestureHandlerRootView>

@@ -1,4 +1,4 @@
-import { Linking, Share } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 import { deviceExternalApps } from './deviceExternalApps';
 
 beforeEach(() => jest.mocked(Linking.openURL).mockReset());
@@ -17,7 +17,16 @@ test('opens the dialler although canOpenURL denies it, as on Android 11', async 
   expect(Linking.openURL).toHaveBeenCalledWith('tel:110');
 });
 
+test('treats a cancelled call prompt on iOS as handled', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'ios');
+  jest.mocked(Linking.canOpenURL).mockResolvedValue(true);
+  jest.mocked(Linking.openURL).mockRejectedValue(new Error('Unable to open URL'));
+  await expect(deviceExternalApps.openUrl('tel:110')).resolves.toBeUndefined();
+  platform.restore();
+});
+
 test('rejects when no app handles the URL', async () => {
+  jest.mocked(Linking.canOpenURL).mockResolvedValue(false);
   jest.mocked(Linking.openURL).mockRejectedValue(new Error('Unable to open URL'));
   await expect(deviceExternalApps.openUrl('tel:110')).rejects.toThrow('Unable to open URL');
 });

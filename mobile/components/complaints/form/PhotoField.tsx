@@ -11,6 +11,7 @@ import { describeFieldError } from '@/lib/complaints/errorMessages';
 import type { PhotoSource } from '@/lib/complaints/photoAdapters';
 import { useComplaint, useComplaintServices } from '@/lib/complaints/useComplaints';
 import { showToast } from '@/lib/feedback/toast';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { useAdapters } from '@/lib/runtime/context';
 import { PhotoStrip } from '../PhotoStrip';
 import { FormField } from './FormField';
@@ -39,6 +40,8 @@ export function PhotoField({
   const { draftEditor } = useComplaintServices();
   const photoNames = useComplaint(localId)?.photos ?? [];
   const [photoError, setPhotoError] = useState<PhotoError | null>(null);
+  const errorMessage = photoError ? describeFieldError(t, 'photos', photoError) : undefined;
+  useAnnouncement(errorMessage);
 
   async function addPhotos(source: PhotoSource): Promise<void> {
     onActiveSourceChange(source);
@@ -56,7 +59,7 @@ export function PhotoField({
       name="photos"
       isOptional
       hint={t('complaintForm.photoHint', COMPLAINT_LIMITS)}
-      error={photoError ? describeFieldError(t, 'photos', photoError) : undefined}
+      error={errorMessage}
     >
       <PhotoStrip photoNames={photoNames} onRemove={removePhoto} />
       {photoNames.length < COMPLAINT_LIMITS.maxPhotoCount && (

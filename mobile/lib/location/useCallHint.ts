@@ -1,0 +1,13 @@
+/** The position to read out during a call. */
+import { useTranslation } from 'react-i18next';
+import { useRoadLabels } from '@/lib/hooks/useRoadLabels';
+import type { Whereabouts } from './useWhereabouts';
+
+export function useCallHint({ roadLocation: location, isCertain }: Whereabouts): string | undefined {
+  const { t } = useTranslation();
+  const { describeDirection, describeLocation } = useRoadLabels();
+  if (!location) return undefined;
+  const direction = location.direction ? `, ${describeDirection(location.road, location.direction)}` : '';
+  const position = describeLocation(location) + direction;
+  return t(isCertain ? 'callCentre.readOut' : 'callCentre.readOutLikely', { position });
+}
