@@ -1,7 +1,7 @@
 /** The map screens on the real react-native-maps adapter, with only its native half stubbed. */
 import { MINUTE_MS } from '@lajur/core/formats';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Image, Platform } from 'react-native';
 import MapView from 'react-native-maps';
 import { PALETTES } from '@/constants/theme';
 import { selectDeviceMapCanvas } from '@/lib/adapters/DeviceMapCanvas';
@@ -92,7 +92,8 @@ describe('pins', () => {
   test('draws every pin as an image that does not track view changes', async () => {
     await openMap();
     for (const pin of screen.getAllByTestId(/^map-pin-/)) {
-      expect(pin.props).toMatchObject({ image: expect.anything(), tracksViewChanges: false });
+      const imageSource = Platform.OS === 'ios' ? pin.findByType(Image).props.source : pin.props.image;
+      expect([imageSource, pin.props.tracksViewChanges]).toEqual([expect.anything(), false]);
     }
   });
 

@@ -15,27 +15,33 @@ const AVAILABILITY_TONES = { present: 'good', absent: 'muted', unknown: 'caution
 export function FacilityList({ restArea }: { restArea: RestArea }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card className="flex-row flex-wrap gap-4 p-4">
-      {FACILITIES.map((facility) => {
-        const availability = getFacilityAvailability(restArea, facility);
-        const tone = AVAILABILITY_TONES[availability];
-        return (
-          <View
-            key={facility}
-            testID={`facility-${facility}`}
-            accessible
-            className="min-w-[46%] max-w-full flex-row items-center gap-2.5"
-          >
-            <IconWell name={FACILITY_ICONS[facility]} tone={availability === 'present' ? 'info' : 'muted'} />
-            <View className="shrink">
-              <Text variant="label">{t(`restAreas.facility.${facility}`)}</Text>
-              <Text variant="caption" tone={tone}>
-                {t(`restAreas.availability.${availability}`)}
-              </Text>
+    <Card className="p-4">
+      {/* Yoga counts a row's own padding in a percentage width, so the padding is on the parent. */}
+      <View className="flex-row flex-wrap gap-4">
+        {FACILITIES.map((facility) => {
+          const availability = getFacilityAvailability(restArea, facility);
+          const tone = AVAILABILITY_TONES[availability];
+          return (
+            <View
+              key={facility}
+              testID={`facility-${facility}`}
+              accessible
+              className="min-w-[46%] max-w-full flex-row items-center gap-2.5"
+            >
+              <IconWell
+                name={FACILITY_ICONS[facility]}
+                tone={availability === 'present' ? 'info' : 'muted'}
+              />
+              <View className="shrink">
+                <Text variant="label">{t(`restAreas.facility.${facility}`)}</Text>
+                <Text variant="caption" tone={tone}>
+                  {t(`restAreas.availability.${availability}`)}
+                </Text>
+              </View>
             </View>
-          </View>
-        );
-      })}
+          );
+        })}
+      </View>
     </Card>
   );
 }

@@ -3,7 +3,7 @@ import { getBoundsCentre } from '@lajur/core/geo';
 import type { Bounds } from '@lajur/core/geo';
 import { memo, useImperativeHandle, useState } from 'react';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Image, Platform, StyleSheet } from 'react-native';
 import MapView, { Marker, Polyline } from 'react-native-maps';
 import type { Region } from 'react-native-maps';
 import { PIN_IMAGES } from '@/assets/pins';
@@ -13,6 +13,7 @@ import type { Adapters } from '@/lib/runtime/adapters';
 
 /** Android reads the pattern in device pixels and iOS in points. */
 const DASH_PATTERN = Platform.select({ android: [14, 12], default: [5, 4] });
+const PIN_STYLE = { width: PIN_SIZE_PX, height: PIN_SIZE_PX };
 
 function toRegion(bounds: Bounds): Region {
   const { lat, lng } = getBoundsCentre(bounds);
@@ -31,6 +32,11 @@ function toBounds({ latitude, longitude, latitudeDelta, longitudeDelta }: Region
     east: longitude + longitudeDelta / 2,
     north: latitude + latitudeDelta / 2,
   };
+}
+
+/** Android restores a line's first shape when the map is attached again, so a changed line is mounted anew. */
+function getLineKey({ id, coordinates, widthPx, color }: CanvasLine): string {
+  return `${id} ${coordinates.length} ${coordinates[0]} ${coordinates.at(-1)} ${widthPx} ${color}`;
 }
 
 interface PressProps {
@@ -58,21 +64,24 @@ const DeviceLine = memo(function DeviceLine({
   );
 });
 
-// Markers with child views clip or vanish on Android, so every pin is an image.
+// Android clips or drops a marker's child views. iOS loads the `image` prop through the legacy bridge, which is gone.
 const DevicePin = memo(function DevicePin({ onPress, ...pin }: CanvasPin & PressProps): ReactElement {
+  const imageSource = PIN_IMAGES[`${pin.kind}${pin.count}`];
   return (
     <Marker
       testID={`map-pin-${pin.kind}`}
       accessibilityLabel={pin.label}
       coordinate={{ latitude: pin.lat, longitude: pin.lng }}
-      image={PIN_IMAGES[`${pin.kind}${pin.count}`]}
+      image={Platform.OS === 'android' ? imageSource : undefined}
       // Google Maps reads `anchor` and Apple Maps reads `centerOffset`.
       anchor={{ x: 0.5, y: 0.5 - pin.offsetYPx / PIN_SIZE_PX }}
       centerOffset={{ x: 0, y: pin.offsetYPx }}
       zIndex={pin.zIndex}
       tracksViewChanges={false}
       onPress={pin.label ? () => onPress?.(pin.id) : undefined}
-    />
+    >
+      {Platform.OS === 'ios' && <Image source={imageSource} style={PIN_STYLE} />}
+    </Marker>
   );
 });
 
@@ -103,7 +112,7 @@ function DeviceMapCanvas({ ref, ...props }: MapCanvasProps): ReactElement {
       showsPointsOfInterests={false}
     >
       {lines.map((line) => (
-        <DeviceLine key={line.id} {...line} onPress={onLinePress} />
+        <DeviceLine key={getLineKey(line)} {...line} onPress={onLinePress} />
       ))}
       {pins.map((pin) => (
         <DevicePin key={pin.id} {...pin} onPress={onPinPress} />
