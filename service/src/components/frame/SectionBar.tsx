@@ -13,6 +13,7 @@ import {
 import Link from 'next/link';
 import { useSelectedLayoutSegment } from 'next/navigation';
 import type { ReactNode } from 'react';
+import { findSectionKind } from '@/lib/editor/sections';
 import { useMessages } from './LanguageProvider';
 import { frameMessages } from './messages';
 
@@ -29,9 +30,9 @@ const SECTIONS = [
 
 export function SectionBar({ isAdministrator }: { isAdministrator: boolean }): ReactNode {
   const text = useMessages(frameMessages);
-  const segmentHref = `/${useSelectedLayoutSegment() ?? ''}`;
+  const segment = useSelectedLayoutSegment() ?? '';
   // Roads, gates and the other kinds without a segment of their own belong to Content.
-  const currentHref = SECTIONS.some(({ href }) => href === segmentHref) ? segmentHref : '/content';
+  const currentHref = findSectionKind(segment) && segment !== 'live' ? '/content' : `/${segment}`;
 
   return (
     <nav aria-label={text.mainMenu} className="@container grid-fit-18 rounded-xl bg-muted p-1">
