@@ -29,13 +29,12 @@ async function prepareRecords(records: readonly object[]): Promise<PreparedRespo
 
 async function buildReference(stored: ReferenceData, timeMs: number): Promise<ResponsesByUrl> {
   const reference = { ...withStarterLines(stored), tariffs: selectTariffs(stored.tariffs, timeMs) };
-  const bodies = new Map<ContentKind, Buffer>();
-  for (const kind of REFERENCE_KINDS) bodies.set(kind, await serializeRecords(reference[kind]));
+  const bodies = new Map<string, Buffer>();
+  for (const kind of REFERENCE_KINDS) bodies.set(CONTENT_PATHS[kind], await serializeRecords(reference[kind]));
 
   const revision = hashBodies(bodies.values());
-  const responses: ResponsesByUrl = new Map();
-  for (const [kind, body] of bodies) responses.set(CONTENT_PATHS[kind], await prepareResponse(body, revision));
-  return responses;
+  const entries = [...bodies].map(async ([path, body]) => [path, await prepareResponse(body, revision)] as const);
+  return new Map(await Promise.all(entries));
 }
 
 async function buildLive(stored: Pick<Content, 'liveItems'>, timeMs: number): Promise<ResponsesByUrl> {
