@@ -27,6 +27,8 @@ export function createServer(
   const cache = new ResponseCache(pool);
   const server = Fastify({
     serverFactory: (routeRequest) => createHttpServer(config.tls, cache, routeRequest),
+    // With `serverFactory`, this option only sets the scheme of the address that Fastify reports.
+    ...(config.tls && { https: {} }),
     logger: { level: config.logLevel, stream: logStream, serializers: { err: serializeError } },
     // Fastify's request log would hold each URL and client address.
     logController: new LogController({ disableRequestLogging: true }),
