@@ -82,7 +82,8 @@ export const fieldMessages = defineMessages<FieldMessages>({
         'Ramp hanya dibayar saat masuk atau keluar di sana. Simpang tidak ditawarkan kepada pengemudi.',
       lat: 'Negatif di selatan khatulistiwa: -6,2441.',
       lng: 'Misalnya 106,8772.',
-      links: 'Berlaku dua arah, jadi cukup dicatat di salah satu gerbang.',
+      links:
+        'Berlaku dua arah, jadi cukup dicatat di salah satu gerbang. Sambungan antaroperator diatur petugas nasional.',
       facilitiesComplete: 'Matikan jika mungkin masih ada fasilitas lain.',
       roadIds: 'Kosongkan jika berlaku di semua ruas operator.',
       text: 'Jika kosong, dipakai kalimat baku untuk jenis kejadian ini.',
@@ -163,7 +164,8 @@ export const fieldMessages = defineMessages<FieldMessages>({
       placement: 'A ramp is paid only when entering or leaving there. A junction is not offered to drivers.',
       lat: 'Negative south of the equator: -6.2441.',
       lng: 'Such as 106.8772.',
-      links: 'A link works both ways, so list it on either gate.',
+      links:
+        'A link works both ways, so list it on either gate. National staff manage links between operators.',
       facilitiesComplete: 'Turn off if there may be other facilities.',
       roadIds: 'Leave empty for all of the operator’s roads.',
       text: 'If empty, a standard Indonesian sentence for this kind is used.',

@@ -9,6 +9,7 @@ const ALPHA = { operatorId: 'alpha' };
 const BETA = { operatorId: 'beta' };
 const NATIONAL = { operatorId: null };
 const [NORTH_ROAD, SOUTH_ROAD] = MINIMAL_CONTENT.roads;
+const [UNLINKED_GATE, LINKED_GATE, SOUTH_GATE] = MINIMAL_CONTENT.gates;
 const [TARIFF] = MINIMAL_CONTENT.tariffs;
 // The first record of each of these kinds belongs to alpha.
 const OWNED_KINDS = CONTENT_KINDS.filter((kind) => kind !== 'news');
@@ -63,7 +64,7 @@ describe('findForbiddenChanges', () => {
   });
 
   test('allows a gate on a road that the same publish adds', () => {
-    const gate = { ...MINIMAL_CONTENT.gates[0], id: 'east-a', roadId: 'east' };
+    const gate = { ...UNLINKED_GATE, id: 'east-a', roadId: 'east' };
     expect(isAllowed(ALPHA, { roads: [{ ...NORTH_ROAD, id: 'east' }], gates: [gate] })).toBe(true);
   });
 
@@ -72,10 +73,7 @@ describe('findForbiddenChanges', () => {
     ['a new operator', { operators: [{ ...MINIMAL_CONTENT.operators[0], id: 'gamma' }] }],
     ["taking over another operator's road", { roads: [{ ...SOUTH_ROAD, operatorId: 'alpha' }] }],
     ['handing a road to another operator', { roads: [{ ...NORTH_ROAD, operatorId: 'beta' }] }],
-    [
-      "moving another operator's gate to an own road",
-      { gates: [{ ...MINIMAL_CONTENT.gates[2], roadId: 'north' }] },
-    ],
+    ["moving another operator's gate to an own road", { gates: [{ ...SOUTH_GATE, roadId: 'north' }] }],
     [
       "a number for another operator's road",
       { callCentres: [{ ...MINIMAL_CONTENT.callCentres[0], id: 'new', roadIds: ['south'] }] },
@@ -100,8 +98,39 @@ describe('findForbiddenChanges', () => {
       );
     });
 
+    test('refuses leaving the group, whose tariff may be stored on the own road', () => {
+      expect(isAllowed(ALPHA, { roads: [NORTH_ROAD] }, current)).toBe(false);
+    });
+
     test('allows other changes to the own road', () => {
       expect(isAllowed(ALPHA, { roads: [{ ...sharedRoad, name: 'Utara' }] }, current)).toBe(true);
     });
   });
+});
+
+describe("a link to another operator's gate", () => {
+  test.each([
+    ['added', { upserts: [{ ...UNLINKED_GATE, links: [SOUTH_GATE.id] }] }],
+    ['added with a new gate', { upserts: [{ ...LINKED_GATE, id: 'north-c' }] }],
+    ['removed', { upserts: [{ ...LINKED_GATE, links: [] }] }],
+    ['removed with its gate', { deletes: [LINKED_GATE.id] }],
+  ])('cannot be %s', (_name, gates) => {
+    expect(findForbiddenChanges(ALPHA, MINIMAL_CONTENT, { gates })).toHaveLength(1);
+  });
+
+  test('cannot be redirected by moving its target gate to another road', () => {
+    const upserts = { roads: [{ ...SOUTH_ROAD, id: 'east' }], gates: [{ ...SOUTH_GATE, roadId: 'east' }] };
+    expect(isAllowed(BETA, upserts)).toBe(false);
+  });
+
+  test('does not block other edits of its gate', () => {
+    // The editor lists the original key in `deletes` on every save.
+    const gates = { upserts: [{ ...LINKED_GATE, name: 'Utara Baru' }], deletes: [LINKED_GATE.id] };
+    expect(findForbiddenChanges(ALPHA, MINIMAL_CONTENT, { gates })).toEqual([]);
+  });
+});
+
+test("an operator's staff can link two of their own roads", () => {
+  const gate = { ...UNLINKED_GATE, id: 'east-a', roadId: 'east', links: [UNLINKED_GATE.id] };
+  expect(isAllowed(ALPHA, { roads: [{ ...NORTH_ROAD, id: 'east' }], gates: [gate] })).toBe(true);
 });

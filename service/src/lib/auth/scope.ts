@@ -1,7 +1,7 @@
 /** The rules for which records a member of staff may see and change. `access.ts` enforces them. */
 import { indexById } from '@lajur/core/network';
 import { CONTENT_KINDS } from '@lajur/core/schemas';
-import type { Content, ContentKind, ContentRecord } from '@lajur/core/schemas';
+import type { Content, ContentKind, ContentRecord, Gate } from '@lajur/core/schemas';
 import type { ContentChanges } from '../db/publishTypes';
 import { getRecordKey } from '../db/records';
 import type { Staff } from './staff';
@@ -54,7 +54,10 @@ export function isHiddenRecord(
   return content[kind].some((record) => !isOwned(record) && getRecordKey(kind, record) === key);
 }
 
-/** An owned record can still set the fare or phone number of another operator's road. This finds those. */
+/**
+ * Detects an owned record that changes a fare, route or phone number of another operator's road.
+ * `network` holds the roads and gates as they would be after the publish.
+ */
 function createSideEffectCheck(
   operatorId: string,
   current: Content,
@@ -66,14 +69,28 @@ function createSideEffectCheck(
   const roadsById = indexById(network.roads);
   const gatesById = indexById(network.gates);
   const storedRoadsById = indexById(current.roads);
+  const storedGatesById = indexById(current.gates);
+  const otherGates = network.gates.filter((gate) => otherRoadIds.has(gate.roadId));
+
+  /** Includes `gate.roadId`, because moving a linked gate connects a different road. */
+  function serializeCrossOperatorLinks(gate: Gate | undefined): string {
+    if (!gate) return '';
+    return otherGates
+      .filter((other) => gate.links?.includes(other.id) || other.links?.includes(gate.id))
+      .map((other) => `${gate.roadId} ${other.id}`)
+      .join();
+  }
 
   return (record) => {
     if ('roadIds' in record) return record.roadIds.some((roadId) => otherRoadIds.has(roadId));
     if ('geometry' in record) {
-      return (
-        otherFareGroups.has(record.fareGroup?.trim()) &&
-        record.fareGroup !== storedRoadsById.get(record.id)?.fareGroup
-      );
+      const isGroupChanged =
+        roadsById.get(record.id)?.fareGroup !== storedRoadsById.get(record.id)?.fareGroup;
+      return isGroupChanged && otherFareGroups.has(record.fareGroup?.trim());
+    }
+    if ('system' in record) {
+      const storedLinks = serializeCrossOperatorLinks(storedGatesById.get(record.id));
+      return serializeCrossOperatorLinks(gatesById.get(record.id)) !== storedLinks;
     }
     if ('fromGateId' in record) {
       const isFlat = record.fromGateId === record.toGateId;
@@ -98,7 +115,8 @@ export function findForbiddenChanges(
   if (operatorId === null) return [];
   // A record may refer to a road or gate that the same publish adds.
   const roads = [...current.roads, ...(changes.roads?.upserts ?? [])];
-  const gates = [...current.gates, ...(changes.gates?.upserts ?? [])];
+  const remainingGates = current.gates.filter(({ id }) => !changes.gates?.deletes?.includes(id));
+  const gates = [...remainingGates, ...(changes.gates?.upserts ?? [])];
   const isOwned = createOwnershipCheck(operatorId, roads);
   const hasSideEffect = createSideEffectCheck(operatorId, current, { roads, gates });
 
