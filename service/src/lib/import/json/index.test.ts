@@ -25,6 +25,12 @@ describe('readJsonDocument', () => {
     );
   });
 
+  it("refuses an empty line, which would erase the road's survey", async () => {
+    expect((await planGeometry({ type: 'LineString', coordinates: [] })).errors).toMatchObject([
+      { code: 'line_too_short' },
+    ]);
+  });
+
   it('drops altitudes', async () => {
     const plan = await planGeometry({
       type: 'LineString',

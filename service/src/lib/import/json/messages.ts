@@ -24,6 +24,11 @@ export const JSON_PROBLEM_MESSAGES = {
     en: 'No single road is called "{name}", so its line is left out. Add the name as an alias of its road and import again. Similar roads: {suggestions}.',
     id: 'Tidak ada tepat satu ruas bernama "{name}", jadi garisnya dilewati. Tambahkan nama itu sebagai alias ruasnya, lalu impor lagi. Ruas yang mirip: {suggestions}.',
   },
+  too_many_road_names: {
+    en: 'The file names more than {limit} roads. Split it into several.',
+    id: 'Berkas menyebut lebih dari {limit} ruas. Pecah menjadi beberapa bagian.',
+  },
+  line_too_short: { en: 'A line needs at least two points.', id: 'Garis memerlukan setidaknya dua titik.' },
   line_too_complex: {
     en: 'The line of {road} has more than {maxPartCount} parts, {maxPointCount} points, or {maxThinnedCount} points after thinning.',
     id: 'Garis {road} memiliki lebih dari {maxPartCount} bagian, {maxPointCount} titik, atau {maxThinnedCount} titik setelah disederhanakan.',

@@ -109,6 +109,11 @@ describe("the ministry's lines", () => {
     });
   });
 
+  it('refuses a file with more than 1000 road names', async () => {
+    const features = Array.from({ length: 1001 }, (_, index) => buildFeature(['0,0 30,0'], `Ruas ${index}`));
+    expect((await planFeatures(features)).errors).toMatchObject([{ code: 'too_many_road_names' }]);
+  });
+
   it('keeps a chosen name as an alias', async () => {
     const road = (
       await planFeatures([buildFeature(['0,0 30,0'], 'Lintas')], {

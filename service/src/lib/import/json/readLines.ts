@@ -1,5 +1,5 @@
 /** Reads road lines: the ministry's centre lines, and the `lines.geojson` that `lajur export` writes. */
-import { getLineLengthKm, simplifyLine, withStarterLines } from '@lajur/core/geo';
+import { getLineLengthKm, simplifyLine, addStarterLines } from '@lajur/core/geo';
 import type { LngLat } from '@lajur/core/geo';
 import { groupBy } from '@lajur/core/network';
 import type { Road } from '@lajur/core/schemas';
@@ -17,6 +17,8 @@ const MAX_UNCHANGED_OFFSET_KM = 0.06;
 /** A section that never comes this close to the road's known line belongs to another road. */
 const MAX_ROAD_OFFSET_KM = 10;
 const MIN_SUGGESTION_SIMILARITY = 0.5;
+/** Per file. Each unmatched name is compared with every road while the publish lock is held. */
+const MAX_ROAD_NAME_COUNT = 1000;
 /** Per road. Tracing is quadratic in the parts, and comparing two lines is quadratic in their thinned points. */
 const SURVEY_LIMITS = { maxPartCount: 100, maxPointCount: 100_000, maxThinnedCount: 5_000 };
 /** Douglas-Peucker is quadratic on a zigzag, so it runs on batches of this many segments. */
@@ -72,7 +74,7 @@ function matchRoad(name: string, item: number | undefined, context: JsonReadCont
 
 /** Returns the line through the gates and rest areas of `road`, or its own line if it has too few. */
 function getStarterLine(road: Road, { content }: JsonReadContext): LngLat[] {
-  const { roads } = withStarterLines({ ...content, roads: [{ ...road, surveyed: false }] });
+  const { roads } = addStarterLines({ ...content, roads: [{ ...road, surveyed: false }] });
   return roads.flatMap(({ geometry }) => geometry.coordinates);
 }
 
@@ -114,13 +116,19 @@ export function readLines(features: LineFeature[], context: JsonReadContext): vo
   const isExported = (feature: LineFeature): boolean => getText(feature, 'road_id') !== '';
   for (const feature of features.filter(isExported)) {
     const road = context.resolveRoad(getText(feature, 'road_id'), feature.item);
-    if (road) stageLine(road, feature.parts.flat(), feature.item, context);
+    const coordinates = feature.parts.flat();
+    if (coordinates.length < 2) context.addError('line_too_short', {}, feature.item);
+    else if (road) stageLine(road, coordinates, feature.item, context);
   }
 
   const featuresByName = groupBy(
     features.filter((feature) => !isExported(feature)),
     (feature) => getText(feature, 'ruas'),
   );
+  if (featuresByName.size > MAX_ROAD_NAME_COUNT) {
+    context.addError('too_many_road_names', { limit: MAX_ROAD_NAME_COUNT });
+    return;
+  }
   // One road can appear under several spellings.
   const entriesByRoad = groupBy(
     [...featuresByName],
