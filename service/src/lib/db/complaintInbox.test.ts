@@ -65,7 +65,11 @@ describe('listing', () => {
     expect(await listReferences(filter)).toEqual([reference]);
   });
 
-  test('a reference is found as it is heard on the phone', async () => {
+  test('a search of only punctuation does not match every reference', async () => {
+    expect(await listReferences({ searchText: '(-)' })).toEqual([]);
+  });
+
+  test('a reference matches in lower case and with a space for its dash', async () => {
     await addComplaint();
     expect(await listReferences({ searchText: reference.toLowerCase().replace('-', ' ') })).toEqual([
       reference,

@@ -14,7 +14,7 @@ export const SCOPED_COMPLAINTS_SQL =
 // A reference or phone number matches however it is spaced or capitalised.
 const FILTER_SQL = `($2::text IS NULL OR road_id = $2) AND ($3::text IS NULL OR category = $3)
   AND ($4::text IS NULL OR strpos(lower(description), lower($4)) > 0
-    OR strpos(concat_ws(' ', replace(reference, '-', ''), contact_phone), upper(translate($4, ' -–()', ''))) > 0)`;
+    OR strpos(concat_ws(' ', replace(reference, '-', ''), contact_phone), nullif(upper(translate($4, ' -–()', '')), '')) > 0)`;
 
 // The remoteId and localId are left out: holding one is the right to withdraw the complaint.
 const SELECT_SQL = `
