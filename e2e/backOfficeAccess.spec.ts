@@ -36,6 +36,12 @@ async function fetchPath({ serviceUrl, headers }, path, redirect = 'manual') {
   return { status: response.status, location: response.headers.get('location'), leakedTexts, body };
 }
 
+/** Only pages have a return path, and the overview is the default. */
+function getExpectedSignInLocation(path) {
+  const hasReturnPath = path !== '/' && target.pagePaths.includes(path);
+  return hasReturnPath ? `/admin/sign-in?${new URLSearchParams({ next: path })}` : '/admin/sign-in';
+}
+
 async function getActionStatus(caller, name, fields) {
   const response = await postAction(caller, name, fields);
   return /"status":"(\w+)"/.exec(await response.text())?.[1] ?? `HTTP ${response.status}`;
@@ -76,7 +82,7 @@ test.describe('signed out', () => {
     for (const path of listPaths('shared', 'private')) {
       expect
         .soft(await fetchPath(signedOut, path), path)
-        .toMatchObject({ status: 307, location: '/admin/sign-in', leakedTexts: [] });
+        .toMatchObject({ status: 307, location: getExpectedSignInLocation(path), leakedTexts: [] });
     }
   });
 

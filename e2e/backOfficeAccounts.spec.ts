@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { STAFF_LOGINS } from '../dev/staffLogins';
 import { addStaff, listStaff } from '../service/src/lib/auth/staffStore';
-import { signIn, submitSignIn } from './support/backOffice';
+import { signIn, submitCredentials, submitSignIn } from './support/backOffice';
 import { expect, test } from './support/fixtures';
 import { startProductionService } from './support/service';
 
@@ -53,6 +53,13 @@ test("an administrator adds an operator's staff, who see only that operator's ro
   await expect(page.getByRole('listitem').getByRole('link')).toHaveText(['Cipali']);
 });
 
+test('signing in returns to the requested page', async ({ page, service }) => {
+  const requestedUrl = `${service.url}/admin/gates?road=cipali`;
+  await page.goto(requestedUrl);
+  await submitCredentials(page, STAFF_LOGINS.astra);
+  await expect(page).toHaveURL(requestedUrl);
+});
+
 test('disabling an account ends its session at once', async ({ page, browser, service }) => {
   const login = await addLogin(service);
   const staffPage = await browser.newPage();
@@ -66,7 +73,7 @@ test('disabling an account ends its session at once', async ({ page, browser, se
   await expect(page.getByRole('listitem').filter({ hasText: login.email })).toContainText('Disabled');
 
   await staffPage.getByRole('link', { name: 'Content', exact: true }).click();
-  await expect(staffPage).toHaveURL(`${service.url}/admin/sign-in`);
+  await expect(staffPage).toHaveURL(`${service.url}/admin/sign-in?next=%2Fcontent`);
   await staffPage.close();
 });
 

@@ -2,7 +2,7 @@ import { STAFF_LOGINS } from '../dev/staffLogins';
 import { buildLiveItem } from '../dev/testing/minimalContent';
 import { publishTestChanges } from '../dev/testing/testDatabase';
 import { loadRecords } from '../service/src/lib/db/content';
-import { signIn } from './support/backOffice';
+import { clickButton, signIn } from './support/backOffice';
 import { expect, test } from './support/fixtures';
 
 const TEXT_PREFIX = 'Uji panel';
@@ -15,7 +15,6 @@ const ITEM = buildLiveItem({
 });
 const TYPED_TEXT = `${TEXT_PREFIX} <b>baru</b>`;
 
-const clickButton = (scope, name) => scope.getByRole('button', { name, exact: true }).click();
 const publishItem = (service, item) => publishTestChanges(service.pool, { liveItems: { upserts: [item] } });
 
 async function listTestItems(service) {
@@ -123,10 +122,13 @@ test.describe('typed text', () => {
   });
 });
 
-test('a gate with a link is added, found and removed', async ({ page, service }) => {
+test('a gate with a link is added, found and removed', async ({ page, context, service }) => {
+  // A link between operators needs national access.
+  await context.clearCookies();
+  await signIn(page, service, STAFF_LOGINS.administrator);
   const findGate = async () =>
     (await loadRecords(service.pool, 'gates')).find(({ name }) => name === 'Gerbang Uji');
-  await page.goto(`${service.url}/admin/gates/new`);
+  await page.goto(`${service.url}/admin/gates/new?road=cipali`);
   await expect(page.getByRole('button', { name: 'Publish' })).toBeEnabled();
   await page.getByLabel('Name', { exact: true }).fill('Gerbang Uji');
   await page.getByLabel('KM', { exact: true }).fill('120,5');

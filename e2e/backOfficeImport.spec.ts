@@ -1,7 +1,7 @@
 import { STAFF_LOGINS } from '../dev/staffLogins';
 import { buildTariff } from '../dev/testing/importFixtures';
 import { publishTestChanges } from '../dev/testing/testDatabase';
-import { IMPORT_LIMITS } from '../service/src/lib/import/limits';
+import { IMPORT_LIMITS, MEGABYTE } from '../service/src/lib/import/limits';
 import { signIn } from './support/backOffice';
 import { expect, getScreen, listSeriousViolations, test, waitForSavedReference } from './support/fixtures';
 import { addTariffRoad, listStoredTariffs, removeTariffRoad } from './support/tariffRoad';
@@ -73,6 +73,13 @@ test('a file past the size limit is refused without being uploaded', async ({ pa
   await context.setOffline(true);
   await uploadFile(page, ' '.repeat(IMPORT_LIMITS.maxTotalBytes + 1));
   await expect(page.getByText('The import is larger than 20 MB.')).toBeVisible();
+});
+
+test('a large upload after the end of the session asks to sign in again', async ({ page, context }) => {
+  await expect(page.getByRole('button', { name: 'Preview' })).toBeEnabled();
+  await context.clearCookies();
+  await uploadFile(page, ' '.repeat(2 * MEGABYTE));
+  await expect(page.getByText('Your session has ended')).toBeVisible();
 });
 
 test.describe('in Indonesian', () => {

@@ -2,15 +2,11 @@ import { STAFF_LOGINS } from '../dev/staffLogins';
 import { buildTariff } from '../dev/testing/importFixtures';
 import { publishTestChanges } from '../dev/testing/testDatabase';
 import { loadRecords } from '../service/src/lib/db/content';
-import { signIn } from './support/backOffice';
+import { clickButton, signIn } from './support/backOffice';
 import { expect, test } from './support/fixtures';
 import { addTariffRoad, listStoredTariffs, removeTariffRoad } from './support/tariffRoad';
 
 const TRIP = 'Anyer → Bojong Barat';
-
-function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function publishVersion(page, buttonName = 'Publish') {
   await clickButton(page, buttonName);

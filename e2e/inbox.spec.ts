@@ -1,14 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import { STAFF_LOGINS } from '../dev/staffLogins';
 import { buildSubmission, createImage, postComplaint } from '../dev/testing/complaintRequests';
-import { signIn } from './support/backOffice';
+import { clickButton, signIn } from './support/backOffice';
 import { expect, listSeriousViolations, test } from './support/fixtures';
 
 const REPLY = 'Lubang sudah kami tambal pagi ini.';
 let submission;
 let receipt;
 
-const clickButton = (page, name) => page.getByRole('button', { name }).click();
 const getReplyField = (page) => page.getByRole('textbox', { name: 'Reply' });
 const fetchProgress = async (service) =>
   (await fetch(`${service.url}/complaints/${receipt.remoteId}`)).json();

@@ -41,7 +41,7 @@ test.describe('with location allowed', () => {
     await page.goto('/rest-areas');
     await waitForSavedReference(page);
     await context.setOffline(true);
-    await expect(page.getByTestId('whereabouts')).toContainText('Jakarta–Cikampek, about KM 47');
+    await expect(page.getByTestId('matched-position')).toContainText('Jakarta–Cikampek, about KM 47');
     await page.getByRole('radio', { name: 'towards Cikampek' }).click();
     await page.getByRole('checkbox', { name: 'Ahead on my side' }).click();
     await page.getByRole('checkbox', { name: 'Fuel' }).click();
@@ -64,7 +64,7 @@ test.describe('with location allowed', () => {
       requestTexts.push(request.url(), request.postData(), JSON.stringify(request.headers())),
     );
     await page.goto('/rest-areas');
-    await expect(page.getByTestId('whereabouts')).toBeVisible();
+    await expect(page.getByTestId('matched-position')).toBeVisible();
     expect(requestTexts.join()).not.toMatch(/6\.35|107\.27/);
   });
 });

@@ -15,7 +15,7 @@ const config = {
   logging: { serverFunctions: false },
   experimental: {
     agentUpgrade: false,
-    // The largest import file, plus its form fields.
+    // The largest import file, plus its form fields. src/backOfficeHooks.ts limits all other requests.
     serverActions: { bodySizeLimit: '21mb' },
   },
 };

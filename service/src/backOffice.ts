@@ -3,8 +3,11 @@ import { randomBytes } from 'node:crypto';
 import helmet from '@fastify/helmet';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import next from 'next';
+import { addBackOfficeHooks } from './backOfficeHooks';
+import { readDatabaseUrl } from './config';
 import type { ServiceConfig } from './config';
 import { BASE_PATH } from './lib/basePath';
+import { createPool } from './lib/db/pool';
 
 interface BackOfficeOptions extends Pick<ServiceConfig, 'isDevelopment' | 'host' | 'port'> {
   /** The directory that holds `next.config.mjs`. */
@@ -44,6 +47,10 @@ export async function backOfficeRoutes(
     },
   });
 
+  const pool = createPool(readDatabaseUrl(process.env));
+  scope.addHook('onClose', () => pool.end());
+  addBackOfficeHooks(scope, pool);
+
   // Next reads the request stream itself.
   scope.removeAllContentTypeParsers();
   scope.addContentTypeParser('*', (_request, _payload, done) => done(null));
@@ -51,8 +58,6 @@ export async function backOfficeRoutes(
   async function forwardRequest(request: FastifyRequest, reply: FastifyReply): Promise<void> {
     // Next takes the nonce for its script tags from this request header.
     request.raw.headers['content-security-policy'] = String(reply.raw.getHeader('content-security-policy'));
-    // The sign-in limit reads this header, so it holds only the address that Fastify trusts.
-    request.raw.headers['x-forwarded-for'] = request.ip;
     reply.hijack();
     await handleNextRequest(request.raw, reply.raw);
   }

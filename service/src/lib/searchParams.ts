@@ -1,5 +1,10 @@
 /** Reads and writes the query strings of back-office pages. */
-export type SearchParams = Promise<Record<string, string | string[] | undefined>>;
+type SearchParams = Promise<Record<string, string | string[] | undefined>>;
+
+export interface QueryPageProps {
+  searchParams: SearchParams;
+}
+
 export type Query = Record<string, string | undefined>;
 
 /** Keeps the first value of a repeated parameter, without NUL characters, which PostgreSQL rejects. */
@@ -15,7 +20,13 @@ export function buildHref(pathname: string, query: Query): string {
   return params.size > 0 ? `${pathname}?${params}` : pathname;
 }
 
-/** Returns the 1-based `page` parameter, or 1 if it is not a page number. */
-export function getPageNumber(query: Query): number {
-  return /^[1-9]\d{0,5}$/.test(query.page ?? '') ? Number(query.page) : 1;
+/** `pageNumber` is the 1-based `page` parameter, clamped to the pages that `itemCount` items fill. */
+export function getPagination(
+  query: Query,
+  itemCount: number,
+  pageSize: number,
+): { pageNumber: number; pageCount: number; offset: number } {
+  const pageCount = Math.max(1, Math.ceil(itemCount / pageSize));
+  const pageNumber = /^[1-9]\d*$/.test(query.page ?? '') ? Math.min(Number(query.page), pageCount) : 1;
+  return { pageNumber, pageCount, offset: (pageNumber - 1) * pageSize };
 }

@@ -1,5 +1,5 @@
 /** The prepared responses of all reads, in four groups that are rebuilt independently. */
-import { withStarterLines } from '@lajur/core/geo';
+import { addStarterLines } from '@lajur/core/geo';
 import { groupBy } from '@lajur/core/network';
 import { CONTENT_PATHS, REFERENCE_KINDS } from '@lajur/core/schemas';
 import type { Content, ContentKind, ReferenceData } from '@lajur/core/schemas';
@@ -28,7 +28,7 @@ async function prepareRecords(records: readonly object[]): Promise<PreparedRespo
 }
 
 async function buildReference(stored: ReferenceData, timeMs: number): Promise<ResponsesByUrl> {
-  const reference = { ...withStarterLines(stored), tariffs: selectTariffs(stored.tariffs, timeMs) };
+  const reference = { ...addStarterLines(stored), tariffs: selectTariffs(stored.tariffs, timeMs) };
   const bodies = new Map<string, Buffer>();
   for (const kind of REFERENCE_KINDS) bodies.set(CONTENT_PATHS[kind], await serializeRecords(reference[kind]));
 

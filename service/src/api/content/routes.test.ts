@@ -2,7 +2,7 @@ import { get } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { brotliDecompressSync, gunzipSync } from 'node:zlib';
 import { HOUR_MS } from '@lajur/core/formats';
-import { withStarterLines } from '@lajur/core/geo';
+import { addStarterLines } from '@lajur/core/geo';
 import { CONTENT_KINDS, CONTENT_PATHS, REFERENCE_KINDS, REVISION_HEADER } from '@lajur/core/schemas';
 import pg from 'pg';
 import { afterAll, afterEach, describe, expect, test, vi } from 'vitest';
@@ -21,7 +21,7 @@ const renameOperator = (name) => service.publish({ operators: { upserts: [{ ...M
 
 describe('bodies', () => {
   test.each(CONTENT_KINDS)('%s is a plain array of the published records', async (kind) => {
-    expect(await fetchJson(CONTENT_PATHS[kind])).toEqual(withStarterLines(MINIMAL_CONTENT)[kind]);
+    expect(await fetchJson(CONTENT_PATHS[kind])).toEqual(addStarterLines(MINIMAL_CONTENT)[kind]);
   });
 
   test('a road without a surveyed line is drawn through its gates', async () => {

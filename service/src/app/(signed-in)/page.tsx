@@ -7,15 +7,11 @@ import { PageHeader } from '@/components/ui/PageHeader';
 import { requireStaff } from '@/lib/auth/access';
 import { createTitleMetadata, getMessages } from '@/lib/i18n/server';
 import { readQuery } from '@/lib/searchParams';
-import type { SearchParams } from '@/lib/searchParams';
+import type { QueryPageProps } from '@/lib/searchParams';
 
 export const generateMetadata = createTitleMetadata(overviewMessages);
 
-export default async function OverviewPage({
-  searchParams,
-}: {
-  searchParams: SearchParams;
-}): Promise<ReactNode> {
+export default async function OverviewPage({ searchParams }: QueryPageProps): Promise<ReactNode> {
   const staff = await requireStaff();
   const text = await getMessages(overviewMessages);
   return (

@@ -5,6 +5,7 @@ import { signIn } from '@/components/account/actions';
 import { signInMessages } from '@/components/account/messages';
 import { ActionForm } from '@/components/forms/ActionForm';
 import { TextField } from '@/components/forms/Fields';
+import { HiddenFields } from '@/components/forms/HiddenFields';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { LanguageSwitch } from '@/components/frame/LanguageSwitch';
 import { frameMessages } from '@/components/frame/messages';
@@ -12,12 +13,16 @@ import { Wordmark } from '@/components/frame/Wordmark';
 import { Card } from '@/components/ui/Card';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { findSignedInStaff } from '@/lib/auth/access';
+import { RETURN_PATH_PARAMETER, toReturnPath } from '@/lib/auth/returnPath';
 import { createTitleMetadata, getMessages } from '@/lib/i18n/server';
+import { readQuery } from '@/lib/searchParams';
+import type { QueryPageProps } from '@/lib/searchParams';
 
 export const generateMetadata = createTitleMetadata(signInMessages);
 
-export default async function SignInPage(): Promise<ReactNode> {
-  if (await findSignedInStaff()) redirect('/');
+export default async function SignInPage({ searchParams }: QueryPageProps): Promise<ReactNode> {
+  const returnPath = toReturnPath((await readQuery(searchParams))[RETURN_PATH_PARAMETER]);
+  if (await findSignedInStaff()) redirect(returnPath);
   const text = await getMessages(signInMessages);
   const { backOffice } = await getMessages(frameMessages);
 
@@ -30,6 +35,7 @@ export default async function SignInPage(): Promise<ReactNode> {
       <Card className="space-y-5 border-t-2 border-t-primary p-4 sm:p-6">
         <PageHeader title={text.title} description={text.description} />
         <ActionForm action={signIn}>
+          <HiddenFields values={{ [RETURN_PATH_PARAMETER]: returnPath }} />
           <TextField name="email" type="email" label={text.email} autoComplete="username" />
           <TextField name="password" type="password" label={text.password} autoComplete="current-password" />
           <SubmitButton>{text.title}</SubmitButton>

@@ -5,9 +5,10 @@ import type { ActionFailure, ActionResult } from '@/lib/actions/actionResult';
 import { rejectFields } from '@/lib/actions/rejectFields';
 import { readText } from '@/lib/actions/formData';
 import { runStaffAction } from '@/lib/auth/access';
-import { ATTEMPT_WINDOW_MINUTES, runPasswordAttempt } from '@/lib/auth/passwordAttempts';
+import { runPasswordAttempt } from '@/lib/auth/passwordAttempts';
 import type { AttemptOutcome } from '@/lib/auth/passwordAttempts';
-import { PASSWORD_LENGTH, passwordSchema } from '@/lib/auth/staff';
+import { RETURN_PATH_PARAMETER, toReturnPath } from '@/lib/auth/returnPath';
+import { ATTEMPT_WINDOW_MINUTES, PASSWORD_LENGTH, passwordSchema } from '@/lib/auth/staff';
 import { getMessages } from '@/lib/i18n/server';
 import { getAuth, getPool } from '@/lib/runtime';
 import { passwordMessages, signInMessages } from './messages';
@@ -36,7 +37,7 @@ export async function signIn(formData: FormData): Promise<ActionResult> {
   if (outcome === 'rate_limited') return rejectRateLimited();
   if (outcome === 'rejected')
     return { status: 'invalid', message: (await getMessages(signInMessages)).rejected };
-  return { status: 'success', redirectTo: '/' };
+  return { status: 'success', redirectTo: toReturnPath(readText(formData, RETURN_PATH_PARAMETER)) };
 }
 
 /** Removing the cookie renders the current page again, which then redirects to the sign-in page. */

@@ -10,12 +10,11 @@ import type { EditorKind } from '@/lib/editor/sections';
 import { getMessages } from '@/lib/i18n/server';
 import { getContent } from '@/lib/runtime';
 import { readQuery } from '@/lib/searchParams';
-import type { Query, SearchParams } from '@/lib/searchParams';
+import type { Query, QueryPageProps } from '@/lib/searchParams';
 import { editorMessages } from './messages';
 
-export interface SectionPageProps {
+export interface SectionPageProps extends QueryPageProps {
   params: Promise<{ section: string }>;
-  searchParams: SearchParams;
 }
 
 interface Section {

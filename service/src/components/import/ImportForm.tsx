@@ -40,6 +40,17 @@ function addQuestions({ names, asksDirections }: Questions, report: ImportReport
   return { names: [...names, ...newNames], asksDirections: asksDirections || report.needsDirectionChoice };
 }
 
+async function uploadImport(formData: FormData): Promise<ActionResult<ImportReport>> {
+  try {
+    return await submitImport(formData);
+  } catch (error) {
+    // Without a session a large body never reaches the action, so an empty one checks for that cause.
+    const result = await submitImport(new FormData());
+    if (result.status === 'signed_out') return result;
+    throw error;
+  }
+}
+
 export function ImportForm(props: ImportFormProps): ReactNode {
   const text = useMessages(importMessages);
   const language = useLanguage();
@@ -58,7 +69,7 @@ export function ImportForm(props: ImportFormProps): ReactNode {
   async function submitForm(formData: FormData): Promise<ActionResult<ImportReport>> {
     const sizeProblem = findSizeProblem(files);
     if (sizeProblem) return { status: 'invalid', message: formatProblem(sizeProblem, language) };
-    const result = await submitImport(formData);
+    const result = await uploadImport(formData);
     if (result.status === 'forbidden') setReport(null);
     return result;
   }

@@ -1,5 +1,5 @@
 /** The one access check: every page, server action and route handler starts with a function from here. */
-import { cookies } from 'next/headers';
+import { cookies, headers } from 'next/headers';
 import { notFound, redirect } from 'next/navigation';
 import { cache } from 'react';
 import type { ActionResult } from '../actions/actionResult';
@@ -9,6 +9,8 @@ import type { PublishResult } from '../db/publishTypes';
 import { commonMessages } from '../i18n/commonMessages';
 import { getMessages } from '../i18n/server';
 import { getAuth, getContent, getPool } from '../runtime';
+import { buildHref } from '../searchParams';
+import { RETURN_PATH_HEADER, RETURN_PATH_PARAMETER, toReturnPath } from './returnPath';
 import { findForbiddenChanges, isHiddenRecord } from './scope';
 import type { RecordAddress } from './scope';
 import type { Staff } from './staff';
@@ -22,15 +24,20 @@ export class AccessDeniedError extends Error {}
 /** Reads the session and the account from the database on every request, so a change applies at once. */
 export const findSignedInStaff = cache(async (): Promise<Staff | null> => {
   // Unlike `headers()`, `cookies()` includes a session that an action has just replaced.
-  const headers = new Headers({ cookie: (await cookies()).toString() });
-  const session = await getAuth().api.getSession({ headers });
+  const cookieHeaders = new Headers({ cookie: (await cookies()).toString() });
+  const session = await getAuth().api.getSession({ headers: cookieHeaders });
   const staff = session && (await findStaff(getPool(), session.user.id));
   return staff && !staff.isDisabled ? staff : null;
 });
 
+async function getSignInHref(): Promise<string> {
+  const returnPath = toReturnPath((await headers()).get(RETURN_PATH_HEADER));
+  return returnPath === '/' ? SIGN_IN_PATH : buildHref(SIGN_IN_PATH, { [RETURN_PATH_PARAMETER]: returnPath });
+}
+
 /** For pages. */
 export async function requireStaff(): Promise<Staff> {
-  return (await findSignedInStaff()) ?? redirect(SIGN_IN_PATH);
+  return (await findSignedInStaff()) ?? redirect(await getSignInHref());
 }
 
 /** For route handlers, where `redirect` does not add the base path. */

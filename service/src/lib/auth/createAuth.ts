@@ -4,7 +4,8 @@ import type { Auth, BetterAuthOptions } from 'better-auth';
 import { nextCookies } from 'better-auth/next-js';
 import type { Pool } from 'pg';
 import { BASE_PATH } from '../basePath';
-import { deleteExpiredSessions, findStaff } from './staffStore';
+import { SESSION_COOKIE_PREFIX } from './staff';
+import { findStaff } from './staffStore';
 
 const SESSION_LIFETIME_SECONDS = 24 * 60 * 60;
 
@@ -28,7 +29,7 @@ export function createAuth(
       disableSessionRefresh: true,
     },
     advanced: {
-      cookiePrefix: 'lajur',
+      cookiePrefix: SESSION_COOKIE_PREFIX,
       useSecureCookies: publicUrl.startsWith('https:'),
       defaultCookieAttributes: { path: BASE_PATH },
     },
@@ -38,7 +39,6 @@ export function createAuth(
           before: async ({ userId }) => {
             if ((await findStaff(pool, userId))?.isDisabled) throw new APIError('UNAUTHORIZED');
           },
-          after: () => deleteExpiredSessions(pool),
         },
       },
     },

@@ -1,6 +1,7 @@
 import { APIError } from 'better-auth';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { createTestDatabase } from '../../../../dev/testing/testDatabase';
+import { purgeExpiredData } from '../db/retention';
 import { MAX_ATTEMPTS, runPasswordAttempt } from './passwordAttempts';
 
 const { pool, drop } = await createTestDatabase();
@@ -65,4 +66,16 @@ test('checks at most five of many parallel attempts', async () => {
 test('does not report a server failure as a wrong password', async () => {
   const attempt = runPasswordAttempt(pool, SOURCE, () => Promise.reject(new Error('connection lost')));
   await expect(attempt).rejects.toThrow('connection lost');
+});
+
+test.each([
+  ['deletes', 16, 0],
+  ['keeps', 14, 1],
+])('the purge %s an attempt that is %i minutes old', async (_name, ageMinutes, expectedRowCount) => {
+  await failAttempts(1);
+  await pool.query('UPDATE password_attempts SET attempted_at = now() - make_interval(mins => $1)', [
+    ageMinutes,
+  ]);
+  await purgeExpiredData(pool);
+  expect((await pool.query('SELECT FROM password_attempts')).rowCount).toBe(expectedRowCount);
 });

@@ -3,8 +3,7 @@ import { createHash } from 'node:crypto';
 import { isAPIError } from 'better-auth/api';
 import type { Pool } from 'pg';
 import type { Queryable } from '../db/pool';
-
-export const ATTEMPT_WINDOW_MINUTES = 15;
+import { deleteExpiredPasswordAttempts } from '../db/retention';
 
 /** The limit per account is the highest, so that one address cannot lock a user out everywhere. */
 export const MAX_ATTEMPTS = { perAccountAndAddress: 5, perAddress: 50, perAccount: 100 };
@@ -44,9 +43,7 @@ export async function runPasswordAttempt(
   verify: () => Promise<unknown>,
 ): Promise<AttemptOutcome> {
   const emailHash = hashEmail(email);
-  await pool.query('DELETE FROM password_attempts WHERE attempted_at < now() - make_interval(mins => $1)', [
-    ATTEMPT_WINDOW_MINUTES,
-  ]);
+  await deleteExpiredPasswordAttempts(pool);
   // The attempt is stored before it is counted, so parallel attempts cannot pass the limit together.
   const { rows } = await pool.query<{ id: string }>(
     'INSERT INTO password_attempts (email_hash, ip_address) VALUES ($1, $2) RETURNING id',

@@ -2,7 +2,12 @@
 import { idSchema, nameSchema } from '@lajur/core/schemas';
 import { z } from 'zod';
 
+export const SESSION_COOKIE_PREFIX = 'lajur';
+
 export const PASSWORD_LENGTH = { min: 12, max: 128 };
+
+/** How long a failed password attempt counts towards the sign-in limit. */
+export const ATTEMPT_WINDOW_MINUTES = 15;
 export const passwordSchema = z.string().min(PASSWORD_LENGTH.min).max(PASSWORD_LENGTH.max);
 
 const staffRoleSchema = z.enum(['administrator', 'staff']);

@@ -3,6 +3,7 @@ import { MINIMAL_CONTENT } from '../../../../dev/testing/minimalContent';
 import { createTestDatabase, publishTestChanges } from '../../../../dev/testing/testDatabase';
 import { listChangeLog } from '../db/changeLog';
 import { toUpserts } from '../db/publish';
+import { purgeExpiredData } from '../db/retention';
 import { createAuth } from './createAuth';
 import { addStaff, listStaff, resetStaffPassword, updateStaff } from './staffStore';
 
@@ -52,17 +53,19 @@ describe('signing in', () => {
     expect(attributes).toEqual(expect.arrayContaining(['Path=/admin', 'HttpOnly', 'Secure', 'SameSite=Lax']));
   });
 
-  test('deletes expired sessions', async () => {
-    const account = await createAccount('ayu');
-    await signIn(account);
-    await pool.query('UPDATE staff_sessions SET "expiresAt" = now()');
-    await signIn(account);
-    expect((await pool.query('SELECT FROM staff_sessions')).rowCount).toBe(1);
-  });
-
   test('offers no sign-up', async () => {
     await expect(api.signUpEmail({ body: buildStaff('ayu') })).rejects.toThrow('not enabled');
   });
+});
+
+test.each([
+  ['deletes an expired', '-1 minute', 0],
+  ['keeps a valid', '1 minute', 1],
+])('the purge %s session', async (_name, remainingTime, expectedRowCount) => {
+  await signIn(await createAccount('ayu'));
+  await pool.query('UPDATE staff_sessions SET "expiresAt" = now() + $1::interval', [remainingTime]);
+  await purgeExpiredData(pool);
+  expect((await pool.query('SELECT FROM staff_sessions')).rowCount).toBe(expectedRowCount);
 });
 
 describe('addStaff', () => {

@@ -31,10 +31,6 @@ async function isUnknownOperator(client: PoolClient, operatorId: string | null):
   return rowCount === 0;
 }
 
-export async function deleteExpiredSessions(database: Queryable): Promise<void> {
-  await database.query('DELETE FROM staff_sessions WHERE "expiresAt" < now()');
-}
-
 async function endSessions(client: PoolClient, staffId: string): Promise<void> {
   await client.query('DELETE FROM staff_sessions WHERE "userId" = $1', [staffId]);
 }

@@ -1,8 +1,15 @@
 /** Erases data that is past its retention period. Safe to run on every instance at once. */
 import { COMPLAINT_LIMITS } from '@lajur/core/complaints';
 import type { Pool } from 'pg';
+import { ATTEMPT_WINDOW_MINUTES } from '../auth/staff';
 
 const TOMBSTONE_RETENTION_DAYS = 365;
+
+export async function deleteExpiredPasswordAttempts(pool: Pool): Promise<void> {
+  await pool.query('DELETE FROM password_attempts WHERE attempted_at < now() - make_interval(mins => $1)', [
+    ATTEMPT_WINDOW_MINUTES,
+  ]);
+}
 
 export async function purgeExpiredData(pool: Pool): Promise<void> {
   await pool.query(
@@ -17,4 +24,6 @@ export async function purgeExpiredData(pool: Pool): Promise<void> {
     TOMBSTONE_RETENTION_DAYS,
   ]);
   await pool.query('DELETE FROM request_counters WHERE expires_at < now()');
+  await pool.query('DELETE FROM staff_sessions WHERE "expiresAt" < now()');
+  await deleteExpiredPasswordAttempts(pool);
 }

@@ -2,7 +2,7 @@
 import { groupBy, listRoadContacts } from '@lajur/core/network';
 import type { TollNetwork } from '@lajur/core/network';
 import type { Forecast, Road } from '@lajur/core/schemas';
-import { getOutlook, listSegments } from '@lajur/core/weather';
+import { getForecastWindow, listSegments } from '@lajur/core/weather';
 
 export interface EndingForecast {
   road: Road;
@@ -26,8 +26,8 @@ export function listEndingForecasts(
   return roads
     .flatMap((road) =>
       listSegments(road, forecastsByRoadId.get(road.id) ?? []).flatMap((segment) => {
-        const { isRunningOut, endMs } = getOutlook(segment.forecasts, nowMs);
-        return isRunningOut ? { road, segment: segment.name, endMs } : [];
+        const { isTruncated, endMs } = getForecastWindow(segment.forecasts, nowMs);
+        return isTruncated ? { road, segment: segment.name, endMs } : [];
       }),
     )
     .sort((left, right) => left.endMs - right.endMs);

@@ -21,7 +21,7 @@ import { Pagination } from '@/components/ui/Pagination';
 import { canAddAndRemove } from '@/lib/auth/scope';
 import { getRecordKey } from '@/lib/db/records';
 import { EDITOR_FIELDS } from '@/lib/editor/fields';
-import { buildHref, getPageNumber } from '@/lib/searchParams';
+import { buildHref, getPagination } from '@/lib/searchParams';
 
 const PAGE_SIZE = 40;
 
@@ -34,8 +34,7 @@ export default async function RecordListPage(props: SectionPageProps): Promise<R
   const pathname = CONTENT_PATHS[kind];
 
   const records = listRecords(kind, content, query, context);
-  const pageCount = Math.ceil(records.length / PAGE_SIZE);
-  const pageNumber = Math.min(getPageNumber(query), pageCount);
+  const { pageNumber, pageCount, offset } = getPagination(query, records.length, PAGE_SIZE);
   const roadFilter = {
     name: 'road',
     label: fieldMessages[context.language].labels.roadId,
@@ -83,7 +82,7 @@ export default async function RecordListPage(props: SectionPageProps): Promise<R
               {text.recordCount(records.length)}
             </p>
             <ul className="divide-y">
-              {records.slice((pageNumber - 1) * PAGE_SIZE, pageNumber * PAGE_SIZE).map((record) => (
+              {records.slice(offset, offset + PAGE_SIZE).map((record) => (
                 <RecordRow
                   key={getRecordKey(kind, record)}
                   kind={kind}

@@ -17,27 +17,22 @@ import { BASE_PATH } from '@/lib/basePath';
 import { countComplaints, listComplaints } from '@/lib/db/complaintInbox';
 import { createTitleMetadata, getMessages } from '@/lib/i18n/server';
 import { getPool } from '@/lib/runtime';
-import { buildHref, getPageNumber, readQuery } from '@/lib/searchParams';
-import type { SearchParams } from '@/lib/searchParams';
+import { buildHref, getPagination, readQuery } from '@/lib/searchParams';
+import type { QueryPageProps } from '@/lib/searchParams';
 
 const PAGE_SIZE = 25;
 
 export const generateMetadata = createTitleMetadata(complaintMessages);
 
-export default async function InboxPage({
-  searchParams,
-}: {
-  searchParams: SearchParams;
-}): Promise<ReactNode> {
+export default async function InboxPage({ searchParams }: QueryPageProps): Promise<ReactNode> {
   const staff = await requireStaff();
   const text = await getMessages(complaintMessages);
   const query = await readQuery(searchParams);
   const filter = toInboxFilter(query);
   const counts = await countComplaints(getPool(), staff, filter);
   const totalCount = countInView(counts, 'all');
-  const pageCount = Math.max(1, Math.ceil(countInView(counts, getInboxView(query)) / PAGE_SIZE));
-  const pageNumber = Math.min(getPageNumber(query), pageCount);
-  const offset = (pageNumber - 1) * PAGE_SIZE;
+  const matchCount = countInView(counts, getInboxView(query));
+  const { pageNumber, pageCount, offset } = getPagination(query, matchCount, PAGE_SIZE);
   const complaints = await listComplaints(getPool(), staff, { ...filter, limit: PAGE_SIZE, offset });
 
   return (

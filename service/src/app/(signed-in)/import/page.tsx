@@ -9,15 +9,11 @@ import { scopeContent } from '@/lib/auth/scope';
 import { createTitleMetadata, getMessages } from '@/lib/i18n/server';
 import { getContent } from '@/lib/runtime';
 import { readQuery } from '@/lib/searchParams';
-import type { SearchParams } from '@/lib/searchParams';
+import type { QueryPageProps } from '@/lib/searchParams';
 
 export const generateMetadata = createTitleMetadata(importMessages);
 
-export default async function ImportPage({
-  searchParams,
-}: {
-  searchParams: SearchParams;
-}): Promise<ReactNode> {
+export default async function ImportPage({ searchParams }: QueryPageProps): Promise<ReactNode> {
   const staff = await requireStaff();
   const text = await getMessages(importMessages);
   const { roads } = scopeContent(staff, await getContent());

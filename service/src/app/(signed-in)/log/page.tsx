@@ -14,17 +14,13 @@ import { listChangeLog } from '@/lib/db/changeLog';
 import { createTitleMetadata } from '@/lib/i18n/server';
 import { getPool } from '@/lib/runtime';
 import { readQuery } from '@/lib/searchParams';
-import type { SearchParams } from '@/lib/searchParams';
+import type { QueryPageProps } from '@/lib/searchParams';
 
 const PAGE_SIZE = 25;
 
 export const generateMetadata = createTitleMetadata(logMessages);
 
-export default async function ChangeLogPage({
-  searchParams,
-}: {
-  searchParams: SearchParams;
-}): Promise<ReactNode> {
+export default async function ChangeLogPage({ searchParams }: QueryPageProps): Promise<ReactNode> {
   const staff = await requireStaff();
   const context = await getDisplayContext();
   const text = logMessages[context.language];

@@ -15,31 +15,23 @@ import { scopeContent } from '@/lib/auth/scope';
 import { createTitleMetadata } from '@/lib/i18n/server';
 import { getDisplayContext } from '@/components/editor/displayContext';
 import { getContent } from '@/lib/runtime';
-import { getPageNumber, readQuery } from '@/lib/searchParams';
-import type { SearchParams } from '@/lib/searchParams';
+import { getPagination, readQuery } from '@/lib/searchParams';
+import type { QueryPageProps } from '@/lib/searchParams';
 import { listTariffStatuses } from '@/lib/tariffs/tariffStatus';
 
 const PAGE_SIZE = 50;
 
 export const generateMetadata = createTitleMetadata(tariffMessages);
 
-export default async function TariffListPage({
-  searchParams,
-}: {
-  searchParams: SearchParams;
-}): Promise<ReactNode> {
+export default async function TariffListPage({ searchParams }: QueryPageProps): Promise<ReactNode> {
   const staff = await requireStaff();
   const { language, nowMs } = await getDisplayContext();
   const text = tariffMessages[language];
   const query = await readQuery(searchParams);
   const content = await getContent();
   const roads = searchRoads(scopeContent(staff, content).roads, query.q ?? '');
-  const pageNumber = getPageNumber(query);
-  const statuses = await listTariffStatuses(
-    content,
-    roads.slice((pageNumber - 1) * PAGE_SIZE, pageNumber * PAGE_SIZE),
-    nowMs,
-  );
+  const { pageNumber, pageCount, offset } = getPagination(query, roads.length, PAGE_SIZE);
+  const statuses = await listTariffStatuses(content, roads.slice(offset, offset + PAGE_SIZE), nowMs);
 
   return (
     <>
@@ -58,12 +50,7 @@ export default async function TariffListPage({
           <EmptyNotice icon={SearchX} title={text.noMatch} description={text.noMatchHelp} />
         )}
       </Card>
-      <Pagination
-        pathname="/tariffs"
-        query={query}
-        pageNumber={pageNumber}
-        pageCount={Math.ceil(roads.length / PAGE_SIZE)}
-      />
+      <Pagination pathname="/tariffs" query={query} pageNumber={pageNumber} pageCount={pageCount} />
     </>
   );
 }

@@ -20,15 +20,14 @@ import { createTitleMetadata } from '@/lib/i18n/server';
 import { listGroupRoads } from '@/lib/import/tariffs/flatTariffs';
 import { getContent } from '@/lib/runtime';
 import { buildHref, readQuery } from '@/lib/searchParams';
-import type { SearchParams } from '@/lib/searchParams';
+import type { QueryPageProps } from '@/lib/searchParams';
 import { buildTariffMatrix, getTollNetwork } from '@/lib/tariffs/tariffMatrix';
 import { listUnpricedPairs } from '@/lib/tariffs/tariffStatus';
 import { listRoadTariffs, listVersions } from '@/lib/tariffs/tariffVersions';
 import type { VersionSummary } from '@/lib/tariffs/tariffVersions';
 
-interface RoadTariffPageProps {
+interface RoadTariffPageProps extends QueryPageProps {
   params: Promise<{ roadId: string }>;
-  searchParams: SearchParams;
 }
 
 export const generateMetadata = createTitleMetadata(tariffMessages);
