@@ -1,4 +1,4 @@
-import { getLineLengthKm, locatePosition, projectOnLine, withStarterLines } from '@lajur/core/geo';
+import { getLineLengthKm, locatePosition, projectOnLine, addStarterLines } from '@lajur/core/geo';
 import { buildTollNetwork, indexById, toChainageKm } from '@lajur/core/network';
 import { beforeAll, expect, it } from 'vitest';
 import { describeWithPublicData, readPublicFile } from '../dev/testing/publicData';
@@ -24,7 +24,7 @@ function countLocatedRestAreas(content, isExcluded = (site, other) => site === o
     .filter(({ type }) => type !== 'unknown')
     .filter((restArea) => {
       const restAreas = content.restAreas.filter((other) => !isExcluded(restArea, other));
-      const network = buildTollNetwork(withStarterLines({ ...content, restAreas, tariffRows: [] }));
+      const network = buildTollNetwork(addStarterLines({ ...content, restAreas, tariffRows: [] }));
       const [location] = locatePosition(network, restArea).candidates;
       return location?.road.id === restArea.roadId && Math.abs(location.kmMarker - restArea.kmMarker) <= 1;
     }).length;

@@ -9,8 +9,8 @@ export interface BuildSettings {
 }
 
 const APPLICATION_ID = 'id.lajur.app';
-const DARK_GROUND = '#130d08';
-const LIGHT_GROUND = '#f7f1e7';
+const DARK_BACKGROUND = '#130d08';
+const LIGHT_BACKGROUND = '#f7f1e7';
 
 const PERMISSION_REASONS = {
   id: {
@@ -63,7 +63,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
-      backgroundColor: DARK_GROUND,
+      backgroundColor: DARK_BACKGROUND,
     },
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -81,8 +81,8 @@ const config: ExpoConfig = {
       {
         image: './assets/adaptive-icon.png',
         imageWidth: 220,
-        backgroundColor: LIGHT_GROUND,
-        dark: { backgroundColor: DARK_GROUND },
+        backgroundColor: LIGHT_BACKGROUND,
+        dark: { backgroundColor: DARK_BACKGROUND },
       },
     ],
     [

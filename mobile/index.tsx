@@ -1,4 +1,4 @@
-/** The shipped entry point: hands in the real service client and the device's adapters. */
+/** The shipped entry point: injects the real service client and the device's adapters. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
@@ -10,7 +10,7 @@ import { deviceLocation } from '@/lib/adapters/deviceLocation';
 import { selectDeviceMapCanvas } from '@/lib/adapters/DeviceMapCanvas';
 import { devicePhotoDirectory } from '@/lib/adapters/devicePhotoDirectory';
 import { devicePhotoPicker } from '@/lib/adapters/devicePhotoPicker';
-import { DeviceRemotePicture } from '@/lib/adapters/DeviceRemotePicture';
+import { DeviceRemoteImage } from '@/lib/adapters/DeviceRemoteImage';
 import { createHttpContentApi } from '@/lib/api/httpContentApi';
 import type { Adapters } from '@/lib/runtime/adapters';
 import type { BuildSettings } from './app.config';
@@ -26,7 +26,7 @@ const adapters: Adapters = {
   photoDirectory: devicePhotoDirectory,
   MapCanvas: selectDeviceMapCanvas(buildSettings.hasAndroidMapsKey),
   ArticleView: DeviceArticleView,
-  RemotePicture: DeviceRemotePicture,
+  RemoteImage: DeviceRemoteImage,
   externalApps: deviceExternalApps,
 };
 

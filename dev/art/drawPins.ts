@@ -2,7 +2,7 @@
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { chromium } from '@playwright/test';
-import { GROUPED_PIN_KINDS, PIN_COUNTS, PIN_PLACEMENTS, PIN_SIZE_PX } from '../../mobile/constants/pins';
+import { CLUSTERED_PIN_KINDS, PIN_COUNTS, PIN_PLACEMENTS, PIN_SIZE_PX } from '../../mobile/constants/pins';
 import type { PinImage } from '../../mobile/constants/pins';
 import { FONT_FAMILIES } from '../../mobile/constants/theme';
 import { getChromiumOptions } from '../testing/chromium';
@@ -17,7 +17,7 @@ const SCALE_SUFFIXES = new Map([
 ]);
 
 const images = (Object.keys(PIN_PLACEMENTS) as PinImage['kind'][]).flatMap((kind) => {
-  const counts = GROUPED_PIN_KINDS.some((groupedKind) => groupedKind === kind) ? PIN_COUNTS : [1];
+  const counts = CLUSTERED_PIN_KINDS.some((clusteredKind) => clusteredKind === kind) ? PIN_COUNTS : [1];
   return counts.map((count) => ({ kind, count, name: `${kind}${count}` }));
 });
 

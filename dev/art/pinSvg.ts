@@ -4,7 +4,7 @@ import type { PinImage } from '../../mobile/constants/pins';
 import { FONT_FAMILIES, PALETTES } from '../../mobile/constants/theme';
 
 // The light theme's colours are dark enough to carry white, and the white ring separates them from any map.
-const { accent, amber, bad, good, info, ink } = PALETTES.light;
+const { accent, amber, danger, success, info, foreground } = PALETTES.light;
 
 const RINGED_PINS = {
   gate: {
@@ -18,11 +18,11 @@ const RINGED_PINS = {
       <path d="M3-5.7h2a2.2 2.2 0 0 1 0 4.4H3" fill="none" stroke="#fff" stroke-width="1.6"/>`,
   },
   incident: {
-    fill: bad,
+    fill: danger,
     symbol: '<path fill-rule="evenodd" d="M0-9L8.5 6h-17zM-1-3.5v4.5h2v-4.5zM-1 2.3v2h2v-2z"/>',
   },
-  entry: { fill: good, symbol: '<circle r="5"/>' },
-  exit: { fill: ink, symbol: `<path fill="${amber}" d="M-5.5-7.5H7.5L4.5-3 7.5 1.5H-3.5V8h-2z"/>` },
+  entry: { fill: success, symbol: '<circle r="5"/>' },
+  exit: { fill: foreground, symbol: `<path fill="${amber}" d="M-5.5-7.5H7.5L4.5-3 7.5 1.5H-3.5V8h-2z"/>` },
 };
 
 function drawCount(count: number): string {
@@ -39,7 +39,7 @@ function drawShapes({ kind, count }: PinImage): string {
   const { fill, symbol } = RINGED_PINS[kind];
   const tipY = -PIN_PLACEMENTS[kind].offsetYPx;
   const ring = `<circle r="16"/><path d="M-9 ${tipY / 2}L0 ${tipY}L9 ${tipY / 2}z"/>`;
-  return `<g stroke="${ink}" stroke-width="1.5" stroke-linejoin="round" opacity=".3">${ring}</g>
+  return `<g stroke="${foreground}" stroke-width="1.5" stroke-linejoin="round" opacity=".3">${ring}</g>
     <g fill="#fff">${ring}<circle r="14" fill="${fill}"/>${count > 1 ? drawCount(count) : symbol}</g>`;
 }
 

@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { PALETTES } from '@/constants/theme';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../mobile/assets');
-const { amber, ground, 'plate-road': green, 'on-plate': white } = PALETTES.dark;
+const { amber, background, 'plate-road': green, 'on-plate': white } = PALETTES.dark;
 /** Android masks an adaptive icon to a circle of 61% of its width. */
 const ADAPTIVE_SCALE = 0.66;
 
@@ -16,7 +16,7 @@ const LANE_PATH = 'M505 524h14l2 46h-18ZM501 604h22l4 78h-30ZM495 724h34l6 112h-
 const STROKE = `fill="none" stroke="${white}" stroke-linecap="round" stroke-linejoin="round"`;
 const OUTLINE = `<rect ${PLATE} ${STROKE} stroke-width="36"/><path d="${LETTERS_PATH}" ${STROKE} stroke-width="42"/>`;
 
-const COLOR_MARK = `<rect ${PLATE} fill="${green}"/><path d="${ROAD_PATH}" fill="${ground}"/><path d="${LANE_PATH}" fill="${amber}"/>${OUTLINE}`;
+const COLOR_MARK = `<rect ${PLATE} fill="${green}"/><path d="${ROAD_PATH}" fill="${background}"/><path d="${LANE_PATH}" fill="${amber}"/>${OUTLINE}`;
 const MONOCHROME_MARK = `<path d="${ROAD_EDGES_PATH}" ${STROKE} stroke-width="28"/><path d="${LANE_PATH}" fill="${white}"/>${OUTLINE}`;
 
 function createIconImage(mark: string, scale: number): ReturnType<typeof sharp> {
@@ -27,7 +27,7 @@ function createIconImage(mark: string, scale: number): ReturnType<typeof sharp> 
 
 const imagesByFileName = {
   // The App Store rejects an icon with an alpha channel.
-  'icon.png': createIconImage(COLOR_MARK, 1).flatten({ background: ground }),
+  'icon.png': createIconImage(COLOR_MARK, 1).flatten({ background }),
   'adaptive-icon.png': createIconImage(COLOR_MARK, ADAPTIVE_SCALE),
   'monochrome-icon.png': createIconImage(MONOCHROME_MARK, ADAPTIVE_SCALE),
 };

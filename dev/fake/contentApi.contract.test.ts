@@ -1,7 +1,7 @@
 /** The behaviour that the app relies on. The fake, and the real client on the real service, both pass it. */
 import { randomUUID } from 'node:crypto';
 import { COMPLAINT_LIMITS } from '@lajur/core/complaints';
-import { withStarterLines } from '@lajur/core/geo';
+import { addStarterLines } from '@lajur/core/geo';
 import { packReference } from '@lajur/core/network';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { createHttpContentApi } from '@/lib/api/httpContentApi';
@@ -13,7 +13,7 @@ import { startTestService } from '../testing/testService';
 import { createFakeContentService } from './fakeContentService';
 
 /** The service draws a line for a road that has none. The fake serves its content as given. */
-const CONTENT = withStarterLines(MINIMAL_CONTENT);
+const CONTENT = addStarterLines(MINIMAL_CONTENT);
 const PHOTO = new Blob([await createImage().jpeg().toBuffer()], { type: 'image/jpeg' });
 const OVERSIZED_PHOTO = new Blob([PHOTO, new Uint8Array(COMPLAINT_LIMITS.maxPhotoBytes)], {
   type: 'image/jpeg',
@@ -128,7 +128,7 @@ describe.each([
       });
     });
 
-    test('answers a repeat with the first receipt', async () => {
+    test('returns the first receipt for a repeated POST', async () => {
       const submission = buildSubmission();
       const receipt = await api.postComplaint(submission, []);
       expect(await api.postComplaint(submission, [])).toEqual(receipt);
@@ -158,14 +158,14 @@ describe.each([
       [{ photos: 'invalid_image' }, 422, {}, [TEXT_FILE]],
       [{ photos: 'too_many' }, 413, {}, [PHOTO, PHOTO, PHOTO, PHOTO]],
       [{ photos: 'too_large' }, 413, {}, [OVERSIZED_PHOTO]],
-    ])('refuses %j with %i', async (fields, status, overrides, photos) => {
+    ])('rejects %j with %i', async (fields, status, overrides, photos) => {
       await expect(api.postComplaint(buildSubmission(overrides), photos)).rejects.toMatchObject({
         status,
         body: { fields },
       });
     });
 
-    test('refuses a new complaint for an operator that has turned complaints off', async () => {
+    test('rejects a new complaint for an operator that has disabled complaints', async () => {
       await disableComplaints();
       await expect(api.postComplaint(buildSubmission(), [])).rejects.toMatchObject({
         status: 422,
@@ -173,7 +173,7 @@ describe.each([
       });
     });
 
-    test('acknowledges a repeat after the operator has turned complaints off', async () => {
+    test('accepts a repeated POST after the operator has disabled complaints', async () => {
       const submission = buildSubmission();
       const receipt = await api.postComplaint(submission, []);
       await disableComplaints();
@@ -199,7 +199,7 @@ describe.each([
       },
     );
 
-    test('answers 404 for an unknown remoteId', async () => {
+    test('responds with 404 for an unknown remoteId', async () => {
       await expect(api.getComplaint(randomUUID())).rejects.toMatchObject({ status: 404 });
     });
   });
@@ -228,7 +228,7 @@ describe.each([
       });
     });
 
-    test('makes a POST that it overtook fail with 410', async () => {
+    test('makes a first POST that arrives after it fail with 410', async () => {
       const submission = buildSubmission();
       await api.deleteComplaint(submission.localId);
       await expect(api.postComplaint(submission, [])).rejects.toMatchObject({ status: 410 });

@@ -16,7 +16,7 @@ import { HttpStatusError } from '@/lib/api/contentApi';
 
 const SAMPLE_REPLY = 'Terima kasih atas laporan Anda. Petugas kami sudah menanganinya di lokasi.';
 
-export interface FakeComplaint extends ComplaintProgress {
+interface FakeComplaint extends ComplaintProgress {
   submission: ComplaintSubmission;
   photos: Blob[];
 }
@@ -31,28 +31,28 @@ export interface FakeComplaints {
   moveComplaint(reference: string, status: RemoteStatus, reply?: string): void;
 }
 
-function throwRefusal(status: number, code: string, fields: Record<string, string> = {}): never {
+function throwHttpError(status: number, code: string, fields: Record<string, string> = {}): never {
   throw new HttpStatusError(status, { code, message: code, fields });
 }
 
 /** The real service decodes each photo. The fake trusts its media type. */
 function validateRequest(submission: ComplaintSubmission, photos: Blob[]): void {
   const { maxPhotoCount, maxPhotoBytes } = COMPLAINT_LIMITS;
-  if (photos.length > maxPhotoCount) throwRefusal(413, 'too_large', { photos: 'too_many' });
+  if (photos.length > maxPhotoCount) throwHttpError(413, 'too_large', { photos: 'too_many' });
   if (photos.some(({ size }) => size > maxPhotoBytes))
-    throwRefusal(413, 'too_large', { photos: 'too_large' });
+    throwHttpError(413, 'too_large', { photos: 'too_large' });
   const fields = findSubmissionErrors(submission);
-  if (Object.keys(fields).length > 0) throwRefusal(422, 'invalid_fields', fields);
+  if (Object.keys(fields).length > 0) throwHttpError(422, 'invalid_fields', fields);
   if (photos.some(({ type }) => !type.startsWith('image/')))
-    throwRefusal(422, 'invalid_fields', { photos: 'invalid_image' });
+    throwHttpError(422, 'invalid_fields', { photos: 'invalid_image' });
 }
 
 function validateRoad({ roads, operators }: Content, roadId: string): void {
   const operatorId = roads.find((road) => road.id === roadId)?.operatorId;
   const operator = operators.find(({ id }) => id === operatorId);
-  if (!operator) throwRefusal(422, 'invalid_fields', { roadId: 'unknown_road' });
+  if (!operator) throwHttpError(422, 'invalid_fields', { roadId: 'unknown_road' });
   if (!operator.complaintsEnabled)
-    throwRefusal(422, 'complaints_disabled', { roadId: 'complaints_disabled' });
+    throwHttpError(422, 'complaints_disabled', { roadId: 'complaints_disabled' });
 }
 
 function createComplaint(submission: ComplaintSubmission, photos: Blob[]): FakeComplaint {
@@ -90,7 +90,7 @@ function advanceWithTime(complaint: FakeComplaint, stepMs: number): void {
   }
 }
 
-/** With `autoAdvanceMs`, a complaint moves to its next status by itself at that interval. */
+/** With `autoAdvanceMs`, a complaint advances to its next status automatically at that interval. */
 export function createFakeComplaints(getContent: () => Content, autoAdvanceMs?: number): FakeComplaints {
   const complaintsByLocalId = new Map<string, FakeComplaint>();
   const withdrawnIds = new Set<string>();
@@ -105,7 +105,7 @@ export function createFakeComplaints(getContent: () => Content, autoAdvanceMs?: 
     postComplaint(body, photos) {
       validateRequest(body, photos);
       const submission = complaintSubmissionSchema.parse(body);
-      if (withdrawnIds.has(submission.localId)) throwRefusal(410, 'withdrawn');
+      if (withdrawnIds.has(submission.localId)) throwHttpError(410, 'withdrawn');
 
       let complaint = complaintsByLocalId.get(submission.localId);
       if (!complaint || complaint.submission.revision < submission.revision) {
@@ -118,7 +118,7 @@ export function createFakeComplaints(getContent: () => Content, autoAdvanceMs?: 
 
     getComplaint(remoteId) {
       const complaint = listComplaints().find((stored) => stored.remoteId === remoteId);
-      if (!complaint) throwRefusal(404, 'not_found');
+      if (!complaint) throwHttpError(404, 'not_found');
       if (autoAdvanceMs !== undefined) advanceWithTime(complaint, autoAdvanceMs);
       const { reference, status, history, reply } = complaint;
       return { remoteId, reference, status, history: [...history], reply };

@@ -8,7 +8,7 @@ import type { ContentApi } from '@/lib/api/contentApi';
 import { createFakeComplaints } from './fakeComplaints';
 import type { FakeComplaints } from './fakeComplaints';
 
-export interface Fault {
+interface Fault {
   delayMs?: number;
   isUnreachable?: boolean;
   status?: number;
@@ -16,7 +16,7 @@ export interface Fault {
   isResponseLost?: boolean;
 }
 
-export interface FakeContentService extends Pick<FakeComplaints, 'listComplaints' | 'moveComplaint'> {
+interface FakeContentService extends Pick<FakeComplaints, 'listComplaints' | 'moveComplaint'> {
   api: ContentApi;
   /** The name of each `api` method called so far, in order. */
   calls: (keyof ContentApi)[];
@@ -26,7 +26,7 @@ export interface FakeContentService extends Pick<FakeComplaints, 'listComplaints
   setFault(fault: Fault): void;
 }
 
-/** With `autoAdvanceMs`, complaints move through in_review, answered and closed by themselves. */
+/** With `autoAdvanceMs`, complaints move through in_review, answered and closed automatically. */
 export function createFakeContentService(
   initialContent: Content,
   { autoAdvanceMs }: { autoAdvanceMs?: number } = {},
@@ -37,15 +37,18 @@ export function createFakeContentService(
   let fault: Fault = {};
   const complaints = createFakeComplaints(() => content, autoAdvanceMs);
 
-  async function respond<Result>(method: keyof ContentApi, handle: () => Result): Promise<Result> {
+  async function simulateRequest<Result>(
+    method: keyof ContentApi,
+    handleRequest: () => Result,
+  ): Promise<Result> {
     calls.push(method);
     const { delayMs = 0, isUnreachable, status, isResponseLost } = fault;
     if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, Math.min(delayMs, READ_TIMEOUT_MS)));
     if (delayMs >= READ_TIMEOUT_MS) throw new Error(`Request timed out after ${READ_TIMEOUT_MS} ms`);
     if (isUnreachable) throw new TypeError('Network request failed');
     if (status !== undefined) throw new HttpStatusError(status, null);
-    if (!isResponseLost) return handle();
-    await Promise.allSettled([Promise.resolve().then(handle)]);
+    if (!isResponseLost) return handleRequest();
+    await Promise.allSettled([Promise.resolve().then(handleRequest)]);
     throw new TypeError('Network connection was lost');
   }
 
@@ -55,18 +58,20 @@ export function createFakeContentService(
     moveComplaint: complaints.moveComplaint,
     api: {
       fetchReference: (saved) =>
-        respond('fetchReference', () =>
+        simulateRequest('fetchReference', () =>
           saved?.etags.roads === etag ? saved : { reference: packReference(content), etags: { roads: etag } },
         ),
-      fetchLive: () => respond('fetchLive', () => content.liveItems),
-      fetchNews: () => respond('fetchNews', () => content.news),
+      fetchLive: () => simulateRequest('fetchLive', () => content.liveItems),
+      fetchNews: () => simulateRequest('fetchNews', () => content.news),
       fetchForecasts: (roadId) =>
-        respond('fetchForecasts', () => content.forecasts.filter((forecast) => forecast.roadId === roadId)),
+        simulateRequest('fetchForecasts', () =>
+          content.forecasts.filter((forecast) => forecast.roadId === roadId),
+        ),
       postComplaint: (submission, photos) =>
-        respond('postComplaint', () => complaints.postComplaint(submission, photos)),
-      getComplaint: (remoteId) => respond('getComplaint', () => complaints.getComplaint(remoteId)),
+        simulateRequest('postComplaint', () => complaints.postComplaint(submission, photos)),
+      getComplaint: (remoteId) => simulateRequest('getComplaint', () => complaints.getComplaint(remoteId)),
       deleteComplaint: (complaintId) =>
-        respond('deleteComplaint', () => complaints.deleteComplaint(complaintId)),
+        simulateRequest('deleteComplaint', () => complaints.deleteComplaint(complaintId)),
     },
     publish(changes) {
       content = { ...content, ...changes };

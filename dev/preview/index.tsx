@@ -1,4 +1,4 @@
-/** The browser preview's entry point: hands in stand-ins for what a browser lacks. */
+/** The browser preview's entry point: injects stand-ins for what a browser lacks. */
 import '@expo/metro-runtime';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
@@ -11,9 +11,9 @@ import type { Adapters } from '@/lib/runtime/adapters';
 import { createFakeContentService } from '../fake/fakeContentService';
 import type { PreviewSettings } from '../runner/previewSettings';
 import { browserExternalApps } from './browserExternalApps';
+import { FrameArticleView, PreviewRemoteImage } from './browserNewsViews';
 import { browserPhotoDirectory } from './browserPhotoDirectory';
 import { LeafletMapCanvas } from './map/LeafletMapCanvas';
-import { FrameArticleView, PreviewRemotePicture } from './newsStandIns';
 
 declare const previewSettings: PreviewSettings;
 
@@ -29,7 +29,7 @@ const adapters: Adapters = {
   location: deviceLocation,
   MapCanvas: LeafletMapCanvas,
   ArticleView: FrameArticleView,
-  RemotePicture: PreviewRemotePicture,
+  RemoteImage: PreviewRemoteImage,
   externalApps: browserExternalApps,
 };
 

@@ -4,7 +4,7 @@ import { createSampleForecasts } from './forecasts';
 import { createSampleLiveItems } from './liveItems';
 import { createSampleNews } from './news';
 
-export type Samples = Omit<Content, keyof ReferenceData>;
+type Samples = Omit<Content, keyof ReferenceData>;
 
 export function createSamples({ roads }: Pick<ReferenceData, 'roads'>, nowMs: number): Samples {
   const openRoads = roads.filter((road) => road.status !== 'construction');

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { DAY_MS } from '@lajur/core/formats';
 import { listFeedItems } from '@lajur/core/live';
 import { liveKindSchema, weatherConditionSchema } from '@lajur/core/schemas';
-import { getOutlook, listSegments } from '@lajur/core/weather';
+import { getForecastWindow, listSegments } from '@lajur/core/weather';
 import { expect, test } from 'vitest';
 import { buildForecasts } from '../testing/feedRecords';
 import { loadStarterContent } from '../testing/starterContent';
@@ -19,10 +19,10 @@ test('has an unexpired live item of every kind', () => {
   expect(new Set(kinds)).toEqual(new Set(liveKindSchema.options));
 });
 
-test('shows every condition in the outlook of every open road', () => {
+test('shows every condition in the forecast window of every open road', () => {
   for (const road of starterContent.roads.filter(({ status }) => status !== 'construction')) {
     const forecasts = samples.forecasts.filter(({ roadId }) => roadId === road.id);
-    const { steps } = getOutlook(listSegments(road, forecasts)[0]?.forecasts ?? [], NOW_MS);
+    const { steps } = getForecastWindow(listSegments(road, forecasts)[0]?.forecasts ?? [], NOW_MS);
     expect(new Set(steps.map((step) => step.condition)), road.id).toEqual(
       new Set(weatherConditionSchema.options),
     );
@@ -38,7 +38,7 @@ test('labels every record as a sample', () => {
   expect(labels.filter((label) => !/contoh/i.test(label))).toEqual([]);
 });
 
-test('has a local file for every article and picture', () => {
+test('has a local file for every article and image', () => {
   const urls = samples.news.flatMap(({ url, imageUrl }) => [url, imageUrl]).filter(Boolean);
   const isServed = (url: string) =>
     existsSync(new URL(`../preview/public${toPreviewUrl(url)}`, import.meta.url));
@@ -61,7 +61,7 @@ test('deletes the first of three days of steps in a run one day later', () => {
   expect(changes.forecasts?.deletes).toHaveLength(samples.forecasts.length / 3);
 });
 
-test('leaves the forecast that staff published for a road alone', () => {
+test('does not change a forecast that staff published', () => {
   const forecasts = buildForecasts(NOW_MS, 8, { roadId: 'japek', source: 'BMKG' });
   const changes = planSampleChanges({ ...starterContent, forecasts }, NOW_MS);
   expect(changes.forecasts?.deletes).toEqual([]);

@@ -1,6 +1,6 @@
 /** Loads `content/` through the import planner, without a database. */
 import { fileURLToPath } from 'node:url';
-import { withStarterLines } from '@lajur/core/geo';
+import { addStarterLines } from '@lajur/core/geo';
 import type { Content } from '@lajur/core/schemas';
 import { buildContent, toChangedContent } from '../../service/src/lib/import/draft';
 import { isPublishable, planImport } from '../../service/src/lib/import/planImport';
@@ -19,5 +19,5 @@ export async function loadStarterContent(): Promise<Content> {
     Date.now(),
   );
   if (!isPublishable(plan)) throw new Error(describeErrors(plan).join('\n'));
-  return withStarterLines(toChangedContent(plan.changes));
+  return addStarterLines(toChangedContent(plan.changes));
 }

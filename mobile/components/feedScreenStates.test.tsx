@@ -73,7 +73,7 @@ describe.each(SCREENS)('$name', ({ name, url, dataText, emptyContent, emptyTexts
       expect(getScreen().getByLabelText(STATE_TEXTS[language].loading)).toBeVisible();
     });
 
-    test('asks to connect when the service refuses and nothing is saved', async () => {
+    test('asks to connect when the service responds with 503 and nothing is saved', async () => {
       const device = createTestDevice();
       device.service.setFault({ status: 503 });
       await launchApp(device, url, language);

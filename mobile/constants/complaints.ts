@@ -5,11 +5,11 @@ import type { Tone } from '@/components/ui/Text';
 
 export const STATUS_STYLES: Record<ComplaintStatus, { tone: Tone; icon: IconName }> = {
   draft: { tone: 'muted', icon: 'pencil-circle' },
-  queued: { tone: 'caution', icon: 'clock' },
-  failed: { tone: 'bad', icon: 'alert-circle' },
+  queued: { tone: 'warning', icon: 'clock' },
+  failed: { tone: 'danger', icon: 'alert-circle' },
   sent: { tone: 'info', icon: 'send-circle' },
   in_review: { tone: 'info', icon: 'eye-circle' },
-  answered: { tone: 'good', icon: 'check-circle' },
+  answered: { tone: 'success', icon: 'check-circle' },
   closed: { tone: 'muted', icon: 'check-circle' },
 };
 
@@ -22,5 +22,5 @@ export const CATEGORY_ICONS: Record<ComplaintCategory, IconName> = {
   other: 'dots-horizontal',
 };
 
-/** The categories for which calling comes before writing. */
+/** The categories for which the form recommends a phone call. */
 export const URGENT_CATEGORIES: ReadonlySet<ComplaintCategory | null> = new Set(['road_damage', 'safety']);

@@ -11,7 +11,8 @@ export const LIVE_KIND_ICONS = {
   other: 'information',
 } as const satisfies Record<LiveKind, string>;
 
-export const SEVERITY_TONES = { info: 'info', warning: 'caution', closure: 'bad' } as const satisfies Record<
-  Severity,
-  string
->;
+export const SEVERITY_TONES = {
+  info: 'info',
+  warning: 'warning',
+  closure: 'danger',
+} as const satisfies Record<Severity, string>;

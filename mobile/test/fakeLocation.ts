@@ -8,8 +8,8 @@ export function createFakeLocation() {
 
   const location = {
     permission: 'undetermined' as LocationPermission,
-    /** What the user answers when prompted. */
-    promptAnswer: 'granted' as LocationPermission,
+    /** The result of the permission prompt. */
+    promptResult: 'granted' as LocationPermission,
     isEnabled: true,
     countWatchers: () => listeners.size,
     /** Also grants the permission. Wrap it in `act` while the app is rendered. */
@@ -21,7 +21,7 @@ export function createFakeLocation() {
 
     getPermission: async () => location.permission,
     requestPermission: jest.fn(async (): Promise<LocationPermission> => {
-      location.permission = location.promptAnswer;
+      location.permission = location.promptResult;
       return location.permission;
     }),
     isServiceEnabled: async () => location.isEnabled,

@@ -6,7 +6,7 @@ import { AppState } from 'react-native';
 import type { AppStateStatus } from 'react-native';
 import { dismissCallPrompt } from '@/lib/feedback/callPrompt';
 import { hideToast } from '@/lib/feedback/toast';
-import { useTravelChoiceStore } from '@/lib/location/useWhereabouts';
+import { useTravelChoiceStore } from '@/lib/location/useMatchedPosition';
 import { useLayerStore } from '@/lib/map/layerStore';
 import { RuntimeProvider } from '@/lib/runtime/RuntimeProvider';
 import type { TestDevice } from './testDevice';

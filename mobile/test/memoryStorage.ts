@@ -1,7 +1,7 @@
 /** An in-memory `KeyValueStorage` whose writes can be made to fail. */
 import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
 
-export interface MemoryStorage extends KeyValueStorage {
+interface MemoryStorage extends KeyValueStorage {
   rows: Map<string, string>;
   /** The key of each successful `setItem`, in order. */
   writtenKeys: string[];

@@ -1,4 +1,4 @@
-/** A simulated phone and content service: the adapters to hand in, and controls for the test. */
+/** A simulated phone and content service: the adapters to inject, and controls for the test. */
 import { readFileSync } from 'node:fs';
 import type { Content } from '@lajur/core/schemas';
 import { act } from '@testing-library/react-native';
@@ -12,6 +12,14 @@ import { createMemoryStorage } from './memoryStorage';
 /** The real starter content, with no live items, news or forecasts. */
 export function readStarterContent(): Content {
   return JSON.parse(readFileSync(process.env.STARTER_CONTENT_FILE, 'utf8'));
+}
+
+export function readStarterRestArea(restAreaId: string) {
+  return readStarterContent().restAreas.find(({ id }) => id === restAreaId);
+}
+
+export function buildOperatorsWithoutComplaints() {
+  return readStarterContent().operators.map((operator) => ({ ...operator, complaintsEnabled: false }));
 }
 
 export function createTestDevice(content: Partial<Content> = {}, adapterOverrides: Partial<Adapters> = {}) {

@@ -53,7 +53,7 @@ export const complaintSchema = complaintInputSchema.extend({
   failure: complaintFailureSchema.nullable(),
   /** When the service last confirmed `status`. */
   confirmedAt: dateTimeSchema.nullable(),
-  /** Identifies the complaint that gets the picker's result if Android kills the app behind the picker. */
+  /** Identifies the complaint that gets the picker's result if Android kills the app while the picker is open. */
   pickerOpenedAt: dateTimeSchema.nullable(),
   /** A deleted complaint is hidden, and stays stored only until its withdrawal has been tried. */
   isDeleted: z.boolean(),

@@ -13,7 +13,7 @@ const SEND: ComplaintEvent = { type: 'send_requested' };
 const START: ComplaintEvent = { type: 'post_started' };
 const ACCEPT: ComplaintEvent = { type: 'post_accepted', receipt: RECEIPT };
 const FAIL: ComplaintEvent = { type: 'post_failed' };
-const REFUSE: ComplaintEvent = { type: 'post_refused', failure: { code: 'rate_limited', fields: {} } };
+const REJECT: ComplaintEvent = { type: 'post_rejected', failure: { code: 'rate_limited', fields: {} } };
 const READ: ComplaintEvent = { type: 'reply_read' };
 const DELETE: ComplaintEvent = { type: 'delete_requested' };
 
@@ -26,12 +26,12 @@ function buildProgressEvent(status: RemoteStatus, reply: string | null = null): 
 const REVIEW = buildProgressEvent('in_review');
 const ANSWER = buildProgressEvent('answered', 'Sudah diperbaiki.');
 const CLOSE = buildProgressEvent('closed', 'Sudah diperbaiki.');
-const ALL_EVENTS = [EDIT, ADD_PHOTO, SEND, START, ACCEPT, FAIL, REFUSE, REVIEW, ANSWER, CLOSE, READ];
+const ALL_EVENTS = [EDIT, ADD_PHOTO, SEND, START, ACCEPT, FAIL, REJECT, REVIEW, ANSWER, CLOSE, READ];
 
 const EVENTS_BY_STATUS = {
   draft: [],
   queued: [SEND],
-  failed: [SEND, START, REFUSE],
+  failed: [SEND, START, REJECT],
   sent: [SEND, START, ACCEPT],
   in_review: [SEND, START, ACCEPT, REVIEW],
   answered: [SEND, START, ACCEPT, ANSWER],
@@ -51,7 +51,7 @@ describe('status transitions', () => {
     ['in_review', ['answered', 'closed']],
     ['answered', ['closed']],
     ['closed', []],
-  ] as const)('%s leads only to %j', (status, expectedStatuses) => {
+  ] as const)('%s transitions only to %j', (status, expectedStatuses) => {
     const nextStatuses = ALL_EVENTS.map((event) => applyEvents(...EVENTS_BY_STATUS[status], event).status);
     expect(nextStatuses.filter((nextStatus) => nextStatus !== status)).toEqual(expectedStatuses);
   });
@@ -125,11 +125,11 @@ describe('revision', () => {
     expect(applyEvents(EDIT, ADD_PHOTO).revision).toBe(0);
   });
 
-  test('rises once for all edits after a POST', () => {
+  test('is incremented once for all edits after a POST', () => {
     expect(applyEvents(...EVENTS_BY_STATUS.failed, EDIT, ADD_PHOTO).revision).toBe(1);
   });
 
-  test('does not rise when the form is saved unchanged', () => {
+  test('is not incremented when the form is saved unchanged', () => {
     expect(
       applyEvents(...EVENTS_BY_STATUS.failed, { type: 'input_edited', input: VALID_INPUT }).revision,
     ).toBe(0);

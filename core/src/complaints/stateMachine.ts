@@ -7,7 +7,7 @@ import { isEditableStatus, isRemoteStatus, listRemoteSteps } from './statuses';
 import type { ComplaintStatus } from './statuses';
 import { COMPLAINT_LIMITS } from './validation';
 
-/** The waits before the second and third POST. */
+/** The delays before the second and third POST. */
 const RETRY_DELAYS_MS = [10_000, 2 * MINUTE_MS];
 export const MAX_POST_COUNT = RETRY_DELAYS_MS.length + 1;
 
@@ -20,7 +20,7 @@ export type ComplaintEvent =
   | { type: 'post_started' }
   | { type: 'post_accepted'; receipt: ComplaintReceipt }
   | { type: 'post_failed' }
-  | { type: 'post_refused'; failure: ComplaintFailure }
+  | { type: 'post_rejected'; failure: ComplaintFailure }
   | { type: 'progress_received'; progress: ComplaintProgress }
   | { type: 'reply_read' }
   | { type: 'delete_requested' };
@@ -29,7 +29,7 @@ function changeStatus(complaint: Complaint, status: ComplaintStatus, at: string)
   return { ...complaint, status, history: [...complaint.history, { status, at }], updatedAt: at };
 }
 
-/** Raises the revision above the last one posted, which the service may hold even though the POST failed. */
+/** Increments the revision past the last one posted, which the service may hold even though the POST failed. */
 function changeContent(complaint: Complaint, changes: Partial<Complaint>, at: string): Complaint {
   const revision = complaint.postedRevision === null ? 0 : complaint.postedRevision + 1;
   return { ...complaint, ...changes, revision, updatedAt: at };
@@ -68,11 +68,15 @@ function applyToQueued(complaint: Complaint, event: ComplaintEvent, at: string):
       return changeStatus({ ...complaint, remoteId, reference, confirmedAt: at }, 'sent', at);
     }
     case 'post_failed': {
-      const counted = { ...complaint, failedPostTimes: [...complaint.failedPostTimes, at] };
-      if (counted.failedPostTimes.length < MAX_POST_COUNT) return counted;
-      return changeStatus({ ...counted, failure: { code: 'unreachable', fields: {} } }, 'failed', at);
+      const updatedComplaint = { ...complaint, failedPostTimes: [...complaint.failedPostTimes, at] };
+      if (updatedComplaint.failedPostTimes.length < MAX_POST_COUNT) return updatedComplaint;
+      return changeStatus(
+        { ...updatedComplaint, failure: { code: 'unreachable', fields: {} } },
+        'failed',
+        at,
+      );
     }
-    case 'post_refused':
+    case 'post_rejected':
       return changeStatus({ ...complaint, failure: event.failure }, 'failed', at);
     default:
       return complaint;

@@ -54,7 +54,7 @@ const getDirectory = memoizeByObject((network: TollNetwork) => {
   );
 });
 
-/** Returns the entries that hold every word of `query`: those that it names first, then by name. */
+/** Returns the entries that hold every word of `query`: name prefix matches first, then by name. */
 export function searchCallDirectory(network: TollNetwork, query: string): DirectoryEntry[] {
   // Drivers type "tol Cipali", and road names omit that word.
   const phrase = toSearchText(query)
@@ -64,6 +64,6 @@ export function searchCallDirectory(network: TollNetwork, query: string): Direct
   const matches = getDirectory(network).filter(({ searchText }) =>
     words.every((word) => searchText.includes(word)),
   );
-  const isNamed = (entry: IndexedEntry): boolean => entry.searchText.startsWith(phrase);
-  return [...matches.filter(isNamed), ...matches.filter((entry) => !isNamed(entry))];
+  const hasNamePrefix = (entry: IndexedEntry): boolean => entry.searchText.startsWith(phrase);
+  return [...matches.filter(hasNamePrefix), ...matches.filter((entry) => !hasNamePrefix(entry))];
 }

@@ -38,7 +38,7 @@ function buildLeg(
 }
 
 /** Two gates at one km can still be a drive along a spur, unless both are junctions. */
-function isOnlyTouched(fromGate: Gate, toGate: Gate): boolean {
+function isEmptyLeg(fromGate: Gate, toGate: Gate): boolean {
   if (fromGate === toGate) return true;
   return (
     fromGate.kmMarker === toGate.kmMarker &&
@@ -61,7 +61,7 @@ export function buildRoute(network: TollNetwork, ends: RouteEnds, path: readonly
 
     const road = network.roadsById.get(gate.roadId);
     const leavesByTariffLink = nextGate !== undefined && isTariffLink(network, gate, nextGate);
-    if (road && (arrivesByTariffLink || leavesByTariffLink || !isOnlyTouched(fromGate, gate))) {
+    if (road && (arrivesByTariffLink || leavesByTariffLink || !isEmptyLeg(fromGate, gate))) {
       const leg = buildLeg(network, road, fromGate, gate, distanceKm);
       legs.push(leg);
       distanceKm += leg.distanceKm;

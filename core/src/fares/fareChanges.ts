@@ -8,7 +8,7 @@ import type { FareTotals, RouteFare } from './types';
 
 const NOTICE_PERIOD_MS = 30 * DAY_MS;
 
-export interface FareChange {
+interface FareChange {
   effectiveFrom: string;
   previousTotals: FareTotals;
   totals: FareTotals;

@@ -1,5 +1,5 @@
 /** The gates that a driver can choose, listed by road or found by name, alias, city or road. */
-import { groupBy, memoizeByObject, toSearchText } from '../network';
+import { groupBy, listTollGates, memoizeByObject, toSearchText } from '../network';
 import type { TollNetwork } from '../network';
 import type { Gate, Road } from '../schemas';
 import { getPlaceId } from './places';
@@ -7,7 +7,7 @@ import { getPlaceId } from './places';
 /** The network name of roads that have none. */
 export const UNNAMED_NETWORK = '';
 
-export interface RoadGates {
+interface RoadGates {
   road: Road;
   /** In km order, without junctions. */
   gates: Gate[];
@@ -30,10 +30,7 @@ const getRoadGatesByNetworkName = memoizeByObject((network: TollNetwork): Map<st
   const roadGates = network.roads
     .filter((road) => road.status !== 'construction')
     .sort((left, right) => (left.name < right.name ? -1 : 1))
-    .map((road) => ({
-      road,
-      gates: (network.gatesByRoadId.get(road.id) ?? []).filter((gate) => gate.placement !== 'junction'),
-    }))
+    .map((road) => ({ road, gates: listTollGates(network, road) }))
     .filter(({ gates }) => gates.length > 0);
   return groupBy(roadGates, ({ road }) => getNetworkName(road));
 });
@@ -87,7 +84,11 @@ export function searchGates(network: TollNetwork, query: string, networkName?: s
     for (const roadGates of listGatesByRoad(network, name)) {
       let entries = listSearchEntries(roadGates);
       for (const word of words) entries = entries.filter((entry) => entry.allText.includes(word));
-      for (const entry of entries) (gatesByRank[rankEntry(entry, queryText)] ??= []).push(entry.gate);
+      for (const entry of entries) {
+        const rank = rankEntry(entry, queryText);
+        gatesByRank[rank] ??= [];
+        gatesByRank[rank].push(entry.gate);
+      }
     }
   }
 

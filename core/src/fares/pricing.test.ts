@@ -50,7 +50,7 @@ describe('a trip over several roads', () => {
     expect([listAmounts(quote), quote.totals.I]).toEqual([[1000, null, 4000], null]);
   });
 
-  it('does not charge a road that is only touched', () => {
+  it('does not charge a road on which no distance is driven', () => {
     const network = defineChain({ third: { fareGroup: 'Ring', tariffs: [['c1', 'c1', 9000]] } });
     expect(quoteTrip(network, 'a1', 'c1').totals.I).toBe(3000);
   });
@@ -200,7 +200,7 @@ describe('a tariff change', () => {
     },
   );
 
-  it('is not announced for a route that it does not touch', () => {
+  it('is not announced for a route that it does not affect', () => {
     expect(listChanges(defineChange('2026-06-10'), 'b1')).toEqual([]);
   });
 });

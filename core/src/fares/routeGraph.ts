@@ -33,7 +33,7 @@ interface RoadPoint {
  * Gates need not have `links`. A road that has none is joined to another by a tariff between their gates,
  * and that join, unlike a published link, is never free.
  */
-export const listTariffLinks = memoizeByObject((network: TollNetwork): GateLink[] => {
+const listTariffLinks = memoizeByObject((network: TollNetwork): GateLink[] => {
   const { spanningRows } = getTariffIndex(network);
   if (spanningRows.length === 0) return [];
   const linkedRoadIds = new Set(

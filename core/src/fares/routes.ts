@@ -4,7 +4,7 @@ import type { TollNetwork } from '../network';
 import type { Road } from '../schemas';
 import { buildRoute } from './buildRoute';
 import type { RouteEnds } from './buildRoute';
-import { getMinDistinctKm, listDetourGates, listDetours, MAX_ROUTE_STRETCH } from './detours';
+import { getMinDistinctKm, listDetourGates, listDetours, MAX_ROUTE_LENGTH_RATIO } from './detours';
 import type { Detour } from './detours';
 import { getPlaceId, isGateInService, isSamePlace, listPlaceGates } from './places';
 import { getTerminalNode } from './routeGraph';
@@ -61,11 +61,11 @@ function* generateCandidates(
     yield buildRoute(network, ends, listDetourGates(detour));
 }
 
-function repeatsPlace(network: TollNetwork, route: Route): boolean {
+function hasRepeatedPlace(network: TollNetwork, route: Route): boolean {
   const placeIds = route.legs
     .flatMap((leg) => [leg.fromGate, ...leg.passedGates, leg.toGate])
     .map((gate) => getPlaceId(network, gate.id))
-    .filter((placeId, index, all) => placeId !== all[index - 1]);
+    .filter((placeId, index, allPlaceIds) => placeId !== allPlaceIds[index - 1]);
   return new Set(placeIds).size < placeIds.length;
 }
 
@@ -107,7 +107,7 @@ export function findRoute(network: TollNetwork, request: RouteRequest): Route | 
   const usesRequestedRoad = ({ edge }: Detour): boolean =>
     roadIds.includes(edge.fromGate.roadId) || roadIds.includes(edge.toGate.roadId);
   for (const route of generateCandidates(network, shortest, usesRequestedRoad)) {
-    if (hasRoadIds(route, roadIds) && !repeatsPlace(network, route)) return route;
+    if (hasRoadIds(route, roadIds) && !hasRepeatedPlace(network, route)) return route;
   }
   return shortest;
 }
@@ -118,8 +118,8 @@ export function listRoutes(network: TollNetwork, request: RouteRequest): Route[]
   if (!shortest) return [];
   const routes = [shortest];
   for (const route of generateCandidates(network, shortest)) {
-    if (route.distanceKm > shortest.distanceKm * MAX_ROUTE_STRETCH) continue;
-    if (routes.every((other) => isDistinctRoute(route, other)) && !repeatsPlace(network, route))
+    if (route.distanceKm > shortest.distanceKm * MAX_ROUTE_LENGTH_RATIO) continue;
+    if (routes.every((other) => isDistinctRoute(route, other)) && !hasRepeatedPlace(network, route))
       routes.push(route);
     if (routes.length > MAX_OTHER_ROUTES) break;
   }
@@ -135,7 +135,7 @@ function findViaRoad(route: Route, otherRoute: Route): Road | undefined {
   return route.legs[scores.indexOf(Math.max(...scores))]?.road;
 }
 
-/** Returns the roads that tell `route`, one of `routes`, from those before it; for the first, from the second. */
+/** Returns the roads that distinguish `route`, one of `routes`, from those before it; for the first, from the second. */
 export function listViaRoads(route: Route, routes: readonly Route[]): Road[] {
   const index = routes.indexOf(route);
   const viaRoads = new Set<Road>();

@@ -30,8 +30,8 @@ function buildFinalEdges(destination: GraphNode): PathTree['finalEdges'] {
   return finalEdges;
 }
 
-/** Labels every node within `maxStretch` times the shortest distance from `origin` to `destination`. */
-export function searchPaths(origin: GraphNode, destination: GraphNode, maxStretch: number): PathTree {
+/** Labels every node within `maxLengthRatio` times the shortest distance from `origin` to `destination`. */
+export function searchPaths(origin: GraphNode, destination: GraphNode, maxLengthRatio: number): PathTree {
   const finalEdges = buildFinalEdges(destination);
   const originLabel: PathLabel = { node: origin, distanceKm: 0, edge: null, previous: null };
   const labels = new Map([[origin, originLabel]]);
@@ -39,7 +39,7 @@ export function searchPaths(origin: GraphNode, destination: GraphNode, maxStretc
   let limitKm = Infinity;
 
   for (let label: PathLabel | undefined = originLabel; label; label = queue.pop()) {
-    if (label.node === destination) limitKm = Math.min(limitKm, label.distanceKm * maxStretch);
+    if (label.node === destination) limitKm = Math.min(limitKm, label.distanceKm * maxLengthRatio);
     if (label.distanceKm >= limitKm) break;
     for (const edge of finalEdges.get(label.node) ?? label.node.edges) {
       const distanceKm = label.distanceKm + edge.lengthKm;

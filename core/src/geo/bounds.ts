@@ -31,7 +31,7 @@ export function getBounds(coordinates: readonly LngLat[]): Bounds | null {
   return coordinates.length ? { west, south, east, north } : null;
 }
 
-export function growBounds({ west, south, east, north }: Bounds, marginKm: number): Bounds {
+export function expandBounds({ west, south, east, north }: Bounds, marginKm: number): Bounds {
   const latMargin = marginKm / KM_PER_DEGREE;
   const lngMargin = latMargin / getLngScale((south + north) / 2);
   return {
@@ -43,7 +43,7 @@ export function growBounds({ west, south, east, north }: Bounds, marginKm: numbe
 }
 
 export function getBoundsAround({ lat, lng }: Position, radiusKm: number): Bounds {
-  return growBounds({ west: lng, south: lat, east: lng, north: lat }, radiusKm);
+  return expandBounds({ west: lng, south: lat, east: lng, north: lat }, radiusKm);
 }
 
 export function getBoundsCentre({ west, south, east, north }: Bounds): Position {
@@ -58,7 +58,7 @@ const listRoadBounds = memoizeByObject((roads: readonly Road[]) =>
 /** Returns the roads that may cross `bounds`. Some of them only pass within a few km. */
 export function listRoadsInBounds(roads: readonly Road[], bounds: Bounds): Road[] {
   const roadBounds = listRoadBounds(roads);
-  const { west, south, east, north } = growBounds(bounds, ROAD_BOUNDS_STEP_KM / 2);
+  const { west, south, east, north } = expandBounds(bounds, ROAD_BOUNDS_STEP_KM / 2);
   return roads.filter((_road, index) => {
     const box = roadBounds[index];
     return box && box.west <= east && box.east >= west && box.south <= north && box.north >= south;

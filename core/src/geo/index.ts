@@ -3,7 +3,7 @@ export * from './lines';
 export * from './locatePosition';
 export * from './positions';
 export * from './restAreaLists';
-export type { RestAreaRelation, Travel } from './restAreaRelations';
+export type { Travel } from './restAreaRelations';
 export * from './roadKm';
 export * from './roadStops';
 export * from './sampleLine';

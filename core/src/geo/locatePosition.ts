@@ -1,4 +1,4 @@
-/** Answers "which road am I on?" from a GPS fix and the saved network. */
+/** Map matching: finds the road, km and direction of a GPS fix. */
 import type { TollNetwork } from '../network';
 import type { Carriageway, Operator, Position, Road } from '../schemas';
 import { getBoundsAround, listRoadsInBounds } from './bounds';

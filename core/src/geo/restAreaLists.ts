@@ -19,7 +19,7 @@ export interface RestAreaFilter {
   isAheadOnly: boolean;
 }
 
-export type FacilityAvailability = 'present' | 'absent' | 'unknown';
+type FacilityAvailability = 'present' | 'absent' | 'unknown';
 
 /** Returns the rest areas within `NEARBY_RADIUS_KM` of `position`, nearest first. */
 export function listNearbyRestAreas(
@@ -48,11 +48,15 @@ export function getFacilityAvailability(restArea: RestArea, facility: Facility):
   return restArea.facilitiesComplete === false ? 'unknown' : 'absent';
 }
 
-/** Keeps the order of `rows`. A rest area that may have a facility stays, since unknown is not absent. */
+/** True unless one of `facilities` is known to be absent. An unknown availability matches. */
+export function matchesFacilities(restArea: RestArea, facilities: readonly Facility[]): boolean {
+  return facilities.every((facility) => getFacilityAvailability(restArea, facility) !== 'absent');
+}
+
+/** Keeps the order of `rows`. */
 export function filterRestAreas(rows: readonly ListedRestArea[], filter: RestAreaFilter): ListedRestArea[] {
   return rows.filter(
     ({ restArea, relation }) =>
-      (!filter.isAheadOnly || relation === 'ahead') &&
-      filter.facilities.every((facility) => getFacilityAvailability(restArea, facility) !== 'absent'),
+      (!filter.isAheadOnly || relation === 'ahead') && matchesFacilities(restArea, filter.facilities),
   );
 }

@@ -16,12 +16,12 @@ const network = buildGridNetwork({
 });
 
 function getRelation([driverRoadId, kmMarker, direction], [roadId, restAreaKm, side]) {
-  const lookup = createRelationLookup(network, {
+  const lookUpRelation = createRelationLookup(network, {
     road: network.roadsById.get(driverRoadId),
     kmMarker,
     direction,
   });
-  return lookup(buildRestArea(roadId, restAreaKm, { direction: side }));
+  return lookUpRelation(buildRestArea(roadId, restAreaKm, { direction: side }));
 }
 
 describe.each([

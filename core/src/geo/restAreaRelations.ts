@@ -1,4 +1,4 @@
-/** Tells whether a rest area is ahead, passed or on the other side, following links onto other roads. */
+/** Classifies a rest area as ahead, passed or on the other side, following links onto other roads. */
 import FlatQueue from 'flatqueue';
 import { groupBy, memoizeByObject, toChainageKm } from '../network';
 import type { TollNetwork } from '../network';
@@ -80,7 +80,7 @@ function toRelation(restArea: RestArea, driverSide: Carriageway, isAhead: boolea
 }
 
 /** Each road counts its km its own way, so the driver's side there follows from where the shortest path enters. */
-function relateAcrossLinks(restArea: RestArea, entries: readonly RoadEntry[]): RestAreaRelation {
+function getRelationAcrossLinks(restArea: RestArea, entries: readonly RoadEntry[]): RestAreaRelation {
   const getPathKm = (entry: RoadEntry): number =>
     entry.distanceKm + Math.abs(getSignedKm(entry, restArea.kmMarker));
   const nearest = entries.reduce((best, entry) => (getPathKm(entry) < getPathKm(best) ? entry : best));
@@ -106,6 +106,6 @@ export function createRelationLookup(
       return toRelation(restArea, direction, isAheadOf(origin, direction, restArea.kmMarker));
     }
     const entries = entriesByRoadId.get(restArea.roadId);
-    return entries ? relateAcrossLinks(restArea, entries) : null;
+    return entries ? getRelationAcrossLinks(restArea, entries) : null;
   };
 }

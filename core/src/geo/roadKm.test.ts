@@ -75,7 +75,7 @@ it('stays within the km range when the line overshoots the road', () => {
   expect([0, 100].map((alongKm) => getKmMarkerAlong(...roadArguments, alongKm))).toEqual([0, 90]);
 });
 
-it('places km 0', () => {
+it('returns the position of km 0', () => {
   expect(toGridKm(toLngLat(getKmPosition(...buildAnchoredRoad([[5, 8]]), 0)))).toEqual([3, 0]);
 });
 

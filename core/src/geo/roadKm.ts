@@ -20,22 +20,22 @@ interface AnchorChain {
   score: number;
 }
 
-/** Returns 1 when the posted km and the line agree on the distance, and 0 unless both rise. */
-function getAgreement(from: Anchor, to: Anchor): number {
+/** Returns 1 when the posted km and the line give the same distance, and 0 unless both increase. */
+function getConsistencyScore(from: Anchor, to: Anchor): number {
   const lineKm = to.alongKm - from.alongKm;
   const postedKm = to.chainageKm - from.chainageKm;
   return lineKm > 0 && postedKm > 0 ? Math.min(lineKm / postedKm, postedKm / lineKm) : 0;
 }
 
-/** Returns the rising subsequence with the most agreement, which excludes a misplaced or mistyped anchor. */
-function keepConsistentAnchors(anchors: readonly Anchor[]): Anchor[] {
+/** Returns the increasing subsequence with the highest total score, which excludes a misplaced or mistyped anchor. */
+function selectConsistentAnchors(anchors: readonly Anchor[]): Anchor[] {
   const emptyChain: AnchorChain = { anchors: [], score: 0 };
   const chainsByLastAnchor = new Map<Anchor, AnchorChain>();
   let bestChain = emptyChain;
   for (const anchor of anchors) {
     let prefix = emptyChain;
     chainsByLastAnchor.forEach((chain, lastAnchor) => {
-      const score = chain.score + getAgreement(lastAnchor, anchor);
+      const score = chain.score + getConsistencyScore(lastAnchor, anchor);
       if (score > chain.score && score > prefix.score) prefix = { anchors: chain.anchors, score };
     });
     const chain = { anchors: [...prefix.anchors, anchor], score: prefix.score };
@@ -65,14 +65,14 @@ function computeAnchors(network: TollNetwork, road: Road): Anchor[] {
     { alongKm: 0, chainageKm: 0 },
     { alongKm: getLineLengthKm(coordinates), chainageKm: getEndChainageKm(road) ?? road.lengthKm },
   ];
-  return keepConsistentAnchors(anchors.length ? anchors : lineEnds);
+  return selectConsistentAnchors(anchors.length ? anchors : lineEnds);
 }
 
 const getAnchorLookup = memoizeByObject((network: TollNetwork) =>
   memoizeByObject((road: Road) => computeAnchors(network, road)),
 );
 
-/** Interpolates between the anchors on either side of `value`, or counts on from the outermost one. */
+/** Interpolates between the anchors on either side of `value`, or extrapolates from the outermost one. */
 function convertKm(anchors: readonly Anchor[], value: number, from: keyof Anchor, to: keyof Anchor): number {
   const previous = anchors.filter((anchor) => anchor[from] <= value).at(-1);
   const next = anchors.find((anchor) => anchor[from] > value);

@@ -1,10 +1,10 @@
-/** Coarsens a line without reading every point, which keeps the first map view and the first fix cheap. */
+/** Downsamples a line without reading every point, which keeps the first map view and the first fix cheap. */
 import { KM_PER_DEGREE } from './positions';
 import type { LngLat } from './positions';
 
 /**
  * Bisects the line until a run's ends and middle point span at most `stepKm`, and keeps only those ends.
- * A road does not stray far within so short a run, so the omitted points lie near the result.
+ * A road deviates little within so short a run, so the omitted points lie near the result.
  */
 export function sampleLine(coordinates: readonly LngLat[], stepKm: number): LngLat[] {
   const stepDegrees = stepKm / KM_PER_DEGREE;

@@ -7,14 +7,14 @@ import {
   toGridKm,
   toGridPosition,
 } from '../../../dev/testing/straightRoads';
-import { withStarterLines } from './starterLines';
+import { addStarterLines } from './starterLines';
 
 const endGates = [buildGate('main', 0), buildGate('main', 20)];
 
 /** Returns each point of the derived line as "eastKm,northKm". */
 function deriveLine(gates, restAreas = [], roadFields = {}) {
   const roads = [buildRoad('main', { surveyed: false, ...roadFields }, [])];
-  const { coordinates } = withStarterLines({ roads, gates, restAreas }).roads[0].geometry;
+  const { coordinates } = addStarterLines({ roads, gates, restAreas }).roads[0].geometry;
   return coordinates.map((point) => toGridKm(point).join());
 }
 
@@ -22,9 +22,9 @@ it('draws a road through its gates and rest areas in km order', () => {
   expect(deriveLine(endGates, [buildRestArea('main', 8)])).toEqual(['0,0', '8,0', '20,0']);
 });
 
-it('leaves a surveyed line as it is', () => {
+it('does not change a surveyed line', () => {
   const road = buildRoad('main');
-  expect(withStarterLines({ roads: [road], gates: endGates, restAreas: [] }).roads[0]).toBe(road);
+  expect(addStarterLines({ roads: [road], gates: endGates, restAreas: [] }).roads[0]).toBe(road);
 });
 
 it('skips a gate without a position', () => {

@@ -68,7 +68,7 @@ function toRoundedLngLat({ lng, lat }: Waypoint): LngLat {
 }
 
 /** A road that is surveyed, or has fewer than two known points, keeps its `geometry`. */
-export function withStarterLines<Reference extends Pick<ReferenceData, 'roads' | 'gates' | 'restAreas'>>(
+export function addStarterLines<Reference extends Pick<ReferenceData, 'roads' | 'gates' | 'restAreas'>>(
   reference: Reference,
 ): Reference {
   const gatesByRoadId = groupBy(reference.gates, (gate) => gate.roadId);

@@ -5,7 +5,7 @@ import { getGatePosition } from './positions';
 
 export interface Waypoint extends Position {
   chainageKm: number;
-  /** A ramp gate carries its interchange's km, but can stand kilometres away on a spur. */
+  /** A ramp gate carries its interchange's km, but can be kilometres away on a spur. */
   isRamp: boolean;
 }
 

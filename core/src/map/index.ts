@@ -1,6 +1,6 @@
-export type { MapPin } from './groupPins';
+export type { MapPin } from './clusterPins';
 export * from './mapScene';
-export { getPlazaSites, getIncidentSites } from './pinLayers';
-export type { MapSite, PinKind, PinLayer } from './pinLayers';
+export { getGateSites, getIncidentSites } from './pinLayers';
+export type { PinKind, PinLayer } from './pinLayers';
 export * from './routeOverlay';
 export * from './viewport';

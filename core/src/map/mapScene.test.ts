@@ -42,7 +42,7 @@ describe('lines', () => {
   it.each([
     [500, 2],
     [5, 3],
-  ])('thins a 200 m bend for a view of radius %d km to %d points', (radiusKm, expected) => {
+  ])('samples a 200 m bend for a view of radius %d km to %d points', (radiusKm, expected) => {
     expect(buildMapScene(roads, [], buildViewport(50, radiusKm)).lines[0].coordinates).toHaveLength(expected);
   });
 
@@ -61,7 +61,7 @@ describe('pins', () => {
     [52, 0],
   ]);
 
-  it('groups sites that would overlap', () => {
+  it('clusters sites that would overlap', () => {
     expect(countSitesPerPin([gates], buildViewport(50, 200))).toEqual([3]);
   });
 
@@ -73,25 +73,25 @@ describe('pins', () => {
     expect(countSitesPerPin([gates], buildViewport(50, 1))).toEqual([1]);
   });
 
-  it('keeps an incident out of a group of gates', () => {
+  it('keeps an incident out of a cluster of gates', () => {
     expect(countSitesPerPin([gates, buildLayer('incident', [[50, 0]])], buildViewport(50, 200))).toEqual([
       3, 1,
     ]);
   });
 
-  it('keeps the key of a group after a pan', () => {
+  it('keeps the key of a cluster after a pan', () => {
     const [before, after] = [50, 90].map(
       (eastKm) => buildMapScene([], [gates], buildViewport(eastKm, 200)).pins[0],
     );
     expect(after.key).toBe(before.key);
   });
 
-  it('groups more sites at one position than the pin limit allows', () => {
-    const crowd = buildLayer('gate', Array(400).fill([50, 0]));
-    expect(countSitesPerPin([crowd], buildViewport(50, 0.1))).toEqual([400]);
+  it('clusters more sites at one position than the pin limit allows', () => {
+    const denseLayer = buildLayer('gate', Array(400).fill([50, 0]));
+    expect(countSitesPerPin([denseLayer], buildViewport(50, 0.1))).toEqual([400]);
   });
 
-  const anyCrowd = fc.array(fc.tuple(fc.nat(100), fc.integer({ min: -50, max: 50 })), {
+  const anyDensePoints = fc.array(fc.tuple(fc.nat(100), fc.integer({ min: -50, max: 50 })), {
     minLength: 300,
     maxLength: 900,
   });
@@ -99,18 +99,23 @@ describe('pins', () => {
 
   it('never exceeds the pin limit', () => {
     fc.assert(
-      fc.property(anyCrowd, fc.integer({ min: 1, max: 300 }), anyWidthPx, (pointsKm, radiusKm, widthPx) => {
-        const layers = [buildLayer('gate', pointsKm), buildLayer('restArea', pointsKm)];
-        expect(countSitesPerPin(layers, buildViewport(50, radiusKm, widthPx)).length).toBeLessThanOrEqual(
-          MAX_PIN_COUNT,
-        );
-      }),
+      fc.property(
+        anyDensePoints,
+        fc.integer({ min: 1, max: 300 }),
+        anyWidthPx,
+        (pointsKm, radiusKm, widthPx) => {
+          const layers = [buildLayer('gate', pointsKm), buildLayer('restArea', pointsKm)];
+          expect(countSitesPerPin(layers, buildViewport(50, radiusKm, widthPx)).length).toBeLessThanOrEqual(
+            MAX_PIN_COUNT,
+          );
+        },
+      ),
     );
   });
 
   it('puts each site in view in exactly one pin', () => {
     fc.assert(
-      fc.property(anyCrowd, anyWidthPx, (pointsKm, widthPx) => {
+      fc.property(anyDensePoints, anyWidthPx, (pointsKm, widthPx) => {
         const layer = buildLayer('gate', pointsKm);
         const { pins } = buildMapScene([], [layer], buildViewport(50, 60, widthPx));
         const pinnedIds = pins.flatMap((pin) => pin.sites.map((site) => site.id));

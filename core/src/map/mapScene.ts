@@ -1,10 +1,10 @@
-/** Works out what to draw in a viewport. Map adapters only draw the result. */
+/** Computes the lines and pins of a viewport. Map adapters only draw the result. */
 import { KM_PER_DEGREE, listRoadsInBounds, sampleLine } from '../geo';
 import type { Bounds, LngLat } from '../geo';
 import { memoizeByObject } from '../network';
 import type { Road, RoadStatus } from '../schemas';
-import { listGroupedPins, listSinglePins } from './groupPins';
-import type { MapPin } from './groupPins';
+import { listClusteredPins, listSinglePins } from './clusterPins';
+import type { MapPin } from './clusterPins';
 import type { PinLayer } from './pinLayers';
 import { getDegreesPerPixel, getZoom, padBounds } from './viewport';
 import type { Viewport } from './viewport';
@@ -12,8 +12,8 @@ import type { Viewport } from './viewport';
 export const MAX_PIN_COUNT = 150;
 const CELL_SIZE_PX = 68;
 const LINE_STEP_PX = 8;
-/** From this zoom pins are not grouped, so that sites at one position can be reached. */
-const UNGROUPED_ZOOM = 14;
+/** From this zoom pins are not clustered, so that sites at one position can be reached. */
+const UNCLUSTERED_ZOOM = 14;
 /** Drawn beyond each edge of the viewport, so that a short pan shows no empty border. */
 const MARGIN_FRACTION = 0.25;
 
@@ -32,7 +32,7 @@ export interface MapScene {
 
 const getLinesByZoom = memoizeByObject<Road, Map<number, LngLat[]>>(() => new Map());
 
-function getThinnedLine(road: Road, zoom: number): readonly LngLat[] {
+function getSampledLine(road: Road, zoom: number): readonly LngLat[] {
   const linesByZoom = getLinesByZoom(road);
   const pixelKm = getDegreesPerPixel(zoom) * KM_PER_DEGREE;
   const line = linesByZoom.get(zoom) ?? sampleLine(road.geometry.coordinates, LINE_STEP_PX * pixelKm);
@@ -43,7 +43,7 @@ function getThinnedLine(road: Road, zoom: number): readonly LngLat[] {
 function listPins(layers: readonly PinLayer[], bounds: Bounds, zoom: number): MapPin[] {
   const cellDegrees = CELL_SIZE_PX * getDegreesPerPixel(zoom);
   const pins = layers.flatMap((layer) =>
-    zoom >= UNGROUPED_ZOOM ? listSinglePins(layer, bounds) : listGroupedPins(layer, bounds, cellDegrees),
+    zoom >= UNCLUSTERED_ZOOM ? listSinglePins(layer, bounds) : listClusteredPins(layer, bounds, cellDegrees),
   );
   return pins.length <= MAX_PIN_COUNT ? pins : listPins(layers, bounds, zoom - 1);
 }
@@ -60,7 +60,7 @@ export function buildMapScene(
     .map((road) => ({
       roadId: road.id,
       status: road.status,
-      coordinates: getThinnedLine(road, Math.ceil(zoom)),
+      coordinates: getSampledLine(road, Math.ceil(zoom)),
     }));
   return { lines, pins: listPins(layers, bounds, zoom) };
 }

@@ -1,13 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { buildGate, buildGridNetwork, buildRoad, toGridKm } from '../../../dev/testing/straightRoads';
 import { toLngLat } from '../geo';
-import { getPlazaSites, getIncidentSites } from './pinLayers';
+import { getGateSites, getIncidentSites } from './pinLayers';
 
 function listPinnedGateIds(gates) {
-  return getPlazaSites(buildGridNetwork({ gates })).map((site) => site.id);
+  return getGateSites(buildGridNetwork({ gates })).map((site) => site.id);
 }
 
-describe('getPlazaSites', () => {
+describe('getGateSites', () => {
   it('does not pin a junction', () => {
     expect(listPinnedGateIds([buildGate('main', 5, { placement: 'junction' })])).toEqual([]);
   });

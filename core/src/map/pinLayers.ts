@@ -13,7 +13,7 @@ export interface MapSite extends Position {
   name: string;
 }
 
-/** Sites are grouped only within their layer, so a crowd of gates never hides an incident. */
+/** Sites are clustered only within their layer, so a cluster of gates never hides an incident. */
 export interface PinLayer {
   kind: PinKind;
   sites: readonly MapSite[];
@@ -26,8 +26,8 @@ function toGateSites(gates: readonly Gate[]): MapSite[] {
   );
 }
 
-/** Linked gates of one name are one plaza that two roads list, so only one of them is pinned. */
-export function toPlazaSites(network: TollNetwork, gates: readonly Gate[]): MapSite[] {
+/** Linked gates of one name are one place that two roads list, so only one of them is pinned. */
+export function toDistinctGateSites(network: TollNetwork, gates: readonly Gate[]): MapSite[] {
   const sites = toGateSites(gates);
   const pinnedIds = new Set(sites.map((site) => site.id));
   gates.forEach(({ id, name, links }) => {
@@ -38,7 +38,9 @@ export function toPlazaSites(network: TollNetwork, gates: readonly Gate[]): MapS
   return sites.filter((site) => pinnedIds.has(site.id));
 }
 
-export const getPlazaSites = memoizeByObject((network: TollNetwork) => toPlazaSites(network, network.gates));
+export const getGateSites = memoizeByObject((network: TollNetwork) =>
+  toDistinctGateSites(network, network.gates),
+);
 
 /** Pins each item at `kmFrom`. An item on a road that is unknown or has no line is omitted. */
 export function getIncidentSites(network: TollNetwork, liveItems: readonly LiveItem[]): MapSite[] {

@@ -5,10 +5,10 @@ import { sliceRoad, toLngLat } from '../geo';
 import type { LngLat } from '../geo';
 import type { TollNetwork } from '../network';
 import type { Gate } from '../schemas';
-import { toPlazaSites } from './pinLayers';
+import { toDistinctGateSites } from './pinLayers';
 import type { MapSite, PinLayer } from './pinLayers';
 
-export interface RouteOverlay {
+interface RouteOverlay {
   /** From the entry gate to the exit gate. Empty when no position on the route is known. */
   coordinates: LngLat[];
   layers: PinLayer[];
@@ -32,7 +32,7 @@ export function buildRouteOverlay(network: TollNetwork, { entryGate, exitGate, l
       ...exitSites.map(toLngLat),
     ],
     layers: [
-      { kind: 'gate', sites: toPlazaSites(network, [...new Set(innerGates)]) },
+      { kind: 'gate', sites: toDistinctGateSites(network, [...new Set(innerGates)]) },
       { kind: 'entry', sites: entrySites },
       { kind: 'exit', sites: exitSites },
     ],

@@ -10,7 +10,7 @@ export interface Viewport {
   widthPx: number;
 }
 
-/** The map's size, and the strips at its top and bottom that controls cover. */
+/** The map's size, and the top and bottom insets that controls cover. */
 export interface MapFrame {
   widthPx: number;
   heightPx: number;
@@ -25,7 +25,7 @@ const TILE_SIZE_PX = 256;
 const MAX_ZOOM = 20;
 const REGION_RADIUS_KM = 50;
 
-/** Returns the web map zoom level, rounded down to a half so that a pan keeps the same lines and groups. */
+/** Returns the web map zoom level, rounded down to a half so that a pan keeps the same lines and clusters. */
 export function getZoom({ bounds, widthPx }: Viewport): number {
   const zoom = Math.log2((360 * widthPx) / (TILE_SIZE_PX * (bounds.east - bounds.west)));
   // The small addend keeps floating-point noise from dropping an exact level to the one below.
@@ -49,7 +49,7 @@ export function padBounds({ west, south, east, north }: Bounds, fraction: number
 }
 
 /** Returns the bounds of the whole map when `target` fills the part that the controls leave uncovered. */
-export function frameBounds(
+export function fitBoundsToFrame(
   target: Bounds,
   { widthPx, heightPx, topInsetPx, bottomInsetPx }: MapFrame,
 ): Bounds {
@@ -73,9 +73,9 @@ export function frameBounds(
 }
 
 /** Returns the region around the square degree with the most `sites`, or null when there are none. */
-export function getBusiestBounds(sites: readonly Position[]): Bounds | null {
+export function getDensestBounds(sites: readonly Position[]): Bounds | null {
   const cells = [...groupBy(sites, ({ lat, lng }) => Math.round(lat) * 360 + Math.round(lng)).values()];
-  const busiestSites = cells.reduce((busiest, cell) => (cell.length > busiest.length ? cell : busiest), []);
-  const bounds = getBounds(busiestSites.map(toLngLat));
+  const densestSites = cells.reduce((densest, cell) => (cell.length > densest.length ? cell : densest), []);
+  const bounds = getBounds(densestSites.map(toLngLat));
   return bounds && getBoundsAround(getBoundsCentre(bounds), REGION_RADIUS_KM);
 }

@@ -14,13 +14,13 @@ export function indexById<Item extends { id: string }>(items: readonly Item[]): 
   return new Map(items.map((item) => [item.id, item]));
 }
 
-/** Caches `compute` per argument object, for indexes that are built on first use. */
+/** Caches `computeValue` per argument object, for indexes that are built on first use. */
 export function memoizeByObject<Key extends object, Value>(
-  compute: (key: Key) => Value,
+  computeValue: (key: Key) => Value,
 ): (key: Key) => Value {
   const cache = new WeakMap<Key, Value>();
   return (key) => {
-    if (!cache.has(key)) cache.set(key, compute(key));
+    if (!cache.has(key)) cache.set(key, computeValue(key));
     return cache.get(key) as Value;
   };
 }

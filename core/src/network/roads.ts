@@ -1,11 +1,16 @@
-/** Lookups on one road: its phone numbers, its direction labels and search by name. */
+/** Lookups on one road: its toll gates, phone numbers and direction labels, and search by name. */
 import { matchSorter } from 'match-sorter';
-import type { Direction, Road } from '../schemas';
+import type { Direction, Gate, Road } from '../schemas';
 import type { TollNetwork } from './tollNetwork';
 
 export interface RoadContact {
   label: string;
   number: string;
+}
+
+/** Returns the road's gates in direction A, without junctions. */
+export function listTollGates(network: TollNetwork, road: Road): Gate[] {
+  return (network.gatesByRoadId.get(road.id) ?? []).filter((gate) => gate.placement !== 'junction');
 }
 
 /** Returns distinct numbers, most specific first: the road's own, the operator's lines, its general number. */

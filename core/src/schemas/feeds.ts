@@ -17,7 +17,7 @@ export const liveKindSchema = z.enum([
   'flooding',
   'closure',
 ]);
-/** `other` stands for a kind that only a newer service defines. */
+/** `other` represents a kind that only a newer service defines. */
 export type LiveKind = z.infer<typeof liveKindSchema> | 'other';
 
 export const severitySchema = z.enum(['info', 'warning', 'closure']);
@@ -49,7 +49,7 @@ export const newsItemSchema = z.object({
 export type NewsItem = z.infer<typeof newsItemSchema>;
 
 export const weatherConditionSchema = z.enum(['clear', 'cloudy', 'rain', 'heavy_rain', 'storm', 'fog']);
-/** `unknown` stands for a condition that only a newer service defines. */
+/** `unknown` represents a condition that only a newer service defines. */
 export type WeatherCondition = z.infer<typeof weatherConditionSchema> | 'unknown';
 
 export const forecastSchema = z.object({

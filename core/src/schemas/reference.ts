@@ -20,7 +20,7 @@ export type TimeZone = z.infer<typeof timeZoneSchema>;
 export const roadStatusSchema = z.enum(['operating', 'partial', 'construction']);
 export type RoadStatus = z.infer<typeof roadStatusSchema>;
 
-export const lineStringSchema = z.object({
+const lineStringSchema = z.object({
   type: z.literal('LineString'),
   /** `[lng, lat]` in direction A. Empty when no position on the road is known. */
   coordinates: z.array(z.tuple([longitudeSchema, latitudeSchema])),

@@ -9,8 +9,8 @@ import { buildTollNetwork, packReference } from '../network';
 import { VEHICLE_CLASSES } from '../schemas';
 import { buildTripSheet } from './tripSheet';
 
-/** Runs `check` on the routes between two random places of each random network. */
-function checkRandomTrips(check) {
+/** Calls `assertTrip` on the routes between two random places of each random network. */
+function checkRandomTrips(assertTrip) {
   fc.assert(
     fc.property(fc.nat(), (seed) => {
       const network = buildTollNetwork(packReference(generateNetwork({ scale: 0.7, seed, surveyed: false })));
@@ -21,7 +21,7 @@ function checkRandomTrips(check) {
       const request = { entryGateId: entryGate.id, exitGateId: exitGate.id };
       const routes = listRoutes(network, request);
       expect(routes).not.toHaveLength(0);
-      for (const route of routes) check({ network, request, route, shortest: routes[0] });
+      for (const route of routes) assertTrip({ network, request, route, shortest: routes[0] });
     }),
     { numRuns: 50 },
   );
@@ -89,7 +89,7 @@ describe('on random networks', () => {
     });
   });
 
-  it('reversed roadIds gives the same way back', () => {
+  it('reversed roadIds gives the reversed route', () => {
     checkRandomTrips(({ network, route }) => {
       const roadIds = route.roadIds.toReversed();
       const request = { entryGateId: route.exitGate.id, exitGateId: route.entryGate.id, roadIds };

@@ -1,5 +1,6 @@
 /** The rest areas and live items that a route passes, on the driver's side and in driving order. */
 import type { Route, RouteLeg } from '../fares';
+import { clamp } from '../geo';
 import { groupBy, memoizeByObject, toChainageKm } from '../network';
 import type { TollNetwork } from '../network';
 import type { Direction, LiveItem, RestArea } from '../schemas';
@@ -39,7 +40,7 @@ function getMaxLinkKm(leg: RouteLeg | undefined, nextLeg: RouteLeg | undefined):
 }
 
 /**
- * Where a road's last gate stands short of its end (Kalikangkung, Cikopo), the link to the next road runs
+ * Where a road's last gate is before its end (Kalikangkung, Cikopo), the link to the next road runs
  * along the rest of it, so that part is driven too.
  */
 function listDrivenRanges({ legs }: Route): DrivenRange[] {
@@ -67,7 +68,7 @@ function locateInRange(
   const legKms = [toLegKm(leg, kmFrom), toLegKm(leg, kmTo)];
   const firstKm = Math.min(...legKms);
   if (firstKm > endKm || Math.max(...legKms) < startKm) return null;
-  return { leg, distanceKm: leg.offsetKm + Math.min(Math.max(firstKm, 0), leg.distanceKm) };
+  return { leg, distanceKm: leg.offsetKm + clamp(firstKm, 0, leg.distanceKm) };
 }
 
 export function sortByDistance<Stop extends TripStop>(stops: Stop[]): Stop[] {

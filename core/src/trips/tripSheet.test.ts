@@ -90,7 +90,7 @@ describe('a live item', () => {
     ['beyond the exit', { roadId: 'south', kmFrom: 205, kmTo: 219 }],
     ['on the other carriageway', { kmFrom: 40, kmTo: 50, direction: 'B' }],
     ['on another road', { roadId: 'east', kmFrom: 40, kmTo: 50 }],
-  ])('%s is left out', (_, fields) => {
+  ])('%s is omitted', (_, fields) => {
     expect(findLiveDistanceKm(fields)).toBeUndefined();
   });
 });
@@ -104,7 +104,7 @@ describe('a link of 6 km', () => {
         kmEnd,
         gates: [
           ['entry', 0],
-          ['plaza', 50, { ...toGridPosition(50), links: ['start'] }],
+          ['last-gate', 50, { ...toGridPosition(50), links: ['start'] }],
         ],
       },
       {
@@ -129,22 +129,22 @@ describe('a link of 6 km', () => {
     expect(listIncidentIds(57)).toEqual(['incident']);
   });
 
-  it('leaves out an incident beyond the gate when it turns off a road that runs on', () => {
+  it('omits an incident beyond the gate when the road continues past the link', () => {
     expect(listIncidentIds(100)).toEqual([]);
   });
 });
 
 describe('the balance', () => {
-  it('prices each direction by itself', () => {
+  it('prices each direction separately', () => {
     expect(buildSheet().balance).toMatchObject({
-      outward: { I: 15_000 },
-      inward: { I: 17_000 },
+      outbound: { I: 15_000 },
+      inbound: { I: 17_000 },
       roundTrip: { I: 32_000 },
     });
   });
 
   it('has no round trip for a class without a fare back', () => {
-    expect(buildSheet().balance).toMatchObject({ outward: { II: 15_000 }, roundTrip: { II: null } });
+    expect(buildSheet().balance).toMatchObject({ outbound: { II: 15_000 }, roundTrip: { II: null } });
   });
 });
 

@@ -1,7 +1,7 @@
 /** Joins a fare with everything along its route. */
 import { mapClasses, quoteFare } from '../fares';
 import type { FareTotals, RouteFare, RouteLeg } from '../fares';
-import { getFacilityAvailability } from '../geo';
+import { matchesFacilities } from '../geo';
 import { groupBy } from '../network';
 import type { TollNetwork } from '../network';
 import type { Facility, LiveItem } from '../schemas';
@@ -11,11 +11,11 @@ import { listLiveStops, listRestStops, sortByDistance } from './stops';
 import type { TripStop } from './stops';
 
 export const ENERGY_FACILITIES = ['fuel', 'ev_charging'] as const;
-export type EnergyFacility = (typeof ENERGY_FACILITIES)[number];
+type EnergyFacility = (typeof ENERGY_FACILITIES)[number];
 
 export interface TripBalance {
-  outward: FareTotals;
-  inward: FareTotals;
+  outbound: FareTotals;
+  inbound: FareTotals;
   roundTrip: FareTotals;
 }
 
@@ -31,20 +31,24 @@ export interface TripSheet {
   sections: SheetSection[];
 }
 
-/** The way back is priced by itself, because a road can charge its two directions differently. */
-function getBalance(network: TollNetwork, { route, totals: outward }: RouteFare, nowMs: number): TripBalance {
-  const { totals: inward } = quoteFare(network, {
+/** The inbound trip is priced separately, because a road can charge its two directions differently. */
+function getBalance(
+  network: TollNetwork,
+  { route, totals: outbound }: RouteFare,
+  nowMs: number,
+): TripBalance {
+  const { totals: inbound } = quoteFare(network, {
     entryGateId: route.exitGate.id,
     exitGateId: route.entryGate.id,
     roadIds: [...route.roadIds].reverse(),
     nowMs,
   });
   const roundTrip = mapClasses((vehicleClass) => {
-    const outwardIdr = outward[vehicleClass];
-    const inwardIdr = inward[vehicleClass];
-    return outwardIdr === null || inwardIdr === null ? null : outwardIdr + inwardIdr;
+    const outboundIdr = outbound[vehicleClass];
+    const inboundIdr = inbound[vehicleClass];
+    return outboundIdr === null || inboundIdr === null ? null : outboundIdr + inboundIdr;
   });
-  return { outward, inward, roundTrip };
+  return { outbound, inbound, roundTrip };
 }
 
 /** `liveItems` must hold only unexpired items. */
@@ -75,8 +79,7 @@ export function filterSections(
   sections: readonly SheetSection[],
   facilities: readonly Facility[],
 ): SheetSection[] {
-  const isKept = (stop: TripStop): boolean =>
-    stop.kind === 'liveItem' ||
-    facilities.every((facility) => getFacilityAvailability(stop.restArea, facility) !== 'absent');
-  return sections.map(({ leg, stops }) => ({ leg, stops: stops.filter(isKept) }));
+  const matchesFilter = (stop: TripStop): boolean =>
+    stop.kind === 'liveItem' || matchesFacilities(stop.restArea, facilities);
+  return sections.map(({ leg, stops }) => ({ leg, stops: stops.filter(matchesFilter) }));
 }

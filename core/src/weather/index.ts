@@ -1,2 +1,2 @@
-export * from './outlook';
+export * from './forecastWindow';
 export * from './segments';

@@ -22,9 +22,9 @@ export function LeafletMapCanvas({ ref, ...props }: MapCanvasProps): ReactElemen
   const attachMap = useCallback(
     (container: HTMLDivElement) => {
       const options = { zoomSnap: 0, minZoom: 3, maxZoom: 17, zoomControl: false, attributionControl: false };
-      const created = createMap(container, options).fitBounds(toLatLngBounds(initialBounds));
-      setMap(created);
-      return () => void created.remove();
+      const createdMap = createMap(container, options).fitBounds(toLatLngBounds(initialBounds));
+      setMap(createdMap);
+      return () => void createdMap.remove();
     },
     [initialBounds],
   );

@@ -2,11 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { advanceTime, launchApp } from '@/test/launchApp';
 import { pressControl } from '@/test/pressControl';
-import { createTestDevice, readStarterContent } from '@/test/testDevice';
+import { createTestDevice, readStarterRestArea } from '@/test/testDevice';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
-const REST_AREA_KM_57 = readStarterContent().restAreas.find(({ id }) => id === 'japek.57a');
+const REST_AREA_KM_57 = readStarterRestArea('japek.57a');
 
 async function launchAndSearch(query, content = {}) {
   const device = createTestDevice(content);
@@ -43,7 +43,7 @@ test('names a further line that has a purpose of its own', async () => {
   expect(screen.getByText('Derek · 222')).toBeVisible();
 });
 
-test('says so when a road has no number', async () => {
+test('shows a notice when a road has no number', async () => {
   await launchAndSearch('kataraja');
   expect(screen.getByText('No call centre number is recorded for this road.')).toBeVisible();
 });

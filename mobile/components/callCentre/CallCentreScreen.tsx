@@ -16,7 +16,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { useScrollProps } from '@/lib/hooks/useScrollProps';
 import { useCallHint } from '@/lib/location/useCallHint';
 import { useDeviceLocation } from '@/lib/location/useDeviceLocation';
-import { useWhereabouts } from '@/lib/location/useWhereabouts';
+import { useMatchedPosition } from '@/lib/location/useMatchedPosition';
 import { useReference } from '@/lib/offline/ReferenceProvider';
 import { CurrentRoadCard } from './CurrentRoadCard';
 import { DirectoryCard } from './DirectoryCard';
@@ -33,8 +33,8 @@ interface CallDirectoryProps {
 
 function CallDirectory({ network, onRefresh }: CallDirectoryProps): ReactElement {
   const { t } = useTranslation();
-  const whereabouts = useWhereabouts(useDeviceLocation().fix);
-  const callHint = useCallHint(whereabouts);
+  const matchedPosition = useMatchedPosition(useDeviceLocation().fix);
+  const callHint = useCallHint(matchedPosition);
   const [query, setQuery] = useState('');
   const entries = useMemo(() => searchCallDirectory(network, query), [network, query]);
   const isSearching = query.trim() !== '';
@@ -51,7 +51,7 @@ function CallDirectory({ network, onRefresh }: CallDirectoryProps): ReactElement
       ListHeaderComponent={
         <View className="gap-3 pb-3">
           <SearchField label={t('callCentre.search')} value={query} onChangeText={setQuery} />
-          {!isSearching && <CurrentRoadCard whereabouts={whereabouts} callHint={callHint} />}
+          {!isSearching && <CurrentRoadCard matchedPosition={matchedPosition} callHint={callHint} />}
           {(!isSearching || entries.length === 0) && <EmergencyNumbers callHint={callHint} />}
           {!isSearching && <GroupLabel label={t('callCentre.directory')} />}
         </View>

@@ -3,29 +3,29 @@ import { listRoadContacts } from '@lajur/core/network';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContactRow } from '@/components/roads/ContactRow';
-import { WhereaboutsRows } from '@/components/roads/WhereaboutsRows';
+import { MatchedPositionRows } from '@/components/roads/MatchedPositionRows';
 import { Card } from '@/components/ui/Card';
 import { GroupLabel } from '@/components/ui/GroupLabel';
 import { Text } from '@/components/ui/Text';
-import type { Whereabouts } from '@/lib/location/useWhereabouts';
+import type { MatchedPosition } from '@/lib/location/useMatchedPosition';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 
 interface CurrentRoadCardProps {
-  whereabouts: Whereabouts;
+  matchedPosition: MatchedPosition;
   callHint: string | undefined;
 }
 
-export function CurrentRoadCard({ whereabouts, callHint }: CurrentRoadCardProps): ReactElement | null {
+export function CurrentRoadCard({ matchedPosition, callHint }: CurrentRoadCardProps): ReactElement | null {
   const { t } = useTranslation();
   const network = useTollNetwork();
-  if (!whereabouts.roadLocation) return null;
+  if (!matchedPosition.roadLocation) return null;
 
-  const contacts = listRoadContacts(network, whereabouts.roadLocation.road);
+  const contacts = listRoadContacts(network, matchedPosition.roadLocation.road);
   return (
     <>
       <GroupLabel label={t('callCentre.currentRoad')} />
       <Card testID="current-road">
-        <WhereaboutsRows whereabouts={whereabouts} />
+        <MatchedPositionRows matchedPosition={matchedPosition} />
         {contacts.map((contact) => (
           <ContactRow key={contact.number} contact={{ ...contact, hint: callHint }} />
         ))}

@@ -36,7 +36,7 @@ export function DirectoryCard({ entry }: { entry: DirectoryEntry }): ReactElemen
           />
         ))}
         {!firstContact && (
-          <Text variant="caption" tone="caution" className="shrink">
+          <Text variant="caption" tone="warning" className="shrink">
             {t('roads.noNumber')}
           </Text>
         )}

@@ -31,7 +31,7 @@ export function EmergencyNumbers({ callHint }: { callHint?: string }): ReactElem
                 className="grow items-center rounded-tile bg-card px-2 py-3 active:bg-raised"
               >
                 <View className="flex-row items-center gap-1.5">
-                  <Icon name={icon} tone="bad" size={22} />
+                  <Icon name={icon} tone="danger" size={22} />
                   <Text variant="title">{number}</Text>
                 </View>
                 <Text variant="label" tone="muted">

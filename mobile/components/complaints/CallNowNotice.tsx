@@ -1,4 +1,4 @@
-/** Urges a call for road damage and safety, because staff do not read complaints at once. */
+/** Recommends a call for road damage and safety, because staff do not read complaints at once. */
 import { listRoadContacts } from '@lajur/core/network';
 import type { Road } from '@lajur/core/schemas';
 import { router } from 'expo-router';
@@ -14,13 +14,13 @@ export function CallNowNotice({ road }: { road?: Road }): ReactElement {
   const network = useTollNetwork();
   const contact = road && listRoadContacts(network, road)[0];
   return (
-    <Notice tone="caution" message={t('complaints.call.urgent')}>
+    <Notice tone="warning" message={t('complaints.call.urgent')}>
       <Button
         label={contact ? t('complaints.call.now', { number: contact.number }) : t('complaints.call.showAll')}
         icon="phone"
         variant="secondary"
         onPress={() => (contact ? promptCall(contact) : router.push('/call-centre'))}
-        className="border border-caution"
+        className="border border-warning"
       />
     </Notice>
   );

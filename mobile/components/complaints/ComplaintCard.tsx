@@ -7,7 +7,7 @@ import { Pressable, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useTimestampFormat } from '@/lib/complaints/useTimestampFormat';
 import { ComplaintHeading } from './ComplaintHeading';
-import { NewReplyMark } from './NewReplyMark';
+import { NewReplyBadge } from './NewReplyBadge';
 
 export function ComplaintCard({ complaint }: { complaint: Complaint }): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ export function ComplaintCard({ complaint }: { complaint: Complaint }): ReactEle
             {formatInstant(updatedAt)}
             {photos.length > 0 && ` · ${t('complaints.photoCount', { count: photos.length })}`}
           </Text>
-          {hasUnreadReply && <NewReplyMark />}
+          {hasUnreadReply && <NewReplyBadge />}
         </View>
       </View>
     </Pressable>

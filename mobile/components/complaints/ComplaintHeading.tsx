@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
-import { IconWell } from '@/components/ui/IconWell';
 import { KmPlate } from '@/components/ui/KmPlate';
 import { ListRow } from '@/components/ui/ListRow';
+import { TintedIcon } from '@/components/ui/TintedIcon';
 import { CATEGORY_ICONS, STATUS_STYLES } from '@/constants/complaints';
 import { useRoadOperator } from '@/lib/complaints/useRoadOperator';
 
@@ -18,7 +18,7 @@ export function ComplaintHeading({ complaint }: { complaint: Complaint }): React
     <ListRow
       leading={
         kmMarker === null ? (
-          <IconWell name={CATEGORY_ICONS[category ?? 'other']} />
+          <TintedIcon name={CATEGORY_ICONS[category ?? 'other']} />
         ) : (
           <KmPlate kmMarker={kmMarker} />
         )

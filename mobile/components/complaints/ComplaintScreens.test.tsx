@@ -3,7 +3,7 @@ import { screen, within } from '@testing-library/react-native';
 import { advanceTime, launchApp, restartApp, setAppState, setConnected } from '@/test/launchApp';
 import { pressControl } from '@/test/pressControl';
 import { readStoredComplaints, storeComplaint } from '@/test/storedComplaints';
-import { createTestDevice, readStarterContent } from '@/test/testDevice';
+import { buildOperatorsWithoutComplaints, createTestDevice } from '@/test/testDevice';
 import type { TestDevice } from '@/test/testDevice';
 
 const SEND = { type: 'send_requested' } as const;
@@ -103,7 +103,7 @@ describe('a sent complaint', () => {
     expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
   });
 
-  test('stays on the phone when the service answers 404', async () => {
+  test('stays on the phone when the service responds with 404', async () => {
     const { localId, description } = await openQueuedComplaint();
     await device.service.api.deleteComplaint(localId);
     await pressControl('Refresh');
@@ -145,18 +145,19 @@ describe('a failed complaint', () => {
     expect(screen.getByTestId('complaint-status')).toHaveTextContent('Sent');
   });
 
-  test('names the refused field and keeps the text', async () => {
-    const { description } = await openQueuedComplaint({ roadId: 'removed-road' });
+  test('shows the error of the rejected field', async () => {
+    await openQueuedComplaint({ roadId: 'removed-road' });
     expect(screen.getByRole('alert')).toHaveTextContent(/Road: This road is no longer listed/);
+  });
+
+  test('keeps its text', async () => {
+    const { description } = await openQueuedComplaint({ roadId: 'removed-road' });
     expect(screen.getByText(description)).toBeVisible();
   });
 
-  test('shows the call centre when the operator has turned complaints off since', async () => {
+  test('shows the call centre when the operator has since disabled complaints', async () => {
     await launchApp(device);
-    const operators = readStarterContent().operators.map((operator) => ({
-      ...operator,
-      complaintsEnabled: false,
-    }));
+    const operators = buildOperatorsWithoutComplaints();
     device.service.publish({ operators });
     await restartApp(device, `/complaints/${storeComplaint(device, [SEND]).localId}`);
     expect(screen.getByRole('alert')).toHaveTextContent(/only through its call centre/);
@@ -164,7 +165,7 @@ describe('a failed complaint', () => {
   });
 });
 
-test('a link to an unknown complaint explains itself', async () => {
+test('a link to an unknown complaint shows a not-found message', async () => {
   await launchApp(device, '/complaints/no-such-id');
   expect(screen.getByText('This complaint is not on your phone')).toBeVisible();
 });

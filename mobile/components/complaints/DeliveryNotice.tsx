@@ -1,4 +1,4 @@
-/** Says why a complaint has not reached the operator yet. */
+/** The delivery state of a complaint that has no `remoteId` yet. */
 import { MAX_POST_COUNT } from '@lajur/core/complaints';
 import type { Complaint } from '@lajur/core/complaints';
 import type { ReactElement } from 'react';
@@ -16,16 +16,16 @@ export function DeliveryNotice({ complaint }: { complaint: Complaint }): ReactEl
 
   if (remoteId !== null) return null;
   if (operator?.complaintsEnabled === false) {
-    return <Notice tone="caution" message={t('complaints.call.only', { operator: operator.name })} />;
+    return <Notice tone="warning" message={t('complaints.call.only', { operator: operator.name })} />;
   }
-  if (failure) return <Notice tone="bad" message={describeFailure(t, failure)} />;
+  if (failure) return <Notice tone="danger" message={describeFailure(t, failure)} />;
   if (status === 'draft') return <Notice message={t('complaints.delivery.draft')} />;
   if (!isConnected) return <Notice icon="cloud-off-outline" message={t('complaints.delivery.offline')} />;
   if (failedPostTimes.length === 0)
     return <Notice icon="cloud-upload-outline" message={t('complaints.delivery.sending')} />;
   return (
     <Notice
-      tone="caution"
+      tone="warning"
       icon="timer-sand"
       message={t('complaints.delivery.retrying', { attempt: failedPostTimes.length, total: MAX_POST_COUNT })}
     />

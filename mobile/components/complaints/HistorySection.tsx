@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { STATUS_STYLES } from '@/constants/complaints';
 import { useTimestampFormat } from '@/lib/complaints/useTimestampFormat';
 
-const COMPLETED_STYLE = { icon: 'check-circle', tone: 'good' } as const;
+const COMPLETED_STYLE = { icon: 'check-circle', tone: 'success' } as const;
 
 export function HistorySection({ history }: Pick<Complaint, 'history'>): ReactElement {
   const { t } = useTranslation();

@@ -37,7 +37,7 @@ export function PhotoStrip({ photoNames, onRemove }: PhotoStripProps): ReactElem
           {onRemove && (
             <IconButton
               icon="close"
-              tone="ink"
+              tone="foreground"
               variant="floating"
               label={t('complaintForm.removePhoto', { number: index + 1 })}
               onPress={() => onRemove(photo.photoName)}

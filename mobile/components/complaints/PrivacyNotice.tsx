@@ -1,4 +1,4 @@
-/** Says, beside Send, who receives the complaint and how long it is kept. */
+/** Shows the complaint's recipient and retention period beside Send. */
 import { COMPLAINT_LIMITS } from '@lajur/core/complaints';
 import type { Operator } from '@lajur/core/schemas';
 import type { ReactElement } from 'react';

@@ -22,7 +22,7 @@ export function StoredPhoto({ photoName, label, contentFit }: StoredPhotoProps):
 
   return (
     <View className="flex-1 items-center justify-center">
-      {uri === null && <Icon name="image-broken-variant" tone="bad" size={28} />}
+      {uri === null && <Icon name="image-broken-variant" tone="danger" size={28} />}
       {uri ? (
         // A disk cache would keep a copy after the complaint is deleted.
         <Image

@@ -12,7 +12,7 @@ import type { PricedTrip } from '@/lib/trips/tripParams';
 
 export function FareActions({ trip, fare }: PricedTrip): ReactElement {
   const { t } = useTranslation();
-  const navigateTo = useMapsNavigation();
+  const openMapsApp = useMapsNavigation();
   const { exitGate, roadIds } = fare.route;
   const exitPosition = findPlacePosition(useTollNetwork(), exitGate);
   return (
@@ -21,7 +21,7 @@ export function FareActions({ trip, fare }: PricedTrip): ReactElement {
         <Button
           label={t('common.navigate')}
           icon="navigation-variant"
-          onPress={() => navigateTo(exitPosition, exitGate.name)}
+          onPress={() => openMapsApp(exitPosition, exitGate.name)}
           className="w-full"
         />
       )}

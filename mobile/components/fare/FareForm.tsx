@@ -82,7 +82,7 @@ export function FareForm({ network }: { network: TollNetwork }): ReactElement {
         {({ state: { meta } }) => (
           <>
             <GateFields gates={gates} onOpenPicker={setPickerEnd} onSwap={swapGates} />
-            {meta.errors[0] ? <Notice tone="bad" message={meta.errors[0]} /> : null}
+            {meta.errors[0] ? <Notice tone="danger" message={meta.errors[0]} /> : null}
           </>
         )}
       </form.Field>

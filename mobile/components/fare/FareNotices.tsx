@@ -1,4 +1,4 @@
-/** What a driver must know about a fare: closures, missing tariffs and coming changes. */
+/** The notices on a fare: closures, missing tariffs and upcoming changes. */
 import { listFareChanges, listUnpricedSections } from '@lajur/core/fares';
 import type { FareSection, Route, RouteFare } from '@lajur/core/fares';
 import { formatKmRange } from '@lajur/core/formats';
@@ -26,7 +26,7 @@ export function ClosureNotices({ route }: { route: Route }): ReactElement[] {
       return (
         <Notice
           key={`${leg.fromGate.id} ${id}`}
-          tone="bad"
+          tone="danger"
           icon="minus-circle"
           message={t('fare.closure', { location, text })}
         />
@@ -52,7 +52,7 @@ export function MissingTariffNotices({ fare }: { fare: RouteFare }): ReactElemen
       vehicleClasses.length === VEHICLE_CLASSES.length
         ? t('fare.missingSection', { sections })
         : t('fare.missingClassSection', { sections, vehicleClasses: vehicleClasses.join(', ') });
-    return <Notice key={sections} tone="caution" message={message} />;
+    return <Notice key={sections} tone="warning" message={message} />;
   });
 }
 

@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconWell } from '@/components/ui/IconWell';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import { TintedIcon } from '@/components/ui/TintedIcon';
 import { openTripScreen } from '@/lib/trips/tripParams';
 import type { PricedTrip } from '@/lib/trips/tripParams';
 import { usePrefetchForecasts } from '@/lib/trips/usePrefetchForecasts';
@@ -26,7 +26,7 @@ function FareResult({ trip, fare }: PricedTrip): ReactElement {
   return (
     <ScrollBody>
       <ClosureNotices route={fare.route} />
-      {hasRouteChanged && <Notice tone="caution" message={t('fare.routeChanged')} />}
+      {hasRouteChanged && <Notice tone="warning" message={t('fare.routeChanged')} />}
       {hasAnyTotal(fare) ? (
         <TotalsCard trip={trip} fare={fare} />
       ) : (
@@ -40,7 +40,7 @@ function FareResult({ trip, fare }: PricedTrip): ReactElement {
         <ListRow
           title={t('trip.alongRoute')}
           subtitle={t('trip.alongRouteHint')}
-          leading={<IconWell name="timeline-text-outline" />}
+          leading={<TintedIcon name="timeline-text-outline" />}
           onPress={() => openTripScreen('/along-route', trip)}
         />
       </Card>

@@ -13,7 +13,7 @@ async function chooseGate(fieldName, query, gateName = query) {
 }
 
 describe('the fare form', () => {
-  test('leads to the five totals for gates found by alias and city', async () => {
+  test('shows the five totals for gates found by alias and city', async () => {
     await launchApp(createTestDevice(), '/fare');
     await chooseGate('Entry gate', 'halim', 'Jakarta IC');
     await chooseGate('Exit gate', 'bandung', 'Pasteur');
@@ -43,6 +43,12 @@ describe('the fare form', () => {
     await chooseGate('Entry gate', 'Pasteur');
     await chooseGate('Exit gate', 'Pasteur');
     expect(screen.getByRole('button', { name: 'Calculate' })).toBeDisabled();
+  });
+
+  test('enables Calculate again once the gates differ', async () => {
+    await launchApp(createTestDevice(), '/fare');
+    await chooseGate('Entry gate', 'Pasteur');
+    await chooseGate('Exit gate', 'Pasteur');
     await chooseGate('Entry gate', 'Cikopo');
     expect(screen.getByRole('button', { name: 'Calculate' })).toBeEnabled();
   });
@@ -68,7 +74,7 @@ describe('the fare result', () => {
   test.each([
     ['Navigate', 'padaleunyi.pasteur'],
     ['Navigate to the entry gate', 'japek.jakarta-ic'],
-  ])('%s hands the position of %s to the maps app', async (buttonName, gateId) => {
+  ])('%s passes the position of %s to the maps app', async (buttonName, gateId) => {
     const { lat, lng } = readStarterContent().gates.find((gate) => gate.id === gateId);
     const device = createTestDevice();
     await launchApp(device, PASTEUR_URL);
@@ -112,7 +118,7 @@ describe('the fare result', () => {
     ],
     ['an unknown gate', 'entry=removed&exit=merak.merak', /This gate is not in the toll data/],
     ['a malformed link', 'entry=a&entry=b&class=VI', /This gate is not in the toll data/],
-    ['a route that is gone', 'entry=jagorawi.bogor&exit=merak.merak&roads=removed', /no longer available/],
+    ['a removed route', 'entry=jagorawi.bogor&exit=merak.merak&roads=removed', /no longer available/],
   ])('explains %s', async (_, query, expectedText) => {
     await launchApp(createTestDevice(), `/trip?${query}`);
     expect(screen.getByTestId('fare-result-screen')).toHaveTextContent(expectedText);

@@ -12,7 +12,7 @@ export const TRIP_ENDS = ['entry', 'exit'] as const;
 export type TripEnd = (typeof TRIP_ENDS)[number];
 
 const MARKERS = {
-  entry: { name: 'circle-slice-8', tone: 'good' },
+  entry: { name: 'circle-slice-8', tone: 'success' },
   exit: { name: 'map-marker', tone: 'accent' },
 } as const;
 
@@ -32,7 +32,7 @@ export function GateSummary({ end, gate, children }: PropsWithChildren<GateSumma
         <Text variant="caption" tone="muted">
           {t(`fare.${end}.label`)}
         </Text>
-        <Text variant="heading" tone={gate ? 'ink' : 'accent'}>
+        <Text variant="heading" tone={gate ? 'foreground' : 'accent'}>
           {gate?.name ?? t(`fare.${end}.choose`)}
         </Text>
         {gate && (

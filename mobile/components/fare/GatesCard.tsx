@@ -15,7 +15,7 @@ import { GateSummary, TRIP_ENDS } from './GateSummary';
 export function GatesCard({ route }: { route: Route }): ReactElement {
   const { t } = useTranslation();
   const network = useTollNetwork();
-  const navigateTo = useMapsNavigation();
+  const openMapsApp = useMapsNavigation();
   return (
     <Card>
       {TRIP_ENDS.map((end) => {
@@ -31,7 +31,7 @@ export function GatesCard({ route }: { route: Route }): ReactElement {
           >
             <GateSummary end={end} gate={gate}>
               {!position && (
-                <Text variant="caption" tone="caution">
+                <Text variant="caption" tone="warning">
                   {t('fare.noPosition')}
                 </Text>
               )}
@@ -41,7 +41,7 @@ export function GatesCard({ route }: { route: Route }): ReactElement {
                 icon="navigation-variant"
                 variant="raised"
                 label={t(`fare.${end}.navigate`)}
-                onPress={() => navigateTo(position, gate.name)}
+                onPress={() => openMapsApp(position, gate.name)}
               />
             )}
           </View>

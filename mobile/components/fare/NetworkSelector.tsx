@@ -3,8 +3,8 @@ import { listNetworkNames, UNNAMED_NETWORK } from '@lajur/core/fares';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Chip } from '@/components/ui/Chip';
 import { GroupLabel } from '@/components/ui/GroupLabel';
+import { RadioChipGroup } from '@/components/ui/RadioChipGroup';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 
 interface NetworkSelectorProps {
@@ -20,17 +20,17 @@ export function NetworkSelector({ value, onChange }: NetworkSelectorProps): Reac
     <View className="-mt-3 gap-3">
       <GroupLabel label={t('fare.network')} />
       <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-4">
-        <View role="radiogroup" aria-label={t('fare.network')} className="flex-row gap-2 px-4">
-          {networkNames.map((networkName) => (
-            <Chip
-              key={networkName}
-              role="radio"
-              label={networkName === UNNAMED_NETWORK ? t('fare.unnamedNetwork') : networkName}
-              isSelected={networkName === value}
-              onPress={() => onChange(networkName)}
-            />
-          ))}
-        </View>
+        <RadioChipGroup
+          label={t('fare.network')}
+          options={networkNames.map((networkName) => ({
+            value: networkName,
+            label: networkName === UNNAMED_NETWORK ? t('fare.unnamedNetwork') : networkName,
+          }))}
+          selectedValue={value}
+          onSelect={onChange}
+          groupClasses="flex-row gap-2 px-4"
+          chipClasses="shrink-0"
+        />
       </ScrollView>
     </View>
   );

@@ -1,4 +1,4 @@
-/** Explains why two gates have no route, and leads back to the fare form. */
+/** Explains why two gates have no route, and links to the fare form. */
 import type { RouteFailure } from '@lajur/core/fares';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';

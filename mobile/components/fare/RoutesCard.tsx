@@ -8,14 +8,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { CardTitle } from '@/components/ui/CardTitle';
+import { CardTitleRow } from '@/components/ui/CardTitleRow';
 import { Text } from '@/components/ui/Text';
 import { useNowMs } from '@/lib/hooks/useNowMs';
 import { useLanguage } from '@/lib/i18n/LanguageProvider';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 import { getDisplayClass } from '@/lib/trips/tripParams';
 import type { PricedTrip } from '@/lib/trips/tripParams';
-import { Amount } from './Amount';
+import { FareAmount } from './FareAmount';
 import { OptionRow } from './OptionRow';
 
 export function RoutesCard({ trip, fare }: PricedTrip): ReactElement | null {
@@ -43,7 +43,7 @@ export function RoutesCard({ trip, fare }: PricedTrip): ReactElement | null {
 
   return (
     <Card>
-      <CardTitle icon="routes" title={t('fare.routes')} />
+      <CardTitleRow icon="routes" title={t('fare.routes')} />
       <View role="radiogroup" aria-label={t('fare.routes')}>
         {options.map(({ route, totalIdr }) => {
           const roads = route.roadIds.join(',');
@@ -53,10 +53,10 @@ export function RoutesCard({ trip, fare }: PricedTrip): ReactElement | null {
             <OptionRow
               key={roads}
               isSelected={isSelected}
-              amount={<Amount amountIdr={totalIdr} />}
+              amount={<FareAmount amountIdr={totalIdr} />}
               onSelect={() => router.setParams({ roads })}
             >
-              <Text variant="strong" tone={isSelected ? 'accent' : 'ink'}>
+              <Text variant="strong" tone={isSelected ? 'accent' : 'foreground'}>
                 {t('fare.via', { roads: viaNames.join(', ') })}
               </Text>
               <View className="min-h-6 flex-row flex-wrap items-center gap-x-2 gap-y-1">
@@ -64,7 +64,7 @@ export function RoutesCard({ trip, fare }: PricedTrip): ReactElement | null {
                   {formatDistance(route.distanceKm, language)}
                 </Text>
                 {route.distanceKm === shortestKm && <Badge label={t('fare.shortest')} tone="info" />}
-                {totalIdr === cheapestIdr && <Badge label={t('fare.cheapest')} tone="good" />}
+                {totalIdr === cheapestIdr && <Badge label={t('fare.cheapest')} tone="success" />}
               </View>
             </OptionRow>
           );

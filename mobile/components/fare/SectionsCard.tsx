@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { CardTitle } from '@/components/ui/CardTitle';
+import { CardTitleRow } from '@/components/ui/CardTitleRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { getDisplayClass } from '@/lib/trips/tripParams';
 import type { PricedTrip } from '@/lib/trips/tripParams';
 import { formatGatePair } from '@/lib/trips/tripText';
-import { Amount } from './Amount';
+import { FareAmount } from './FareAmount';
 
 function SectionRow({
   section,
@@ -35,14 +35,14 @@ function SectionRow({
           {price && !year ? (
             <Text tone="muted">{t('fare.included')}</Text>
           ) : (
-            <Amount amountIdr={price?.amountIdr ?? null} />
+            <FareAmount amountIdr={price?.amountIdr ?? null} />
           )}
           {year ? (
             <Text variant="caption" tone="muted">
               {t('fare.tariffYear', { year })}
             </Text>
           ) : null}
-          {price?.approximate && <Badge label={t('fare.approximate')} tone="caution" />}
+          {price?.approximate && <Badge label={t('fare.approximate')} tone="warning" />}
         </View>
       }
     />
@@ -54,9 +54,9 @@ export function SectionsCard({ trip, fare }: PricedTrip): ReactElement {
   const vehicleClass = getDisplayClass(trip);
   return (
     <Card testID="fare-sections">
-      <CardTitle icon="highway" title={t('fare.sections')}>
+      <CardTitleRow icon="highway" title={t('fare.sections')}>
         <Badge label={t('fare.classLabel', { vehicleClass })} />
-      </CardTitle>
+      </CardTitleRow>
       {fare.sections.map((section) => (
         <SectionRow key={section.leg.fromGate.id} section={section} vehicleClass={vehicleClass} />
       ))}

@@ -9,12 +9,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { CardTitle } from '@/components/ui/CardTitle';
+import { CardTitleRow } from '@/components/ui/CardTitleRow';
 import { Text } from '@/components/ui/Text';
 import { useLanguage } from '@/lib/i18n/LanguageProvider';
 import { getDisplayClass } from '@/lib/trips/tripParams';
 import type { PricedTrip } from '@/lib/trips/tripParams';
-import { Amount } from './Amount';
+import { FareAmount } from './FareAmount';
 import { OptionRow } from './OptionRow';
 
 export function TotalsCard({ trip, fare }: PricedTrip): ReactElement {
@@ -23,9 +23,9 @@ export function TotalsCard({ trip, fare }: PricedTrip): ReactElement {
   const displayClass = getDisplayClass(trip);
   return (
     <Card testID="fare-totals">
-      <CardTitle icon="cash" title={t('fare.estimate')}>
+      <CardTitleRow icon="cash" title={t('fare.estimate')}>
         <Badge label={`${t('fare.sectionCount', { count: fare.sections.length })} · ${distance}`} />
-      </CardTitle>
+      </CardTitleRow>
       <View role="radiogroup" aria-label={t('fare.vehicleClass')}>
         {VEHICLE_CLASSES.map((vehicleClass) => {
           const isSelected = vehicleClass === displayClass;
@@ -34,7 +34,10 @@ export function TotalsCard({ trip, fare }: PricedTrip): ReactElement {
               key={vehicleClass}
               isSelected={isSelected}
               amount={
-                <Amount amountIdr={fare.totals[vehicleClass]} variant={isSelected ? 'amount' : 'strong'} />
+                <FareAmount
+                  amountIdr={fare.totals[vehicleClass]}
+                  variant={isSelected ? 'amount' : 'strong'}
+                />
               }
               onSelect={() => router.setParams({ class: vehicleClass })}
             >
@@ -51,7 +54,7 @@ export function TotalsCard({ trip, fare }: PricedTrip): ReactElement {
         })}
       </View>
       {isTotalApproximate(fare, displayClass) && (
-        <Text variant="caption" tone="caution" className="border-t border-line px-4 py-2.5">
+        <Text variant="caption" tone="warning" className="border-t border-line px-4 py-2.5">
           {t('fare.approximateHint')}
         </Text>
       )}

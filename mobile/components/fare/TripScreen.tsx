@@ -1,4 +1,4 @@
-/** The frame of the screens that show one trip: reads the route parameters, prices the trip and offers Share. */
+/** The shared layout of the screens that show one trip: reads the route parameters, prices the trip and offers Share. */
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 import type { ComponentType, ReactElement } from 'react';

@@ -4,10 +4,10 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SavedTripsCard } from '@/components/trip/SavedTripsCard';
 import { LiveBanner } from '@/components/live/LiveBanner';
-import { ConnectionStatus } from './ConnectionStatus';
-import { Hero } from './Hero';
+import { SavedTripsCard } from '@/components/trip/SavedTripsCard';
+import { HomeHero } from './HomeHero';
+import { HomeOfflineNotice } from './HomeOfflineNotice';
 import { OnRoadCard } from './OnRoadCard';
 import { TileGrid } from './TileGrid';
 
@@ -25,12 +25,12 @@ function StatusBarScrim(): ReactElement {
 
 export function HomeTab(): ReactElement {
   return (
-    <View testID="home-screen" className="flex-1 bg-ground">
+    <View testID="home-screen" className="flex-1 bg-background">
       <Stack.Screen options={{ headerShown: false }} />
       <ScrollView>
-        <Hero />
+        <HomeHero />
         <View className="-mt-8 gap-3 px-4 pb-4">
-          <ConnectionStatus />
+          <HomeOfflineNotice />
           <LiveBanner />
           <TileGrid />
           <OnRoadCard />

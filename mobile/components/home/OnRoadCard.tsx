@@ -4,19 +4,19 @@ import { listRoadContacts } from '@lajur/core/network';
 import type { ReactElement } from 'react';
 import { RestAreaRow } from '@/components/restAreas/RestAreaRow';
 import { ContactRow } from '@/components/roads/ContactRow';
-import { WhereaboutsRows } from '@/components/roads/WhereaboutsRows';
+import { MatchedPositionRows } from '@/components/roads/MatchedPositionRows';
 import { Card } from '@/components/ui/Card';
 import { useCallHint } from '@/lib/location/useCallHint';
 import { useDeviceLocation } from '@/lib/location/useDeviceLocation';
-import { useWhereabouts } from '@/lib/location/useWhereabouts';
+import { useMatchedPosition } from '@/lib/location/useMatchedPosition';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 
 export function OnRoadCard(): ReactElement | null {
   const network = useTollNetwork();
   const { fix } = useDeviceLocation();
-  const whereabouts = useWhereabouts(fix);
-  const callHint = useCallHint(whereabouts);
-  const { roadLocation } = whereabouts;
+  const matchedPosition = useMatchedPosition(fix);
+  const callHint = useCallHint(matchedPosition);
+  const { roadLocation } = matchedPosition;
   if (!fix || !roadLocation) return null;
 
   const nextRestArea = listNearbyRestAreas(network, fix, roadLocation).find(
@@ -25,7 +25,7 @@ export function OnRoadCard(): ReactElement | null {
   const [contact] = listRoadContacts(network, roadLocation.road);
   return (
     <Card testID="on-road-card">
-      <WhereaboutsRows whereabouts={whereabouts} />
+      <MatchedPositionRows matchedPosition={matchedPosition} />
       {nextRestArea && <RestAreaRow {...nextRestArea} showsName hasDivider />}
       {contact && <ContactRow contact={{ ...contact, hint: callHint }} />}
     </Card>

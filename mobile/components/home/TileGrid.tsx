@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { ComplaintTileMark } from '@/components/complaints/ComplaintTileMark';
+import { ComplaintTileBadge } from '@/components/complaints/ComplaintTileBadge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { SECTIONS } from '@/constants/sections';
@@ -46,7 +46,7 @@ export function TileGrid(): ReactElement {
     <View className="-m-[5px] flex-row flex-wrap">
       {SECTIONS.map((section) => (
         <Tile key={section.key} section={section}>
-          {section.key === 'complaints' && <ComplaintTileMark />}
+          {section.key === 'complaints' && <ComplaintTileBadge />}
         </Tile>
       ))}
     </View>

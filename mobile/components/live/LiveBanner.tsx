@@ -7,9 +7,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { IconWell } from '@/components/ui/IconWell';
 import { KmPlate } from '@/components/ui/KmPlate';
 import { Text } from '@/components/ui/Text';
+import { TintedIcon } from '@/components/ui/TintedIcon';
 import { useLiveFeed } from '@/lib/live/useLiveFeed';
 import { useLiveItemLabels } from '@/lib/live/useLiveItemLabels';
 import { useNoReportsText } from '@/lib/live/useNoReportsText';
@@ -59,7 +59,7 @@ function NoItem({ state }: { state: ContentState<unknown> }): ReactElement {
   const notLoadedText = t(state.isLoading ? 'common.loading' : 'live.notLoaded');
   return (
     <BannerButton
-      leading={<IconWell name="access-point" tone="muted" />}
+      leading={<TintedIcon name="access-point" tone="muted" />}
       title={t('live.title')}
       subtitle={state.data ? noReportsText : notLoadedText}
     />

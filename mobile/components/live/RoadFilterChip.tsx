@@ -45,7 +45,7 @@ function RoadFilterSheet({
 
 export function RoadFilterChip(props: RoadFilterChipProps): ReactElement {
   const { t } = useTranslation();
-  const [isPicking, setIsPicking] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const label = props.road?.name ?? t('common.roadPicker.allRoads');
   return (
     <>
@@ -54,10 +54,10 @@ export function RoadFilterChip(props: RoadFilterChipProps): ReactElement {
         label={label}
         accessibleName={t('live.filter', { road: label })}
         isSelected={props.road !== undefined}
-        onPress={() => setIsPicking(true)}
+        onPress={() => setIsPickerOpen(true)}
         className="max-w-full"
       />
-      {isPicking && <RoadFilterSheet {...props} onClose={() => setIsPicking(false)} />}
+      {isPickerOpen && <RoadFilterSheet {...props} onClose={() => setIsPickerOpen(false)} />}
     </>
   );
 }

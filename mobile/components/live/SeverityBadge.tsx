@@ -1,4 +1,4 @@
-/** How serious a live item is, in words and colour. */
+/** A live item's severity as a coloured label. */
 import type { Severity } from '@lajur/core/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

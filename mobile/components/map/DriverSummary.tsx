@@ -3,24 +3,24 @@ import { listRoadContacts } from '@lajur/core/network';
 import type { ReactElement } from 'react';
 import { ContactRow } from '@/components/roads/ContactRow';
 import { LocationNotice } from '@/components/roads/LocationNotice';
-import { WhereaboutsRows } from '@/components/roads/WhereaboutsRows';
-import { useRoadLabels } from '@/lib/hooks/useRoadLabels';
+import { MatchedPositionRows } from '@/components/roads/MatchedPositionRows';
+import { useCallHint } from '@/lib/location/useCallHint';
 import type { DeviceLocation } from '@/lib/location/useDeviceLocation';
-import { useWhereabouts } from '@/lib/location/useWhereabouts';
+import { useMatchedPosition } from '@/lib/location/useMatchedPosition';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 
 export function DriverSummary({ location }: { location: DeviceLocation }): ReactElement {
   const network = useTollNetwork();
-  const { describeLocation } = useRoadLabels();
-  const whereabouts = useWhereabouts(location.fix);
+  const matchedPosition = useMatchedPosition(location.fix);
+  const callHint = useCallHint(matchedPosition);
   if (!location.fix) return <LocationNotice status={location.status} onEnable={location.enableLocation} />;
 
-  const { roadLocation } = whereabouts;
+  const { roadLocation } = matchedPosition;
   const contact = roadLocation && listRoadContacts(network, roadLocation.road)[0];
   return (
     <>
-      <WhereaboutsRows whereabouts={whereabouts} />
-      {contact && <ContactRow contact={{ ...contact, hint: describeLocation(roadLocation) }} />}
+      <MatchedPositionRows matchedPosition={matchedPosition} />
+      {contact && <ContactRow contact={{ ...contact, hint: callHint }} />}
     </>
   );
 }

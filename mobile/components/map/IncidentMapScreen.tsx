@@ -1,17 +1,17 @@
 /** "Show on map" for a live item: its pin, and its km range highlighted on the road. */
-import { getBounds, growBounds, sliceRoad } from '@lajur/core/geo';
-import { getIncidentSites, getPlazaSites } from '@lajur/core/map';
+import { getBounds, expandBounds, sliceRoad } from '@lajur/core/geo';
+import { getIncidentSites, getGateSites } from '@lajur/core/map';
 import type { PinLayer } from '@lajur/core/map';
 import type { LiveItem } from '@lajur/core/schemas';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MissingRecord } from '@/components/roads/MissingRecord';
 import { ContentBoundary } from '@/components/ui/ContentBoundary';
+import { MissingRecord } from '@/components/ui/MissingRecord';
 import { Screen } from '@/components/ui/Screen';
 import { useLiveFeed } from '@/lib/live/useLiveFeed';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
-import { HomeBarSpacer } from './HomeBarSpacer';
+import { BottomInsetSpacer } from './BottomInsetSpacer';
 import { IncidentSummary } from './IncidentSummary';
 import { TollMap } from './TollMap';
 
@@ -24,14 +24,14 @@ function IncidentMap({ item }: { item: LiveItem }): ReactElement {
   const coordinates = road ? sliceRoad(network, road, item.kmFrom, item.kmTo) : [];
   const bounds = getBounds(coordinates);
   const layers: PinLayer[] = [
-    { kind: 'gate', sites: getPlazaSites(network) },
+    { kind: 'gate', sites: getGateSites(network) },
     { kind: 'incident', sites: getIncidentSites(network, [item]) },
   ];
   return (
     <TollMap
-      homeBounds={bounds && growBounds(bounds, CONTEXT_KM)}
+      homeBounds={bounds && expandBounds(bounds, CONTEXT_KM)}
       layers={layers}
-      highlight={{ coordinates, tone: 'bad' }}
+      highlight={{ coordinates, tone: 'danger' }}
       summary={<IncidentSummary liveItemId={item.id} />}
     />
   );
@@ -49,7 +49,7 @@ export function IncidentMapScreen(): ReactElement {
           item ? <IncidentMap key={item.id} item={item} /> : <MissingRecord title={t('map.incidentEnded')} />
         }
       </ContentBoundary>
-      <HomeBarSpacer />
+      <BottomInsetSpacer />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-/** The switches for the map's layers. The count sits under the label, so that all three fit a narrow phone. */
+/** The toggles for the map's layers. The count is under the label, so that all three fit a narrow phone. */
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,14 +7,14 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { playHaptic } from '@/lib/feedback/haptics';
 import { toggleLayer, useLayerStore } from '@/lib/map/layerStore';
-import type { SwitchableLayer } from '@/lib/map/layerStore';
+import type { ToggleableLayer } from '@/lib/map/layerStore';
 
 const LAYER_ICONS = { gate: 'boom-gate', restArea: 'coffee', incident: 'alert' } as const;
 
-function LayerChip({ kind, sites }: SwitchableLayer): ReactElement {
+function LayerChip({ kind, sites }: ToggleableLayer): ReactElement {
   const { t } = useTranslation();
   const isShown = useLayerStore((state) => state[kind]);
-  const tone = isShown ? 'on-amber' : 'ink';
+  const tone = isShown ? 'on-amber' : 'foreground';
   return (
     <Pressable
       role="checkbox"
@@ -41,7 +41,7 @@ function LayerChip({ kind, sites }: SwitchableLayer): ReactElement {
   );
 }
 
-export function LayerChips({ layers }: { layers: readonly SwitchableLayer[] }): ReactElement {
+export function LayerChips({ layers }: { layers: readonly ToggleableLayer[] }): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-2 px-4" pointerEvents="box-none">
       {layers.map((layer) => (

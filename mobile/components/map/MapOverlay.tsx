@@ -31,7 +31,7 @@ export function MapOverlay({
           <IconButton
             variant="floating"
             icon="close"
-            tone="ink"
+            tone="foreground"
             label={t('common.close')}
             onPress={onCloseCard}
           />

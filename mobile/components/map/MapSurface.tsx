@@ -1,7 +1,7 @@
 /** A measured map with its camera, its selection, the round buttons and the bottom card. */
 import { getBounds, getBoundsAround, toLngLat } from '@lajur/core/geo';
 import type { Bounds } from '@lajur/core/geo';
-import { buildMapScene, frameBounds } from '@lajur/core/map';
+import { buildMapScene, fitBoundsToFrame } from '@lajur/core/map';
 import type { MapFrame, PinLayer } from '@lajur/core/map';
 import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
@@ -17,7 +17,7 @@ import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 import { MapOverlay } from './MapOverlay';
 import { SelectionSummary } from './SelectionSummary';
 
-/** Framing keeps its target above this strip, where the card appears. */
+/** Framing keeps its target above this inset, where the card appears. */
 const CARD_INSET_PX = 240;
 const DRIVER_VIEW_RADIUS_KM = 8;
 
@@ -38,7 +38,7 @@ interface MapSurfaceProps extends MapContent {
   frame: Omit<MapFrame, 'bottomInsetPx'>;
 }
 
-/** A pin's card goes when its layer is switched off or its incident expires. */
+/** A pin's card closes when its layer is hidden or its incident expires. */
 function isOnMap(selection: MapSelection, layers: readonly PinLayer[]): boolean {
   if (selection.kind === 'driver' || selection.kind === 'road') return true;
   return layers.some(
@@ -56,7 +56,7 @@ export function MapSurface(props: MapSurfaceProps): ReactElement {
   const themeName = useThemeName();
   const location = useDeviceLocation();
   const canvasRef = useRef<MapCanvasHandle>(null);
-  const [bounds, setBounds] = useState(() => frameBounds(openingBounds ?? homeBounds, frame));
+  const [bounds, setBounds] = useState(() => fitBoundsToFrame(openingBounds ?? homeBounds, frame));
   const [lastSelection, setSelection] = useState<MapSelection | null>(null);
   const selection = lastSelection && isOnMap(lastSelection, layers) ? lastSelection : null;
   const scene = useMemo(
@@ -66,7 +66,7 @@ export function MapSurface(props: MapSurfaceProps): ReactElement {
   const sitePins = toCanvasPins(scene.pins, selection, t);
 
   function showTarget(target: Bounds | null): void {
-    if (target) canvasRef.current?.showBounds(frameBounds(target, frame));
+    if (target) canvasRef.current?.showBounds(fitBoundsToFrame(target, frame));
   }
 
   function handlePinPress(pinId: string): void {

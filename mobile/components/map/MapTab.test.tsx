@@ -61,7 +61,7 @@ beforeEach(() => {
 
 describe('lines', () => {
   test.each([
-    ['japek', 'good'],
+    ['japek', 'success'],
     ['bocimi', 'accent'],
     ['japeksel', 'muted'],
   ])('colours %s by its status', async (roadId, tone) => {
@@ -80,7 +80,7 @@ describe('lines', () => {
     expect(screen.getByTestId('map-card')).toHaveTextContent(/Jasamarga Transjawa Tol.*1 report.*14080/);
   });
 
-  test("leads from a tapped road to its detail, with the road's live items", async () => {
+  test("navigates from a tapped road to its detail, with the road's live items", async () => {
     await openMap();
     await pressElement(screen.getByTestId('map-line-road-japek'));
     await pressElement(screen.getByText('Jakarta–Cikampek'));
@@ -97,21 +97,21 @@ describe('pins', () => {
     }
   });
 
-  test('removes only the layer that is switched off', async () => {
+  test('removes only the layer that is toggled off', async () => {
     await openMapAtKm57();
     await pressControl('Rest areas', 'checkbox');
     const pinTestIds = new Set(screen.getAllByTestId(/^map-pin-/).map((pin) => pin.props.testID));
     expect([...pinTestIds]).toEqual(['map-pin-gate', 'map-pin-incident']);
   });
 
-  test('zooms in on a tapped group', async () => {
+  test('zooms in on a tapped cluster', async () => {
     await openMap();
     const { initialRegion } = screen.getByTestId('map-canvas').props;
     await pressElement(screen.getAllByLabelText(/toll gates, zoom in/)[0]);
     expect(animateToRegion.mock.lastCall[0].longitudeDelta).toBeLessThan(initialRegion.longitudeDelta / 2);
   });
 
-  test("leads from a rest area's pin to its detail", async () => {
+  test("navigates from a rest area's pin to its detail", async () => {
     await openMapAtKm57();
     await pressElement(screen.getByLabelText('Rest Area KM 57 A'));
     await pressElement(screen.getByText('Rest Area KM 57 A'));
@@ -133,13 +133,26 @@ describe('pins', () => {
   });
 });
 
-test('moves to the driver and names the road once location is allowed', async () => {
-  const device = await openMap();
-  await pressControl('My position');
-  device.location.setFix({ lat: -6.36844, lng: 107.3606 });
-  await pressControl('Allow location');
-  expect(animateToRegion.mock.lastCall[0].longitude).toBeCloseTo(107.3606);
-  expect(screen.getByTestId('map-card')).toHaveTextContent(/Probably Jakarta–Cikampek, about KM 57/);
+describe('the locate button, once location is allowed', () => {
+  beforeEach(async () => {
+    const device = await openMap();
+    await pressControl('My position');
+    device.location.setFix({ lat: -6.36844, lng: 107.3606 });
+    await pressControl('Allow location');
+  });
+
+  test('moves the camera to the driver', () => {
+    expect(animateToRegion.mock.lastCall[0].longitude).toBeCloseTo(107.3606);
+  });
+
+  test('shows the road and km', () => {
+    expect(screen.getByTestId('map-card')).toHaveTextContent(/Probably Jakarta–Cikampek, about KM 57/);
+  });
+
+  test('marks an uncertain position as uncertain in the call confirmation', async () => {
+    await pressControl(/^Call .*14080$/);
+    expect(screen.getByText(/^You are probably on Jakarta–Cikampek, about KM 57/)).toBeVisible();
+  });
 });
 
 describe('show on map', () => {
@@ -172,7 +185,7 @@ describe('without an Android maps key', () => {
     expect(selectDeviceMapCanvas(false) !== null).toBe(Platform.OS === 'ios');
   });
 
-  test('the road list takes the place of the map', async () => {
+  test('the road list replaces the map', async () => {
     await openScreen('/map', null);
     await pressElement(screen.getByText('Bali Mandara'));
     expect(screen).toHavePathname('/roads/bali-mandara');

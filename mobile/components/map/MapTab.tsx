@@ -1,4 +1,4 @@
-/** The Map tab. The road list takes the map's place in a build that has no map. */
+/** The Map tab. The road list replaces the map in a build that has no map. */
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,6 +1,6 @@
 /** The whole network on a full-screen map, under its layer chips and legend. */
 import { getRoadsBounds } from '@lajur/core/geo';
-import { getBusiestBounds, getIncidentSites, getPlazaSites } from '@lajur/core/map';
+import { getDensestBounds, getIncidentSites, getGateSites } from '@lajur/core/map';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
@@ -11,7 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { OfflineStrip } from '@/components/ui/OfflineStrip';
 import { useLiveItems } from '@/lib/live/useLiveFeed';
 import { useLayerStore } from '@/lib/map/layerStore';
-import type { SwitchableLayer } from '@/lib/map/layerStore';
+import type { ToggleableLayer } from '@/lib/map/layerStore';
 import { useReference, useTollNetwork } from '@/lib/offline/ReferenceProvider';
 import { LayerChips } from './LayerChips';
 import { MapLegend } from './MapLegend';
@@ -28,10 +28,10 @@ export function NetworkMap(): ReactElement {
   const liveItems = useLiveItems();
   const isShown = useLayerStore();
   const homeBounds = useMemo(() => getRoadsBounds(network.roads), [network]);
-  const openingBounds = useMemo(() => getBusiestBounds(getPlazaSites(network)), [network]);
+  const openingBounds = useMemo(() => getDensestBounds(getGateSites(network)), [network]);
   const layers = useMemo(
-    (): SwitchableLayer[] => [
-      { kind: 'gate', sites: getPlazaSites(network) },
+    (): ToggleableLayer[] => [
+      { kind: 'gate', sites: getGateSites(network) },
       { kind: 'restArea', sites: network.restAreas },
       { kind: 'incident', sites: getIncidentSites(network, liveItems) },
     ],

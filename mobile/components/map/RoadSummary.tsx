@@ -17,7 +17,7 @@ export function RoadSummary({ road }: { road: Road }): ReactElement {
     <>
       <RoadRow road={road}>
         {count > 0 && (
-          <Text variant="label" tone="caution">
+          <Text variant="label" tone="warning">
             {t('live.reportCount', { count })}
           </Text>
         )}

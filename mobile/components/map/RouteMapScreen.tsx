@@ -8,17 +8,17 @@ import { useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MissingRecord } from '@/components/roads/MissingRecord';
 import { ContentBoundary } from '@/components/ui/ContentBoundary';
-import { IconWell } from '@/components/ui/IconWell';
 import { ListRow } from '@/components/ui/ListRow';
+import { MissingRecord } from '@/components/ui/MissingRecord';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { TintedIcon } from '@/components/ui/TintedIcon';
 import { useLanguage } from '@/lib/i18n/LanguageProvider';
 import { useReference, useTollNetwork } from '@/lib/offline/ReferenceProvider';
 import { parseTripParams } from '@/lib/trips/tripParams';
 import { formatGatePair } from '@/lib/trips/tripText';
-import { HomeBarSpacer } from './HomeBarSpacer';
+import { BottomInsetSpacer } from './BottomInsetSpacer';
 import { TollMap } from './TollMap';
 
 function RouteMap({ route }: { route: Route }): ReactElement {
@@ -33,7 +33,7 @@ function RouteMap({ route }: { route: Route }): ReactElement {
       highlight={{ coordinates, tone: 'info' }}
       summary={
         <ListRow
-          leading={<IconWell name="map-marker-path" tone="info" />}
+          leading={<TintedIcon name="map-marker-path" tone="info" />}
           title={formatGatePair(route.entryGate, route.exitGate)}
           subtitle={[...roadNames].join(' · ')}
           trailing={
@@ -62,7 +62,7 @@ export function RouteMapScreen(): ReactElement {
           )
         }
       </ContentBoundary>
-      <HomeBarSpacer />
+      <BottomInsetSpacer />
     </Screen>
   );
 }

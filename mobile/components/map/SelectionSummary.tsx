@@ -1,4 +1,4 @@
-/** The content of the map's card for whatever is selected. Each summary leads to its detail. */
+/** The content of the map's card for whatever is selected. Each summary links to its detail screen. */
 import type { ReactElement } from 'react';
 import { RestAreaRow } from '@/components/restAreas/RestAreaRow';
 import type { DeviceLocation } from '@/lib/location/useDeviceLocation';
@@ -6,8 +6,8 @@ import type { MapSelection } from '@/lib/map/mapDrawing';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 import { DriverSummary } from './DriverSummary';
 import { IncidentSummary } from './IncidentSummary';
-import { PlazaSummary } from './PlazaSummary';
 import { RoadSummary } from './RoadSummary';
+import { SelectedGateSummary } from './SelectedGateSummary';
 
 interface SelectionSummaryProps {
   selection: MapSelection;
@@ -31,7 +31,7 @@ export function SelectionSummary({ selection, location }: SelectionSummaryProps)
     }
     default: {
       const gate = network.gatesById.get(selection.id);
-      return gate && <PlazaSummary gate={gate} />;
+      return gate && <SelectedGateSummary gate={gate} />;
     }
   }
 }

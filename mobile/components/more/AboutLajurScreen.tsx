@@ -6,13 +6,13 @@ import { Image, View } from 'react-native';
 import appIcon from '@/assets/icon.png';
 import { Card } from '@/components/ui/Card';
 import { GroupLabel } from '@/components/ui/GroupLabel';
-import { IconWell } from '@/components/ui/IconWell';
 import { ListRow } from '@/components/ui/ListRow';
 import { OfflineStrip } from '@/components/ui/OfflineStrip';
 import { SavedDataCard } from '@/components/ui/SavedDataCard';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
+import { TintedIcon } from '@/components/ui/TintedIcon';
 import { useReference } from '@/lib/offline/ReferenceProvider';
 import { version } from '@/package.json';
 
@@ -51,7 +51,7 @@ function PrivacyCard(): ReactElement {
       {PRIVACY_TOPICS.map(({ key, icon }, index) => (
         <ListRow
           key={key}
-          leading={<IconWell name={icon} />}
+          leading={<TintedIcon name={icon} />}
           title={t(`about.privacy.${key}.title`)}
           subtitle={t(`about.privacy.${key}.text`, { retentionDays: COMPLAINT_LIMITS.retentionDays })}
           hasDivider={index > 0}

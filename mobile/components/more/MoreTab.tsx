@@ -5,15 +5,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { GroupLabel } from '@/components/ui/GroupLabel';
-import { IconWell } from '@/components/ui/IconWell';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import { TintedIcon } from '@/components/ui/TintedIcon';
 import { SECTIONS } from '@/constants/sections';
 
 const LINKS = [
   ...SECTIONS,
-  { key: 'roads', href: '/roads', icon: 'highway', tone: 'good' },
+  { key: 'roads', href: '/roads', icon: 'highway', tone: 'success' },
   { key: 'savedTrips', href: '/saved-trips', icon: 'bookmark', tone: 'accent' },
   { key: 'about', href: '/about', icon: 'information', tone: 'muted' },
 ] as const;
@@ -35,7 +35,7 @@ function LinkRow({ linkKey, hasDivider }: LinkRowProps): ReactElement | undefine
   return (
     link && (
       <ListRow
-        leading={<IconWell name={link.icon} tone={link.tone} />}
+        leading={<TintedIcon name={link.icon} tone={link.tone} />}
         title={t(`more.links.${linkKey}.title`)}
         subtitle={t(`more.links.${linkKey}.hint`)}
         hasDivider={hasDivider}

@@ -20,7 +20,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
 
   return (
     <ThemeScope>
-      <View className="flex-1 bg-ground" style={{ paddingTop: useSafeAreaInsets().top }}>
+      <View className="flex-1 bg-background" style={{ paddingTop: useSafeAreaInsets().top }}>
         <ScrollBody>
           <EmptyState icon="car-wrench" title={t('common.error.title')} hint={t('common.error.hint')}>
             <Button label={t('common.error.goHome')} icon="home-variant" onPress={openHome} />

@@ -19,10 +19,10 @@ export function HeaderStack({ children }: PropsWithChildren): ReactElement {
         headerStyle: { backgroundColor: palette.bar },
         headerShadowVisible: false,
         headerTitleAlign: 'center',
-        headerTitleStyle: { color: palette.ink, fontFamily: FONT_FAMILIES.semibold, fontSize: 17 },
+        headerTitleStyle: { color: palette.foreground, fontFamily: FONT_FAMILIES.semibold, fontSize: 17 },
         // The system's back button would be announced in the device language, which can differ from the app's.
         headerLeft: ({ canGoBack }) => (canGoBack ? <BackButton /> : null),
-        contentStyle: { backgroundColor: palette.ground },
+        contentStyle: { backgroundColor: palette.background },
       }}
     >
       {children}

@@ -1,4 +1,4 @@
-/** The root stack, with the work and overlays that outlive any one screen. */
+/** The root stack, with the tasks and overlays that outlive any one screen. */
 import { Stack, ThemeProvider } from 'expo-router';
 import type { Theme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
@@ -17,11 +17,11 @@ import { HeaderStack } from './HeaderStack';
 import { ToastHost } from './ToastHost';
 
 function createNavigationTheme(themeName: ThemeName): Theme {
-  const { accent, ground, bar, ink, line, bad } = PALETTES[themeName];
+  const { accent, background, bar, foreground, line, danger } = PALETTES[themeName];
   const font = { fontFamily: FONT_FAMILIES.semibold, fontWeight: 'normal' } as const;
   return {
     dark: themeName === 'dark',
-    colors: { primary: accent, background: ground, card: bar, text: ink, border: line, notification: bad },
+    colors: { primary: accent, background, card: bar, text: foreground, border: line, notification: danger },
     fonts: { regular: font, medium: font, bold: font, heavy: font },
   };
 }

@@ -28,9 +28,9 @@ export function ToastHost(): ReactElement | null {
       style={{ bottom: bottom + TAB_BAR_HEIGHT + GUTTER, pointerEvents: 'none' }}
     >
       {toast.kind === 'success' ? (
-        <Icon name="check-circle" tone="good" />
+        <Icon name="check-circle" tone="success" />
       ) : (
-        <Icon name="information" tone="caution" />
+        <Icon name="information" tone="warning" />
       )}
       <Text variant="label" className="flex-1">
         {toast.message}

@@ -6,14 +6,14 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { ArticleByline } from './ArticleByline';
-import { ArticlePicture } from './ArticlePicture';
+import { ArticleImage } from './ArticleImage';
 
 const TITLE_LINE_COUNT = 2;
 
 function LeadStory({ article }: { article: NewsItem }): ReactElement {
   return (
     <>
-      <ArticlePicture url={article.imageUrl} className="h-44" />
+      <ArticleImage url={article.imageUrl} className="h-44" />
       <View className="gap-1 p-4">
         <Text variant="heading">{article.title}</Text>
         {article.summary !== '' && (
@@ -31,7 +31,7 @@ function ThumbnailStory({ article }: { article: NewsItem }): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
     <View className="flex-row items-center gap-3 p-3">
-      <ArticlePicture url={article.imageUrl} className="h-[72px] w-[72px] rounded-lg" />
+      <ArticleImage url={article.imageUrl} className="h-[72px] w-[72px] rounded-lg" />
       <View className="flex-1 gap-1">
         <Text variant="strong" numberOfLines={Math.ceil(TITLE_LINE_COUNT * fontScale)}>
           {article.title}

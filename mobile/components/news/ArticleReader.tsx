@@ -1,4 +1,4 @@
-/** An article's page. The saved summary takes its place while it loads and when it cannot. */
+/** An article's page. The saved summary is shown while it loads and after a load error. */
 import { isHttpsUrl } from '@lajur/core/formats';
 import type { NewsItem } from '@lajur/core/schemas';
 import { useCallback, useEffect, useState } from 'react';
@@ -14,7 +14,7 @@ import { usePalette } from '@/lib/hooks/usePalette';
 import { useAdapters } from '@/lib/runtime/context';
 import { ArticleSummary } from './ArticleSummary';
 
-/** A page's text arrives well before its pictures, which a weak signal may never finish. */
+/** A page's text arrives well before its images, which may never load on a weak signal. */
 const READABLE_PROGRESS = 0.3;
 
 function ArticlePage({ article, onError }: { article: NewsItem; onError: () => void }): ReactElement {
@@ -38,7 +38,7 @@ function ArticlePage({ article, onError }: { article: NewsItem; onError: () => v
     <View className="flex-1" style={{ paddingBottom: bottom }}>
       <ArticleView url={article.url} onProgress={handleProgress} onError={onError} />
       {!isReadable && (
-        <View className="absolute inset-0 bg-ground">
+        <View className="absolute inset-0 bg-background">
           <ArticleSummary article={article}>
             <ActivityIndicator color={palette.accent} aria-label={t('common.loading')} />
           </ArticleSummary>
@@ -58,14 +58,14 @@ export function ArticleReader({ article }: { article: NewsItem }): ReactElement 
   if (!isHttpsUrl(article.url)) {
     return (
       <ArticleSummary article={article}>
-        <Notice tone="caution" message={t('news.unsafeUrl')} />
+        <Notice tone="warning" message={t('news.unsafeUrl')} />
       </ArticleSummary>
     );
   }
   if (!hasFailed) return <ArticlePage article={article} onError={handleError} />;
   return (
     <ArticleSummary article={article}>
-      <Notice tone="caution" message={t(isConnected ? 'news.loadFailed' : 'news.offline')} />
+      <Notice tone="warning" message={t(isConnected ? 'news.loadFailed' : 'news.offline')} />
       <Button label={t('common.retry')} icon="refresh" onPress={() => setHasFailed(false)} />
     </ArticleSummary>
   );

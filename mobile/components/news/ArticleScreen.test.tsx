@@ -29,9 +29,9 @@ describe('the list', () => {
     ['https://news.example/a.jpg', 1],
     ['file:///data/photo.jpg', 0],
     ['http://news.example/a.jpg', 0],
-  ])('for the picture URL %s loads %i pictures', async (imageUrl, expectedCount) => {
+  ])('for the image URL %s loads %i images', async (imageUrl, expectedCount) => {
     await launchWithArticle({ imageUrl }, '/news');
-    expect(screen.queryAllByTestId('remote-picture', { includeHiddenElements: true })).toHaveLength(
+    expect(screen.queryAllByTestId('remote-image', { includeHiddenElements: true })).toHaveLength(
       expectedCount,
     );
   });
@@ -54,7 +54,7 @@ test('falls back to the title and summary when the page fails', async () => {
   );
 });
 
-test('times out on a page that does not answer', async () => {
+test('times out on a page that does not respond', async () => {
   await launchWithArticle();
   await advanceTime(10_000);
   expect(screen.getByText('The full article could not be loaded.')).toBeVisible();
@@ -87,7 +87,7 @@ describe('offline', () => {
     );
   });
 
-  test('a retry tries the page, since the device can be wrong about its network', () => {
+  test('a retry loads the page, since the reported network state can be stale', () => {
     fireEvent.press(screen.getByText('Try again'));
     expect(queryArticleView()).toBeVisible();
   });
@@ -98,14 +98,14 @@ test.each([
   'intent://scan#Intent;end',
   'http://news.example/',
   ' https://news.example/',
-])('opens nothing for the address "%s"', async (url) => {
+])('opens nothing for the URL "%s"', async (url) => {
   const device = await launchWithArticle({ url });
   expect(screen.getByText(/address is not secure/)).toBeVisible();
   expect(queryArticleView()).toBeNull();
   expect(device.externalApps.openUrl).not.toHaveBeenCalled();
 });
 
-test('shares the title and address', async () => {
+test('shares the title and URL', async () => {
   const device = await launchWithArticle();
   fireEvent.press(screen.getByLabelText('Share article'));
   expect(device.externalApps.shareText).toHaveBeenCalledWith(
@@ -113,7 +113,7 @@ test('shares the title and address', async () => {
   );
 });
 
-test('leads from a removed article to the list', async () => {
+test('navigates from a removed article to the list', async () => {
   await launchWithArticle({}, '/news/removed');
   fireEvent.press(screen.getByText('See other news'));
   await advanceTime();

@@ -7,25 +7,21 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ContentBoundary } from '@/components/ui/ContentBoundary';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { showToast } from '@/lib/feedback/toast';
+import { ShareButton } from '@/components/ui/ShareButton';
 import { useNewsQuery } from '@/lib/offline/feedQueries';
-import { useAdapters } from '@/lib/runtime/context';
 import { ArticleReader } from './ArticleReader';
 
 function ShareArticleButton({ article }: { article: NewsItem }): ReactElement {
   const { t } = useTranslation();
-  const { externalApps } = useAdapters();
-
-  function shareArticle(): void {
-    externalApps
-      .shareText(`${article.title}\n${article.url}`)
-      .catch(() => showToast(t('news.shareFailed'), 'warning'));
-  }
-
-  return <IconButton icon="share-variant" label={t('news.share')} onPress={shareArticle} />;
+  return (
+    <ShareButton
+      label={t('news.share')}
+      errorMessage={t('news.shareFailed')}
+      getText={() => `${article.title}\n${article.url}`}
+    />
+  );
 }
 
 function MissingArticle(): ReactElement {

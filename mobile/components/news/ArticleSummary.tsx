@@ -1,10 +1,10 @@
-/** The saved part of an article, shown while its page is not. `children` say why. */
+/** The saved part of an article, shown while its page is not. `children` show the reason. */
 import type { NewsItem } from '@lajur/core/schemas';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import { ArticleByline } from './ArticleByline';
-import { ArticlePicture } from './ArticlePicture';
+import { ArticleImage } from './ArticleImage';
 
 export function ArticleSummary({
   article,
@@ -12,7 +12,7 @@ export function ArticleSummary({
 }: PropsWithChildren<{ article: NewsItem }>): ReactElement {
   return (
     <ScrollBody>
-      {article.imageUrl !== '' && <ArticlePicture url={article.imageUrl} className="h-44 rounded-card" />}
+      {article.imageUrl !== '' && <ArticleImage url={article.imageUrl} className="h-44 rounded-card" />}
       <Text variant="title" role="heading" aria-level={2}>
         {article.title}
       </Text>

@@ -8,8 +8,8 @@ import { Platform, Pressable, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Icon } from '@/components/ui/Icon';
-import { IconWell } from '@/components/ui/IconWell';
 import { Text } from '@/components/ui/Text';
+import { TintedIcon } from '@/components/ui/TintedIcon';
 import { playHaptic } from '@/lib/feedback/haptics';
 import { showToast } from '@/lib/feedback/toast';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
@@ -62,7 +62,7 @@ export function RelatedAppCard({ app }: { app: RelatedApp }): ReactElement {
       >
         <View className="gap-3 p-4">
           <View className="flex-row items-center gap-3">
-            <IconWell name="cellphone-arrow-down" />
+            <TintedIcon name="cellphone-arrow-down" />
             <View className="flex-1">
               <Text variant="heading">{app.name}</Text>
               <Text variant="caption" tone="muted">

@@ -35,7 +35,7 @@ test('opens this platform’s store page only after the confirmation', async () 
   expect(device.externalApps.openUrl).toHaveBeenCalledWith(`https://store.example/${Platform.OS}`);
 });
 
-test('says so when the store cannot be opened', async () => {
+test('shows an error when the store cannot be opened', async () => {
   const device = await launchAndPressApp();
   device.externalApps.openUrl.mockRejectedValue(new Error('No activity found to handle the intent'));
   fireEvent.press(queryConfirmButton());
@@ -44,7 +44,7 @@ test('says so when the store cannot be opened', async () => {
 });
 
 test.each(['', 'javascript:alert(1)', 'intent://scan#Intent;end', 'tel:110'])(
-  'offers nothing to open for the store address "%s"',
+  'offers nothing to open for the store URL "%s"',
   async (url) => {
     await launchAndPressApp({ storeUrlAndroid: url, storeUrlIos: url });
     expect(screen.getByText(/^Not available in/)).toBeVisible();

@@ -1,22 +1,12 @@
 /** The row of icons for what a rest area is known to have. */
 import { FACILITIES } from '@lajur/core/schemas';
-import type { Facility, RestArea } from '@lajur/core/schemas';
+import type { RestArea } from '@lajur/core/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
-import type { IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-
-export const FACILITY_ICONS: Record<Facility, IconName> = {
-  fuel: 'gas-station',
-  ev_charging: 'ev-station',
-  mosque: 'mosque',
-  food: 'silverware-fork-knife',
-  toilets: 'human-male-female',
-  atm: 'credit-card-outline',
-  workshop: 'wrench',
-};
+import { FACILITY_ICONS } from '@/constants/facilities';
 
 export function FacilityIcons({ restArea }: { restArea: RestArea }): ReactElement {
   const { t } = useTranslation();

@@ -6,11 +6,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { IconWell } from '@/components/ui/IconWell';
 import { Text } from '@/components/ui/Text';
-import { FACILITY_ICONS } from './FacilityIcons';
+import { TintedIcon } from '@/components/ui/TintedIcon';
+import { FACILITY_ICONS } from '@/constants/facilities';
 
-const AVAILABILITY_TONES = { present: 'good', absent: 'muted', unknown: 'caution' } as const;
+const AVAILABILITY_TONES = { present: 'success', absent: 'muted', unknown: 'warning' } as const;
 
 export function FacilityList({ restArea }: { restArea: RestArea }): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ export function FacilityList({ restArea }: { restArea: RestArea }): ReactElement
               accessible
               className="min-w-[46%] max-w-full flex-row items-center gap-2.5"
             >
-              <IconWell
+              <TintedIcon
                 name={FACILITY_ICONS[facility]}
                 tone={availability === 'present' ? 'info' : 'muted'}
               />

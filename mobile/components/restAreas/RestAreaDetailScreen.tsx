@@ -4,8 +4,7 @@ import type { RestArea } from '@lajur/core/schemas';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StillMap } from '@/components/map/StillMap';
-import { MissingRecord } from '@/components/roads/MissingRecord';
+import { StaticMap } from '@/components/map/StaticMap';
 import { RoadRow } from '@/components/roads/RoadRow';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -13,6 +12,7 @@ import { ContentBoundary } from '@/components/ui/ContentBoundary';
 import { GroupLabel } from '@/components/ui/GroupLabel';
 import { KmPlate } from '@/components/ui/KmPlate';
 import { ListRow } from '@/components/ui/ListRow';
+import { MissingRecord } from '@/components/ui/MissingRecord';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
@@ -27,13 +27,13 @@ const MAP_RADIUS_KM = 0.5;
 function RestAreaDetail({ restArea }: { restArea: RestArea }): ReactElement {
   const { t } = useTranslation();
   const { describeDirection } = useRoadLabels();
-  const navigateTo = useMapsNavigation();
+  const openMapsApp = useMapsNavigation();
   const road = useTollNetwork().roadsById.get(restArea.roadId);
   const { name, kmMarker, direction, type } = restArea;
   return (
     <ScrollBody>
       <Card>
-        <StillMap
+        <StaticMap
           target={getBoundsAround(restArea, MAP_RADIUS_KM)}
           pins={[toPlainPin('restArea', restArea)]}
         />
@@ -43,7 +43,7 @@ function RestAreaDetail({ restArea }: { restArea: RestArea }): ReactElement {
           subtitle={describeDirection(road, direction)}
         >
           {type !== 'unknown' && (
-            <Text variant="caption" tone={type === 'C' ? 'caution' : 'muted'}>
+            <Text variant="caption" tone={type === 'C' ? 'warning' : 'muted'}>
               {t(`restAreas.type.${type}`)}
             </Text>
           )}
@@ -52,7 +52,7 @@ function RestAreaDetail({ restArea }: { restArea: RestArea }): ReactElement {
       <Button
         label={t('common.navigate')}
         icon="navigation-variant"
-        onPress={() => navigateTo(restArea, name)}
+        onPress={() => openMapsApp(restArea, name)}
       />
       <GroupLabel label={t('restAreas.facilities')} />
       <FacilityList restArea={restArea} />

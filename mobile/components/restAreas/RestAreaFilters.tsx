@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
-import { FACILITY_ICONS } from './FacilityIcons';
+import { FACILITY_ICONS } from '@/constants/facilities';
 
 interface RestAreaFiltersProps {
   filter: RestAreaFilter;

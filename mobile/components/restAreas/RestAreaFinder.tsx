@@ -5,8 +5,8 @@ import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LocationNotice } from '@/components/roads/LocationNotice';
+import { MatchedPositionRows } from '@/components/roads/MatchedPositionRows';
 import { RoadSearchList } from '@/components/roads/RoadSearchList';
-import { WhereaboutsRows } from '@/components/roads/WhereaboutsRows';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { GroupLabel } from '@/components/ui/GroupLabel';
@@ -15,7 +15,7 @@ import { Notice } from '@/components/ui/Notice';
 import { PlaceholderRows } from '@/components/ui/PlaceholderRows';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { useDeviceLocation } from '@/lib/location/useDeviceLocation';
-import { useWhereabouts } from '@/lib/location/useWhereabouts';
+import { useMatchedPosition } from '@/lib/location/useMatchedPosition';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 import { RestAreaList } from './RestAreaList';
 import { RoadRestAreas } from './RoadRestAreas';
@@ -34,8 +34,8 @@ export function RestAreaFinder(props: RestAreaFinderProps): ReactElement {
   const { t } = useTranslation();
   const network = useTollNetwork();
   const { status, fix, enableLocation } = useDeviceLocation();
-  const whereabouts = useWhereabouts(fix);
-  const { roadLocation } = whereabouts;
+  const matchedPosition = useMatchedPosition(fix);
+  const { roadLocation } = matchedPosition;
   const nearbyRows = useMemo(
     () => (fix ? listNearbyRestAreas(network, fix, roadLocation) : []),
     [network, fix, roadLocation],
@@ -74,8 +74,8 @@ export function RestAreaFinder(props: RestAreaFinderProps): ReactElement {
         travel={roadLocation}
         footnote={t('restAreas.straightLine', { km: NEARBY_RADIUS_KM })}
       >
-        <Card testID="whereabouts">
-          <WhereaboutsRows whereabouts={whereabouts} />
+        <Card testID="matched-position">
+          <MatchedPositionRows matchedPosition={matchedPosition} />
         </Card>
       </RestAreaList>
     );

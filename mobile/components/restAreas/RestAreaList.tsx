@@ -6,8 +6,8 @@ import { useState } from 'react';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CardSlice } from '@/components/roads/CardSlice';
 import { Button } from '@/components/ui/Button';
+import { CardListItem } from '@/components/ui/CardListItem';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { useScrollProps } from '@/lib/hooks/useScrollProps';
@@ -40,9 +40,9 @@ export function RestAreaList({
       data={shownRows}
       keyExtractor={(row) => row.restArea.id}
       renderItem={({ item, index }) => (
-        <CardSlice index={index} rowCount={shownRows.length}>
+        <CardListItem index={index} rowCount={shownRows.length}>
           <RestAreaRow {...item} showsRoad={item.restArea.roadId !== travel?.road.id} />
-        </CardSlice>
+        </CardListItem>
       )}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={

@@ -20,7 +20,7 @@ const PLATE_NAME_PATTERN = /^rest area km \d+ ?[ab]?$/i;
 
 interface RestAreaRowProps extends Partial<ListedRestArea> {
   restArea: RestArea;
-  /** Set it where the row stands among other kinds of place. */
+  /** Set it in a list that also has gates or other record types. */
   showsName?: boolean;
   showsRoad?: boolean;
   hasDivider?: boolean;

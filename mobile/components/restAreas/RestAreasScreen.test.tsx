@@ -102,7 +102,7 @@ describe('without a usable position', () => {
     ['GPS off', { permission: 'granted', isEnabled: false }, /GPS\) is turned off/],
     ['no fix', { permission: 'granted' }, /No GPS signal/],
     ['nothing within 100 km', { fix: JAYAPURA }, /no rest area within 100 km/],
-  ])('%s leads to the road picker, with the reason', async (_title, locationState, expectedReason) => {
+  ])('%s shows the road picker, with the reason', async (_title, locationState, expectedReason) => {
     await openRestAreas(locationState);
     await advanceTime(FIX_TIMEOUT_MS);
     expect(screen.getByText(expectedReason)).toBeVisible();
@@ -110,7 +110,7 @@ describe('without a usable position', () => {
   });
 
   test('prompts once, on a press, and not again after a denial and a restart', async () => {
-    const device = await openRestAreas({ promptAnswer: 'denied' });
+    const device = await openRestAreas({ promptResult: 'denied' });
     await pressControl('Allow location');
     await restartApp(device, '/rest-areas');
     expect(device.location.requestPermission).toHaveBeenCalledTimes(1);
@@ -124,7 +124,7 @@ describe('without a usable position', () => {
   });
 
   test('keeps the picked road after a second denial', async () => {
-    await openRestAreas({ permission: 'denied', promptAnswer: 'blocked' });
+    await openRestAreas({ permission: 'denied', promptResult: 'blocked' });
     await pressControl('Cipali');
     await pressControl('Turn on location');
     expect(listPlates(1)).toEqual(['KM 86 A']);
@@ -138,7 +138,7 @@ describe('without a usable position', () => {
 });
 
 describe('detail', () => {
-  test('hands the position to the maps app', async () => {
+  test('passes the position to the maps app', async () => {
     const device = await openRestAreas({}, '/rest-areas/japek.57a');
     await pressControl('Navigate');
     expect(device.externalApps.openUrl).toHaveBeenCalledWith(expect.stringContaining('-6.36844,107.3606'));

@@ -1,25 +1,18 @@
 /** A call centre number under another row of a card. It opens the call confirmation. */
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { promptCall } from '@/lib/feedback/callPrompt';
 import type { CallRequest } from '@/lib/feedback/callPrompt';
 
-export function ContactRow({
-  contact,
-  trailing,
-}: {
-  contact: CallRequest;
-  trailing?: ReactNode;
-}): ReactElement {
+export function ContactRow({ contact }: { contact: CallRequest }): ReactElement {
   const { t } = useTranslation();
   return (
     <ListRow
       leading={<Icon name="phone" tone="accent" size={22} />}
       title={contact.number}
       subtitle={contact.label}
-      trailing={trailing}
       accessibleName={t('roads.call', { label: contact.label, number: contact.number })}
       hasDivider
       onPress={() => promptCall(contact)}

@@ -3,8 +3,8 @@ import { carriagewaySchema } from '@lajur/core/schemas';
 import type { Carriageway, Road } from '@lajur/core/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RadioChipRow } from '@/components/ui/RadioChipRow';
 import { useRoadLabels } from '@/lib/hooks/useRoadLabels';
-import { ChoiceChips } from './ChoiceChips';
 
 interface DirectionChipsProps {
   road: Road;
@@ -16,8 +16,8 @@ export function DirectionChips({ road, direction, onSelect }: DirectionChipsProp
   const { t } = useTranslation();
   const { describeDirection } = useRoadLabels();
   return (
-    <ChoiceChips
-      question={t('location.whichDirection')}
+    <RadioChipRow
+      label={t('location.whichDirection')}
       options={carriagewaySchema.options.map((value) => ({ value, label: describeDirection(road, value) }))}
       selectedValue={direction}
       onSelect={onSelect}

@@ -10,7 +10,7 @@ import { useMapsNavigation } from '@/lib/hooks/useMapsNavigation';
 
 export function GateRow({ gate, hasDivider }: { gate: Gate; hasDivider?: boolean }): ReactElement {
   const { t } = useTranslation();
-  const navigateTo = useMapsNavigation();
+  const openMapsApp = useMapsNavigation();
   const position = getGatePosition(gate);
   return (
     <ListRow
@@ -23,7 +23,7 @@ export function GateRow({ gate, hasDivider }: { gate: Gate; hasDivider?: boolean
             variant="raised"
             icon="navigation-variant"
             label={t('roads.navigateTo', { name: gate.name })}
-            onPress={() => navigateTo(position, gate.name)}
+            onPress={() => openMapsApp(position, gate.name)}
           />
         )
       }

@@ -1,4 +1,4 @@
-/** Says why there is no position, and offers the step that turns location on. */
+/** Shows the location `status`, and the action that enables location. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';

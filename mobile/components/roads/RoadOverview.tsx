@@ -1,12 +1,12 @@
 /** The top card of a road's detail: operator, status, size and call centre numbers. */
 import { formatDistance, formatKmRange } from '@lajur/core/formats';
 import { getBounds } from '@lajur/core/geo';
-import { listRoadContacts } from '@lajur/core/network';
+import { listRoadContacts, listTollGates } from '@lajur/core/network';
 import type { Road } from '@lajur/core/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { StillMap } from '@/components/map/StillMap';
+import { StaticMap } from '@/components/map/StaticMap';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -18,7 +18,7 @@ import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 import { ContactRow } from './ContactRow';
 import { RoadStatusBadge } from './RoadStatusBadge';
 
-function Figure({ label, value }: { label: string; value: string | number }): ReactElement {
+function StatTile({ label, value }: { label: string; value: string | number }): ReactElement {
   return (
     <View accessible className="min-w-[30%] grow rounded-card bg-raised px-3 py-2.5">
       <Text variant="tag" tone="muted">
@@ -35,10 +35,10 @@ export function RoadOverview({ road }: { road: Road }): ReactElement {
   const network = useTollNetwork();
   const { coordinates } = road.geometry;
   const contacts = listRoadContacts(network, road);
-  const plazas = network.gatesByRoadId.get(road.id)?.filter((gate) => gate.placement !== 'junction') ?? [];
+  const gates = listTollGates(network, road);
   return (
     <Card>
-      <StillMap
+      <StaticMap
         target={getBounds(coordinates)}
         highlight={{ coordinates, tone: ROAD_STATUS_TONES[road.status] }}
       />
@@ -57,9 +57,12 @@ export function RoadOverview({ road }: { road: Road }): ReactElement {
           {road.network ? <Badge label={road.network} /> : null}
         </View>
         <View className="flex-row flex-wrap gap-2">
-          <Figure label={t('roads.length')} value={formatDistance(road.lengthKm, language)} />
-          <Figure label={t('roads.gates')} value={plazas.length} />
-          <Figure label={t('roads.restAreas')} value={network.restAreasByRoadId.get(road.id)?.length ?? 0} />
+          <StatTile label={t('roads.length')} value={formatDistance(road.lengthKm, language)} />
+          <StatTile label={t('roads.gates')} value={gates.length} />
+          <StatTile
+            label={t('roads.restAreas')}
+            value={network.restAreasByRoadId.get(road.id)?.length ?? 0}
+          />
         </View>
       </View>
       {contacts.map((contact) => (

@@ -6,10 +6,10 @@ import { useMemo, useState } from 'react';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { CardListItem } from '@/components/ui/CardListItem';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
 import { useScrollProps } from '@/lib/hooks/useScrollProps';
-import { CardSlice } from './CardSlice';
 
 interface RoadSearchListProps {
   roads: readonly Road[];
@@ -30,9 +30,9 @@ export function RoadSearchList({
       data={matches}
       keyExtractor={(road) => road.id}
       renderItem={({ item, index }) => (
-        <CardSlice index={index} rowCount={matches.length}>
+        <CardListItem index={index} rowCount={matches.length}>
           {renderRoad(item)}
-        </CardSlice>
+        </CardListItem>
       )}
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RestAreaRow } from '@/components/restAreas/RestAreaRow';
 import { Card } from '@/components/ui/Card';
-import { CardTitle } from '@/components/ui/CardTitle';
+import { CardTitleRow } from '@/components/ui/CardTitleRow';
 import { Notice } from '@/components/ui/Notice';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 import { GateRow } from './GateRow';
@@ -16,7 +16,7 @@ export function RoadStops({ road }: { road: Road }): ReactElement {
   if (stops.length === 0) return <Notice message={t('roads.noStops')} />;
   return (
     <Card testID="road-stops">
-      <CardTitle icon="map-marker-distance" title={t('roads.stops')} />
+      <CardTitleRow icon="map-marker-distance" title={t('roads.stops')} />
       {stops.map((stop) =>
         'facilities' in stop ? (
           <RestAreaRow key={`rest area ${stop.id}`} restArea={stop} showsName hasDivider />

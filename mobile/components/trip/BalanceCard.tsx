@@ -4,7 +4,7 @@ import type { TripBalance } from '@lajur/core/trips';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Amount } from '@/components/fare/Amount';
+import { FareAmount } from '@/components/fare/FareAmount';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { getDisplayClass } from '@/lib/trips/tripParams';
@@ -21,22 +21,22 @@ export function BalanceCard({ trip, fare, balance }: PricedTrip & { balance: Tri
         <Text variant="caption" tone="muted">
           {`${t('trip.balance')} · ${t('fare.classLabel', { vehicleClass })}`}
         </Text>
-        <Amount amountIdr={balance.outward[vehicleClass]} variant="display" />
+        <FareAmount amountIdr={balance.outbound[vehicleClass]} variant="display" />
         <Text variant="caption">{t('trip.sameCard')}</Text>
         {isTotalApproximate(fare, vehicleClass) && (
-          <Text variant="caption" tone="caution">
+          <Text variant="caption" tone="warning">
             {t('fare.approximateHint')}
           </Text>
         )}
       </View>
       <View className="border-t border-line px-4 py-3">
         <View className="flex-row flex-wrap gap-3">
-          {(['inward', 'roundTrip'] as const).map((part) => (
+          {(['inbound', 'roundTrip'] as const).map((part) => (
             <View key={part} className="min-w-[45%] grow">
               <Text variant="caption" tone="muted">
                 {t(`trip.${part}`)}
               </Text>
-              <Amount amountIdr={balance[part][vehicleClass]} />
+              <FareAmount amountIdr={balance[part][vehicleClass]} />
             </View>
           ))}
         </View>

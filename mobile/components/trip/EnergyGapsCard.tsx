@@ -4,11 +4,11 @@ import { ENERGY_FACILITIES } from '@lajur/core/trips';
 import type { FacilityGap, TripSheet } from '@lajur/core/trips';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FACILITY_ICONS } from '@/components/restAreas/FacilityIcons';
 import { Card } from '@/components/ui/Card';
-import { IconWell } from '@/components/ui/IconWell';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
+import { TintedIcon } from '@/components/ui/TintedIcon';
+import { FACILITY_ICONS } from '@/constants/facilities';
 import { useLanguage } from '@/lib/i18n/LanguageProvider';
 
 export function EnergyGapsCard({ longestGaps }: Pick<TripSheet, 'longestGaps'>): ReactElement {
@@ -30,7 +30,7 @@ export function EnergyGapsCard({ longestGaps }: Pick<TripSheet, 'longestGaps'>):
           key={facility}
           title={t(`trip.gap.${facility}`)}
           subtitle={describeGapStart(longestGaps[facility])}
-          leading={<IconWell name={FACILITY_ICONS[facility]} tone="info" />}
+          leading={<TintedIcon name={FACILITY_ICONS[facility]} tone="info" />}
           trailing={
             <Text variant="strong" tabular>
               {formatDistance(longestGaps[facility].lengthKm, language)}

@@ -6,10 +6,11 @@ import type { RoadContact } from '@lajur/core/network';
 import type { TripSheet, TripStop } from '@lajur/core/trips';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { LiveItemRow } from '@/components/live/LiveItemRow';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { PillButton } from '@/components/ui/PillButton';
 import { Text } from '@/components/ui/Text';
 import { WeatherPill } from '@/components/weather/WeatherPill';
 import { promptCall } from '@/lib/feedback/callPrompt';
@@ -26,19 +27,15 @@ interface LegCardProps extends Pick<TripSheet, 'longestGaps'> {
 function CallPill({ contact }: { contact: RoadContact }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Pressable
-      role="button"
-      aria-label={t('roads.call', { label: contact.label, number: contact.number })}
+    <PillButton
+      accessibleName={t('roads.call', { label: contact.label, number: contact.number })}
       onPress={() => promptCall(contact)}
-      className="min-h-11 shrink justify-center active:opacity-70"
     >
-      <View className="flex-row items-center gap-1.5 rounded-full bg-raised px-3 py-1.5">
-        <Icon name="phone" tone="accent" size={16} />
-        <Text variant="label" tone="accent" className="shrink">
-          {contact.number}
-        </Text>
-      </View>
-    </Pressable>
+      <Icon name="phone" tone="accent" size={16} />
+      <Text variant="label" tone="accent" className="shrink">
+        {contact.number}
+      </Text>
+    </PillButton>
   );
 }
 

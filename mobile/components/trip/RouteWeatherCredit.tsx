@@ -6,17 +6,18 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/Text';
 import { getForecastQueryOptions } from '@/lib/offline/feedQueries';
 import { useAdapters } from '@/lib/runtime/context';
+import { formatSources } from '@/lib/weather/formatSources';
 
 export function RouteWeatherCredit({ route }: { route: Route }): ReactElement | null {
   const { t } = useTranslation();
   const { contentApi } = useAdapters();
   const queries = [...new Set(route.roadIds)].map((roadId) => getForecastQueryOptions(contentApi, roadId));
   const forecasts = useQueries({ queries }).flatMap((result) => result.data ?? []);
-  const sources = new Set(forecasts.flatMap((forecast) => forecast.source ?? []));
-  if (sources.size === 0) return null;
+  const sources = formatSources(forecasts);
+  if (sources === '') return null;
   return (
     <Text variant="caption" tone="muted" className="pt-3 text-center">
-      {t('trip.weatherSource', { sources: [...sources].join(', ') })}
+      {t('trip.weatherSource', { sources })}
     </Text>
   );
 }

@@ -1,4 +1,4 @@
-/** Saves a trip once. After that, it leads to the saved trips. */
+/** Saves a trip once. After that, it opens the saved trips. */
 import { hasRoadIds } from '@lajur/core/fares';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';

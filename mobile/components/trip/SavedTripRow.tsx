@@ -5,7 +5,7 @@ import { formatDistance } from '@lajur/core/formats';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Amount } from '@/components/fare/Amount';
+import { FareAmount } from '@/components/fare/FareAmount';
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
 import { useLanguage } from '@/lib/i18n/LanguageProvider';
@@ -36,7 +36,7 @@ export function SavedTripRow({ trip, ...rowProps }: SavedTripRowProps): ReactEle
     <ListRow
       title={formatTripTitle(network, trip, t)}
       subtitle={status === 'unknown_gate' ? t('trip.removedGateHint') : summary}
-      trailing={status !== 'unknown_gate' && <Amount amountIdr={totals[vehicleClass]} />}
+      trailing={status !== 'unknown_gate' && <FareAmount amountIdr={totals[vehicleClass]} />}
       onPress={() => openTripScreen('/trip', trip)}
       {...rowProps}
     >
@@ -44,7 +44,7 @@ export function SavedTripRow({ trip, ...rowProps }: SavedTripRowProps): ReactEle
         <View className="items-start pt-1">
           <Badge
             label={hasClosure ? t('trip.closure') : t('trip.reportCount', { count: liveStops.length })}
-            tone={hasClosure ? 'bad' : 'caution'}
+            tone={hasClosure ? 'danger' : 'warning'}
           />
         </View>
       )}

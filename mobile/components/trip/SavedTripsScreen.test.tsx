@@ -35,7 +35,7 @@ describe('a saved trip', () => {
     ).toHaveLength(1);
   });
 
-  test('is not called saved when the write fails', async () => {
+  test('is not shown as saved when the write fails', async () => {
     const device = createTestDevice();
     device.storage.shouldRejectWrite = () => true;
     await saveTrip(device);
@@ -53,7 +53,7 @@ describe('a saved trip', () => {
     expect(screen.getByRole('button', { name: 'Jakarta IC → Pasteur' })).toBeOnTheScreen();
   });
 
-  test('whose gate is gone says so and can be deleted', async () => {
+  test('with a removed gate is marked and can be deleted', async () => {
     const device = await saveTrip();
     device.service.publish({ gates: readStarterContent().gates.filter((gate) => gate.name !== 'Pasteur') });
     jest.setSystemTime(Date.now() + 2 * DAY_MS);
@@ -123,7 +123,7 @@ describe('along the route', () => {
     expect(screen.getByText('Weather source: BMKG')).toBeOnTheScreen();
   });
 
-  test('does not claim that there are no reports when the feed never loaded', async () => {
+  test('does not show "no reports" when the feed never loaded', async () => {
     const device = createTestDevice();
     device.adapters.contentApi.fetchLive = () => Promise.reject(new Error('Network request failed'));
     await launchApp(device, SHEET_URL);

@@ -2,14 +2,14 @@
 import type { ReactElement } from 'react';
 import { Text } from './Text';
 import type { Tone } from './Text';
-import { Tint } from './Tint';
+import { TintedView } from './TintedView';
 
 export function Badge({ label, tone = 'muted' }: { label: string; tone?: Tone }): ReactElement {
   return (
-    <Tint tone={tone} className="max-w-full rounded-md px-2 py-1">
+    <TintedView tone={tone} className="max-w-full rounded-md px-2 py-1">
       <Text variant="tag" tone={tone}>
         {label}
       </Text>
-    </Tint>
+    </TintedView>
   );
 }

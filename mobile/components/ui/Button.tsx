@@ -20,8 +20,8 @@ const getButtonClasses = cva(
 
 const TONES = {
   primary: { label: 'on-amber', icon: 'on-amber' },
-  secondary: { label: 'ink', icon: 'accent' },
-  danger: { label: 'bad', icon: 'bad' },
+  secondary: { label: 'foreground', icon: 'accent' },
+  danger: { label: 'danger', icon: 'danger' },
   plain: { label: 'accent', icon: 'accent' },
 } as const;
 

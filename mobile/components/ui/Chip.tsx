@@ -1,7 +1,7 @@
 /** A pill that selects one option (`radio`), toggles a filter (`checkbox`) or opens a picker (`button`). */
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { playHaptic } from '@/lib/feedback/haptics';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
@@ -13,14 +13,13 @@ interface ChipProps {
   onPress: () => void;
   isSelected?: boolean;
   icon?: IconName;
-  count?: number;
   accessibleName?: string;
   className?: string;
 }
 
 export function Chip(props: ChipProps): ReactElement {
-  const { label, role, onPress, isSelected = false, icon, count, accessibleName, className } = props;
-  const tone = isSelected ? 'on-amber' : 'ink';
+  const { label, role, onPress, isSelected = false, icon, accessibleName, className } = props;
+  const tone = isSelected ? 'on-amber' : 'foreground';
   return (
     <Pressable
       role={role}
@@ -40,13 +39,6 @@ export function Chip(props: ChipProps): ReactElement {
       <Text variant="label" tone={tone} className="shrink">
         {label}
       </Text>
-      {count !== undefined && (
-        <View className="min-w-5 items-center rounded-full bg-raised px-1.5 py-0.5">
-          <Text variant="tag" tabular>
-            {count}
-          </Text>
-        </View>
-      )}
       {role === 'button' && <Icon name="chevron-down" tone={tone} size={18} />}
     </Pressable>
   );

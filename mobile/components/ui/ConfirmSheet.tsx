@@ -13,14 +13,12 @@ interface ConfirmSheetProps {
   confirmLabel: string;
   confirmIcon?: IconName;
   isDestructive?: boolean;
-  isBusy?: boolean;
   onConfirm: () => void;
   onClose: () => void;
 }
 
 export function ConfirmSheet(props: PropsWithChildren<ConfirmSheetProps>): ReactElement {
-  const { title, message, confirmLabel, confirmIcon, isDestructive, isBusy, onConfirm, onClose, children } =
-    props;
+  const { title, message, confirmLabel, confirmIcon, isDestructive, onConfirm, onClose, children } = props;
   const { t } = useTranslation();
   return (
     <Sheet title={title} onClose={onClose}>
@@ -32,7 +30,6 @@ export function ConfirmSheet(props: PropsWithChildren<ConfirmSheetProps>): React
             label={confirmLabel}
             icon={confirmIcon}
             variant={isDestructive ? 'danger' : 'primary'}
-            isBusy={isBusy}
             onPress={onConfirm}
             className="mt-2"
           />

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { Text } from './Text';
-import { Tint } from './Tint';
+import { TintedView } from './TintedView';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -20,9 +20,9 @@ export function EmptyState({
 }: PropsWithChildren<EmptyStateProps>): ReactElement {
   return (
     <View className="items-center gap-2 px-6 py-12">
-      <Tint tone="accent" className="mb-2 h-[72px] w-[72px] items-center justify-center rounded-full">
+      <TintedView tone="accent" className="mb-2 h-[72px] w-[72px] items-center justify-center rounded-full">
         <Icon name={icon} tone="accent" size={34} />
-      </Tint>
+      </TintedView>
       <Text variant="heading" className="text-center">
         {title}
       </Text>

@@ -20,9 +20,9 @@ export function FreshnessPill({ state }: { state: ContentState<unknown> }): Reac
       className="flex-row items-center gap-1.5 rounded-full bg-raised px-2.5 py-1"
     >
       {state.isOffline ? (
-        <Icon name="cloud-off-outline" tone="caution" size={14} />
+        <Icon name="cloud-off-outline" tone="warning" size={14} />
       ) : (
-        <View className="h-1.5 w-1.5 rounded-full bg-good" />
+        <View className="h-1.5 w-1.5 rounded-full bg-success" />
       )}
       <Text variant="tag" tone="muted">
         {age}

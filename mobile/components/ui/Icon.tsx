@@ -12,6 +12,6 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ name, tone = 'ink', size = 20 }: IconProps): ReactElement {
+export function Icon({ name, tone = 'foreground', size = 20 }: IconProps): ReactElement {
   return <MaterialCommunityIcons name={name} size={size} color={usePalette()[tone]} aria-hidden />;
 }

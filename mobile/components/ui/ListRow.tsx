@@ -9,7 +9,7 @@ interface ListRowProps {
   title: string;
   subtitle?: string;
   leading?: ReactNode;
-  /** Replaces the chevron, and wraps under the title when large text leaves no room. */
+  /** Replaces the chevron, and wraps under the title when large text leaves no space. */
   trailing?: ReactNode;
   /** Draws a divider above the row. */
   hasDivider?: boolean;

@@ -5,19 +5,18 @@ import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { Text } from './Text';
-import { Tint } from './Tint';
+import { TintedView } from './TintedView';
 
 interface NoticeProps {
   message: string;
-  tone?: 'info' | 'good' | 'caution' | 'bad';
+  tone?: 'info' | 'warning' | 'danger';
   icon?: IconName;
 }
 
 const DEFAULT_ICONS = {
   info: 'information-outline',
-  good: 'check-circle-outline',
-  caution: 'alert-outline',
-  bad: 'alert-circle-outline',
+  warning: 'alert-outline',
+  danger: 'alert-circle-outline',
 } as const;
 
 /** `children` are actions, shown under the message. */
@@ -27,16 +26,16 @@ export function Notice({
   icon,
   children,
 }: PropsWithChildren<NoticeProps>): ReactElement {
-  useAnnouncement(tone === 'bad' ? message : undefined);
+  useAnnouncement(tone === 'danger' ? message : undefined);
   return (
-    <Tint tone={tone} className="gap-3 rounded-card p-3">
+    <TintedView tone={tone} className="gap-3 rounded-card p-3">
       <View className="flex-row gap-2.5">
         <Icon name={icon ?? DEFAULT_ICONS[tone]} tone={tone} size={18} />
-        <Text variant="caption" className="flex-1" role={tone === 'bad' ? 'alert' : undefined}>
+        <Text variant="caption" className="flex-1" role={tone === 'danger' ? 'alert' : undefined}>
           {message}
         </Text>
       </View>
       {children}
-    </Tint>
+    </TintedView>
   );
 }

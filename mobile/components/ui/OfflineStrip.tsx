@@ -1,4 +1,4 @@
-/** Says, while offline, when the data on this screen was saved. */
+/** Shows, while offline, when the data on this screen was saved. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,8 +16,8 @@ export function OfflineStrip({ state }: { state: ContentState<unknown> }): React
   if (!state.isOffline || state.data === undefined) return null;
   return (
     <View role="status" aria-live="polite" className="flex-row items-center gap-2 bg-raised px-4 py-2">
-      <Icon name="cloud-off-outline" tone="caution" size={16} />
-      <Text variant="tag" tone="caution" className="flex-1">
+      <Icon name="cloud-off-outline" tone="warning" size={16} />
+      <Text variant="tag" tone="warning" className="flex-1">
         {state.fetchedAtMs === 0
           ? t('common.offlineWithoutTime')
           : t('common.offline', { time: formatTimestamp(state.fetchedAtMs, nowMs, language) })}

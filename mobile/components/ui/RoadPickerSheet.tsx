@@ -17,7 +17,7 @@ import { Sheet } from './Sheet';
 interface RoadPickerSheetProps {
   roads: readonly Road[];
   selectedRoadId?: string | null;
-  /** Roads listed first, in this order, each with the icon that says why. */
+  /** Roads listed first, in this order, each with the icon that shows the reason. */
   pinnedRoads?: readonly { roadId: string; icon: IconName }[];
   describeRoad?: (road: Road) => string | undefined;
   /** The sheet calls `onClose` after either selection callback. */

@@ -2,19 +2,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
-import { IconWell } from '@/components/ui/IconWell';
 import { ListRow } from '@/components/ui/ListRow';
 import { RefreshButton } from '@/components/ui/RefreshButton';
+import { TintedIcon } from '@/components/ui/TintedIcon';
 import { useNowMs } from '@/lib/hooks/useNowMs';
 import { formatTimestamp } from '@/lib/i18n/dates';
 import { useLanguage } from '@/lib/i18n/LanguageProvider';
+import { describeMissingData } from '@/lib/offline/describeMissingData';
 import { useReference } from '@/lib/offline/ReferenceProvider';
 
 function useSavedDataStatus(): string {
   const { t } = useTranslation();
   const { data, fetchedAtMs, isLoading } = useReference();
   const time = formatTimestamp(fetchedAtMs, useNowMs(), useLanguage());
-  if (!data) return t(isLoading ? 'common.loading' : 'common.neverLoaded');
+  if (!data) return describeMissingData(isLoading, t);
   const roadCount = t('about.roadCount', { count: data.roads.length });
   return fetchedAtMs === 0 ? roadCount : `${roadCount} · ${t('about.updatedAt', { time })}`;
 }
@@ -26,7 +27,7 @@ export function SavedDataCard(): ReactElement {
   return (
     <Card>
       <ListRow
-        leading={<IconWell name="database" tone={state.data ? 'good' : 'muted'} />}
+        leading={<TintedIcon name="database" tone={state.data ? 'success' : 'muted'} />}
         title={t('about.savedData')}
         subtitle={status}
         trailing={<RefreshButton state={state} />}

@@ -13,7 +13,7 @@ interface ScreenProps {
 export function Screen({ title, actions, testID, children }: PropsWithChildren<ScreenProps>): ReactElement {
   const renderActions = (): ReactElement => <View className="flex-row">{actions}</View>;
   return (
-    <View testID={testID} className="flex-1 bg-ground">
+    <View testID={testID} className="flex-1 bg-background">
       <Stack.Screen options={{ title, headerRight: actions ? renderActions : undefined }} />
       {children}
     </View>

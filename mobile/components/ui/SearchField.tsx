@@ -35,7 +35,7 @@ export function SearchField({ label, value, onChangeText, ref }: SearchFieldProp
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
-        className="min-h-12 min-w-0 flex-1 font-regular text-[16px] text-ink"
+        className="min-h-12 min-w-0 flex-1 font-regular text-[16px] text-foreground"
       />
       {value !== '' && (
         <IconButton

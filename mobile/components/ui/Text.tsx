@@ -20,18 +20,18 @@ const getTextClasses = cva('', {
       tag: 'font-semibold text-xs',
     },
     tone: {
-      ink: 'text-ink',
+      foreground: 'text-foreground',
       muted: 'text-muted',
       accent: 'text-accent',
-      good: 'text-good',
-      caution: 'text-caution',
-      bad: 'text-bad',
+      success: 'text-success',
+      warning: 'text-warning',
+      danger: 'text-danger',
       info: 'text-info',
       'on-amber': 'text-on-amber',
       'on-plate': 'text-on-plate',
     },
   },
-  defaultVariants: { variant: 'body', tone: 'ink' },
+  defaultVariants: { variant: 'body', tone: 'foreground' },
 });
 
 type TextVariants = VariantProps<typeof getTextClasses>;

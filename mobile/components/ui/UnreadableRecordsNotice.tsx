@@ -11,7 +11,7 @@ export function UnreadableRecordsNotice<Item>({ store }: { store: RecordStore<It
   const hasUnreadableRows = useStore(store.state, (state) => state.hasUnreadableRows);
   if (!hasUnreadableRows) return null;
   return (
-    <Notice tone="caution" message={t('common.unreadableRecords')}>
+    <Notice tone="warning" message={t('common.unreadableRecords')}>
       <Button label={t('common.retry')} variant="secondary" size="compact" onPress={store.load} />
     </Notice>
   );

@@ -16,7 +16,7 @@ const CONDITION_ICONS: Record<WeatherCondition, { name: IconName; tone: Tone }> 
   cloudy: { name: 'weather-cloudy', tone: 'muted' },
   rain: { name: 'weather-rainy', tone: 'info' },
   heavy_rain: { name: 'weather-pouring', tone: 'info' },
-  storm: { name: 'weather-lightning-rainy', tone: 'bad' },
+  storm: { name: 'weather-lightning-rainy', tone: 'danger' },
   fog: { name: 'weather-fog', tone: 'muted' },
   unknown: { name: 'cloud-question-outline', tone: 'muted' },
 };

@@ -2,11 +2,11 @@ import { HOUR_MS, MINUTE_MS } from '@lajur/core/formats';
 import { screen } from '@testing-library/react-native';
 import { advanceTime, launchApp, restartApp, setConnected } from '@/test/launchApp';
 import { pressControl } from '@/test/pressControl';
-import { createTestDevice, readStarterContent } from '@/test/testDevice';
+import { createTestDevice, readStarterRestArea } from '@/test/testDevice';
 import { buildForecasts } from '../../../dev/testing/feedRecords';
 
 const FIRST_STEP_MS = Date.parse('2027-01-08T07:00:00+07:00');
-const REST_AREA_KM_57 = readStarterContent().restAreas.find(({ id }) => id === 'japek.57a');
+const REST_AREA_KM_57 = readStarterRestArea('japek.57a');
 
 beforeEach(() => jest.useFakeTimers({ now: FIRST_STEP_MS + HOUR_MS }));
 
@@ -36,7 +36,7 @@ describe('steps', () => {
     expect(listStepLabels().at(-1)).toBe('Tomorrow, 05:00, Cloudy, 27°, 30% chance of rain');
   });
 
-  test('move on while the screen is open', async () => {
+  test('advance while the screen is open', async () => {
     jest.setSystemTime(FIRST_STEP_MS + 3 * HOUR_MS - MINUTE_MS);
     await launchWithForecasts(buildForecasts(FIRST_STEP_MS, 12));
     expect(getReading()).toHaveTextContent(/20°/);
@@ -44,7 +44,7 @@ describe('steps', () => {
     expect(getReading()).toHaveTextContent(/21°/);
   });
 
-  test('that start later are not called "Now"', async () => {
+  test('that start later are not labelled "Now"', async () => {
     await launchWithForecasts(buildForecasts(FIRST_STEP_MS + 3 * HOUR_MS, 12));
     expect(getReading()).toHaveTextContent(/^From 10:00 WIB/);
   });
@@ -75,7 +75,7 @@ describe('a saved forecast', () => {
     expect(screen.getByText('The forecast only runs until 07:00 WIB.')).toBeVisible();
   });
 
-  test('shows no reading once it has run out', async () => {
+  test('shows no reading once its last step has ended', async () => {
     const device = await launchWithForecasts(buildForecasts(FIRST_STEP_MS, 8));
     await restartOffline(device, FIRST_STEP_MS + 24 * HOUR_MS);
     expect(screen.getByText('The forecast has run out')).toBeVisible();

@@ -14,11 +14,11 @@ import { UnreadableRecordsNotice } from '@/components/ui/UnreadableRecordsNotice
 import { useCurrentRoad } from '@/lib/location/useCurrentRoad';
 import { useReference, useTollNetwork } from '@/lib/offline/ReferenceProvider';
 import { useStarredRoads } from '@/lib/weather/useStarredRoads';
-import type { RoadShortcut } from './RoadChooser';
 import { RoadForecast } from './RoadForecast';
+import type { RoadShortcut } from './RoadSelector';
 
-function selectRoad(road: Road): void {
-  router.setParams({ road: road.id, segment: '' });
+function selectRoad(roadId: string): void {
+  router.setParams({ road: roadId, segment: '' });
 }
 
 function listShortcuts(starredRoads: readonly Road[], location: RoadLocation | null): RoadShortcut[] {
@@ -29,7 +29,7 @@ function listShortcuts(starredRoads: readonly Road[], location: RoadLocation | n
   return shortcuts;
 }
 
-function FirstRoadChoice({ isUnknownRoad }: { isUnknownRoad: boolean }): ReactElement {
+function InitialRoadPicker({ isUnknownRoad }: { isUnknownRoad: boolean }): ReactElement {
   const { t } = useTranslation();
   const { store } = useStarredRoads();
   return (
@@ -39,7 +39,7 @@ function FirstRoadChoice({ isUnknownRoad }: { isUnknownRoad: boolean }): ReactEl
           <RoadSearchList
             roads={roads}
             renderRoad={(road) => (
-              <ListRow title={road.name} subtitle={road.network} onPress={() => selectRoad(road)} />
+              <ListRow title={road.name} subtitle={road.network} onPress={() => selectRoad(road.id)} />
             )}
           >
             <UnreadableRecordsNotice store={store} />
@@ -62,7 +62,7 @@ export function ForecastScreen(): ReactElement {
   if (defaultRoadId === '' && shortcuts[0]) setDefaultRoadId(shortcuts[0].road.id);
 
   const road = roadsById.get(params.road ?? defaultRoadId);
-  if (!road) return <FirstRoadChoice isUnknownRoad={params.road !== undefined} />;
+  if (!road) return <InitialRoadPicker isUnknownRoad={params.road !== undefined} />;
   return (
     <RoadForecast
       road={road}

@@ -3,25 +3,25 @@ import type { Road } from '@lajur/core/schemas';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceChips } from '@/components/roads/ChoiceChips';
 import { ContentBoundary } from '@/components/ui/ContentBoundary';
+import { RadioChipRow } from '@/components/ui/RadioChipRow';
 import { RefreshButton } from '@/components/ui/RefreshButton';
 import { RoadPickerSheet } from '@/components/ui/RoadPickerSheet';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { UnreadableRecordsNotice } from '@/components/ui/UnreadableRecordsNotice';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
-import { useRoadOutlook } from '@/lib/weather/useRoadOutlook';
-import type { SegmentChoice } from '@/lib/weather/useRoadOutlook';
+import { useRoadForecast } from '@/lib/weather/useRoadForecast';
+import type { SegmentChoice } from '@/lib/weather/useRoadForecast';
 import { useStarredRoads } from '@/lib/weather/useStarredRoads';
-import { OutlookDetails } from './OutlookDetails';
-import { RoadChooser } from './RoadChooser';
-import type { RoadShortcut } from './RoadChooser';
+import { ForecastDetails } from './ForecastDetails';
+import { RoadSelector } from './RoadSelector';
+import type { RoadShortcut } from './RoadSelector';
 
 interface RoadForecastProps extends SegmentChoice {
   road: Road;
   shortcuts: readonly RoadShortcut[];
-  onSelectRoad: (road: Road) => void;
+  onSelectRoad: (roadId: string) => void;
   onSelectSegment: (segmentName: string) => void;
 }
 
@@ -30,26 +30,26 @@ export function RoadForecast(props: RoadForecastProps): ReactElement {
   const { t } = useTranslation();
   const { store } = useStarredRoads();
   const { roads } = useTollNetwork();
-  const [isPicking, setIsPicking] = useState(false);
-  const roadOutlook = useRoadOutlook(road, segmentChoice);
-  const { state, segments, segment } = roadOutlook;
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const roadForecast = useRoadForecast(road, segmentChoice);
+  const { state, segments, segment } = roadForecast;
 
   const pickers = (
-    <RoadChooser
+    <RoadSelector
       road={road}
       shortcuts={shortcuts}
       onSelect={onSelectRoad}
-      onOpenPicker={() => setIsPicking(true)}
+      onOpenPicker={() => setIsPickerOpen(true)}
     >
       {segments.length > 1 && (
-        <ChoiceChips
-          question={t('weather.segment')}
+        <RadioChipRow
+          label={t('weather.segment')}
           options={segments.map(({ name }) => ({ value: name, label: name }))}
           selectedValue={segment?.name ?? null}
           onSelect={onSelectSegment}
         />
       )}
-    </RoadChooser>
+    </RoadSelector>
   );
 
   return (
@@ -59,17 +59,17 @@ export function RoadForecast(props: RoadForecastProps): ReactElement {
           <ScrollBody onRefresh={state.refresh}>
             <UnreadableRecordsNotice store={store} />
             {pickers}
-            <OutlookDetails roadOutlook={roadOutlook} timeZone={road.timeZone} />
+            <ForecastDetails roadForecast={roadForecast} timeZone={road.timeZone} />
           </ScrollBody>
         )}
       </ContentBoundary>
-      {isPicking && (
+      {isPickerOpen && (
         <RoadPickerSheet
           roads={roads}
           selectedRoadId={road.id}
           pinnedRoads={shortcuts.map((shortcut) => ({ roadId: shortcut.road.id, icon: shortcut.icon }))}
-          onSelect={onSelectRoad}
-          onClose={() => setIsPicking(false)}
+          onSelect={({ id }) => onSelectRoad(id)}
+          onClose={() => setIsPickerOpen(false)}
         />
       )}
     </Screen>

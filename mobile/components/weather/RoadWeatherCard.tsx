@@ -1,31 +1,31 @@
-/** A road's weather at a glance: the current step of each segment. */
+/** A summary of a road's weather: the current step of each segment. */
 import type { Road } from '@lajur/core/schemas';
-import { getOutlook } from '@lajur/core/weather';
+import { getForecastWindow } from '@lajur/core/weather';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
-import { CardTitle } from '@/components/ui/CardTitle';
+import { CardTitleRow } from '@/components/ui/CardTitleRow';
 import { FreshnessPill } from '@/components/ui/FreshnessPill';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { describeMissingForecast } from '@/lib/weather/describeMissingForecast';
 import { formatTemperature } from '@/lib/weather/formatTemperature';
 import { openRoadWeather } from '@/lib/weather/openRoadWeather';
-import { useRoadOutlook } from '@/lib/weather/useRoadOutlook';
+import { useRoadForecast } from '@/lib/weather/useRoadForecast';
 import { useStepStartLabel } from '@/lib/weather/useStepStartLabel';
 import { ConditionIcon } from './ConditionIcon';
 import { SourceCredit } from './SourceCredit';
 
 export function RoadWeatherCard({ road }: { road: Road }): ReactElement {
   const { t } = useTranslation();
-  const { state, segments, nowMs } = useRoadOutlook(road);
+  const { state, segments, nowMs } = useRoadForecast(road);
   const describeStart = useStepStartLabel(road.timeZone, nowMs);
-  const steps = segments.flatMap((segment) => getOutlook(segment.forecasts, nowMs).current ?? []);
+  const steps = segments.flatMap((segment) => getForecastWindow(segment.forecasts, nowMs).current ?? []);
   return (
     <Card>
-      <CardTitle icon="weather-partly-rainy" title={t('weather.title')}>
+      <CardTitleRow icon="weather-partly-rainy" title={t('weather.title')}>
         <FreshnessPill state={state} />
-      </CardTitle>
+      </CardTitleRow>
       {steps.map((step) => (
         <ListRow
           key={step.segment}

@@ -3,6 +3,7 @@ import type { ForecastStep } from '@lajur/core/weather';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/Text';
+import { formatSources } from '@/lib/weather/formatSources';
 
 interface SourceCreditProps {
   steps: readonly ForecastStep[];
@@ -11,11 +12,11 @@ interface SourceCreditProps {
 
 export function SourceCredit({ steps, className }: SourceCreditProps): ReactElement | null {
   const { t } = useTranslation();
-  const sources = new Set(steps.flatMap((step) => step.source ?? []));
-  if (sources.size === 0) return null;
+  const sources = formatSources(steps);
+  if (sources === '') return null;
   return (
     <Text variant="caption" tone="muted" className={className}>
-      {t('weather.source', { sources: [...sources].join(', ') })}
+      {t('weather.source', { sources })}
     </Text>
   );
 }

@@ -3,35 +3,31 @@ import type { Road } from '@lajur/core/schemas';
 import { FORECAST_STEP_MS } from '@lajur/core/weather';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { PillButton } from '@/components/ui/PillButton';
 import { Text } from '@/components/ui/Text';
 import { formatTemperature } from '@/lib/weather/formatTemperature';
 import { openRoadWeather } from '@/lib/weather/openRoadWeather';
-import { useRoadOutlook } from '@/lib/weather/useRoadOutlook';
+import { useRoadForecast } from '@/lib/weather/useRoadForecast';
 import { ConditionIcon } from './ConditionIcon';
 
 export function WeatherPill({ road, kmMarker }: { road: Road; kmMarker?: number }): ReactElement | null {
   const { t } = useTranslation();
-  const { outlook, nowMs } = useRoadOutlook(road, { kmMarker });
-  const step = outlook.current;
-  // The pill has no room for a time, so it omits a step that is too far ahead to pass for now.
+  const { forecastWindow, nowMs } = useRoadForecast(road, { kmMarker });
+  const step = forecastWindow.current;
+  // The pill has no space for a time, so it omits a step that starts more than `FORECAST_STEP_MS` from now.
   if (!step || step.startMs - nowMs > FORECAST_STEP_MS) return null;
 
   const temperature = formatTemperature(step.tempC);
   const condition = t(`weather.conditions.${step.condition}`);
   return (
-    <Pressable
-      role="button"
-      aria-label={t('weather.summary', { road: road.name, condition, temperature })}
+    <PillButton
+      accessibleName={t('weather.summary', { road: road.name, condition, temperature })}
       onPress={() => openRoadWeather(road.id, step.segment)}
-      className="min-h-11 justify-center active:opacity-70"
     >
-      <View className="flex-row items-center gap-1.5 rounded-full bg-raised px-3 py-1.5">
-        <ConditionIcon step={step} timeZone={road.timeZone} size={18} />
-        <Text variant="label" tabular>
-          {temperature}
-        </Text>
-      </View>
-    </Pressable>
+      <ConditionIcon step={step} timeZone={road.timeZone} size={18} />
+      <Text variant="label" tabular>
+        {temperature}
+      </Text>
+    </PillButton>
   );
 }

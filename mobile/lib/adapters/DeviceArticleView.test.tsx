@@ -2,9 +2,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking, NativeModules } from 'react-native';
 
-const answerNavigation = jest.fn();
+const resolveNavigation = jest.fn();
 // The library looks its native module up on import.
-NativeModules.RNCWebViewModule = { shouldStartLoadWithLockIdentifier: answerNavigation };
+NativeModules.RNCWebViewModule = { shouldStartLoadWithLockIdentifier: resolveNavigation };
 const { DeviceArticleView } = jest.requireActual('./DeviceArticleView');
 
 const ARTICLE_URL = 'https://news.example/article';
@@ -22,7 +22,7 @@ async function requestNavigation(request) {
   fireNativeEvent('shouldStartLoadWithRequest', { ...request, lockIdentifier: 1 });
   // The library calls Linking asynchronously.
   await act(async () => undefined);
-  return answerNavigation.mock.lastCall[0];
+  return resolveNavigation.mock.lastCall[0];
 }
 
 beforeEach(() => {
@@ -36,8 +36,8 @@ test('loads the article', async () => {
   expect(await requestNavigation({ url: ARTICLE_URL, isTopFrame: true })).toBe(true);
 });
 
-test('runs no scripts and offers no link preview', () => {
-  expect(getNativeView().props).toMatchObject({ javaScriptEnabled: false, allowsLinkPreview: false });
+test.each(['javaScriptEnabled', 'allowsLinkPreview'])('sets %s to false', (propName) => {
+  expect(getNativeView().props[propName]).toBe(false);
 });
 
 test.each([
@@ -47,7 +47,7 @@ test.each([
   'market://details?id=app',
   'http://news.example/',
   'file:///data/photo.jpg',
-])('neither loads %s nor hands it to another app', async (url) => {
+])('neither loads %s nor passes it to another app', async (url) => {
   expect(await requestNavigation({ url })).toBe(false);
   expect(Linking.openURL).not.toHaveBeenCalled();
 });
@@ -77,7 +77,7 @@ test('reports an error when the article redirects to http', async () => {
   expect(onError).toHaveBeenCalled();
 });
 
-test('keeps a loaded article when a link on it is refused', async () => {
+test('keeps a loaded article when a link on it is blocked', async () => {
   fireNativeEvent('loadingFinish', { url: ARTICLE_URL });
   await requestNavigation({ url: 'http://other.example/', isTopFrame: true });
   expect(onError).not.toHaveBeenCalled();

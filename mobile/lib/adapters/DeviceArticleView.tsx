@@ -6,7 +6,7 @@ import { WebView } from 'react-native-webview';
 import type { WebViewProps } from 'react-native-webview';
 import type { ArticleViewProps } from '@/lib/news/newsAdapters';
 
-/** The library hands a URL outside this list to another app, without asking `shouldStartLoad`. */
+/** The library opens a URL outside this list in another app, without calling `shouldStartLoad`. */
 const ANY_ORIGIN = ['*'];
 const NO_DATA_DETECTORS: WebViewProps['dataDetectorTypes'] = ['none'];
 
@@ -22,7 +22,7 @@ export function DeviceArticleView({ url, onProgress, onError }: ArticleViewProps
 
   function shouldStartLoad(request: NavigationRequest): boolean {
     if (!isHttpsUrl(request.url)) {
-      // A refused redirect raises no error, and would leave the view blank.
+      // A blocked redirect raises no error, and would leave the view blank.
       if (!hasLoaded.current && (request.isTopFrame ?? request.url.startsWith('http:'))) onError();
       return false;
     }

@@ -34,7 +34,7 @@ function toBounds({ latitude, longitude, latitudeDelta, longitudeDelta }: Region
   };
 }
 
-/** Android restores a line's first shape when the map is attached again, so a changed line is mounted anew. */
+/** Android restores a line's first shape when the map is attached again, so a changed line is remounted. */
 function getLineKey({ id, coordinates, widthPx, color }: CanvasLine): string {
   return `${id} ${coordinates.length} ${coordinates[0]} ${coordinates.at(-1)} ${widthPx} ${color}`;
 }
@@ -64,7 +64,7 @@ const DeviceLine = memo(function DeviceLine({
   );
 });
 
-// Android clips or drops a marker's child views. iOS loads the `image` prop through the legacy bridge, which is gone.
+// Android clips or drops a marker's child views. iOS loads the `image` prop through the legacy bridge, which was removed.
 const DevicePin = memo(function DevicePin({ onPress, ...pin }: CanvasPin & PressProps): ReactElement {
   const imageSource = PIN_IMAGES[`${pin.kind}${pin.count}`];
   return (
@@ -85,7 +85,7 @@ const DevicePin = memo(function DevicePin({ onPress, ...pin }: CanvasPin & Press
   );
 });
 
-/** `MapView` gets no `onPress`: iOS also fires it after a press on a line, with nothing to tell the two apart. */
+/** `MapView` gets no `onPress`: iOS also fires it after a press on a line, and the two events are indistinguishable. */
 function DeviceMapCanvas({ ref, ...props }: MapCanvasProps): ReactElement {
   const { initialBounds, themeName, lines, pins, onBoundsChange, onLinePress, onPinPress } = props;
   const [map, setMap] = useState<MapView | null>(null);

@@ -4,7 +4,7 @@ import { deviceExternalApps } from './deviceExternalApps';
 beforeEach(() => jest.mocked(Linking.openURL).mockReset());
 
 test.each(['tel:14080', 'https://store.example/app', 'geo:-6.2,106.8'])(
-  'hands %s to the system',
+  'passes %s to the system',
   async (url) => {
     await deviceExternalApps.openUrl(url);
     expect(Linking.openURL).toHaveBeenCalledWith(url);

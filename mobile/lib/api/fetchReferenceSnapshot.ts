@@ -21,7 +21,7 @@ async function requestSet(
   return { kind, ...(await requestJson(serviceUrl + CONTENT_PATHS[kind], { headers }, READ_TIMEOUT_MS)) };
 }
 
-/** Repeats the requests when a publish lands between them. */
+/** Retries when a publish between the requests gives them different revisions. */
 async function requestOneRevision(
   serviceUrl: string,
   etags: ReferenceSnapshot['etags'],

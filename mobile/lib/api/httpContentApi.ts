@@ -26,13 +26,13 @@ export function createHttpContentApi(serviceUrl: string): ContentApi {
 
   async function fetchFeed<Kind extends ContentKind>(kind: Kind, query = ''): Promise<Content[Kind]> {
     const url = baseUrl + CONTENT_PATHS[kind] + query;
-    const last = lastFeedResponses.get(url);
+    const lastResponse = lastFeedResponses.get(url);
     const response = await requestJson(
       url,
-      { headers: last ? { 'If-None-Match': last.etag } : {} },
+      { headers: lastResponse ? { 'If-None-Match': lastResponse.etag } : {} },
       READ_TIMEOUT_MS,
     );
-    const body = response.status === 304 ? last?.body : response.body;
+    const body = response.status === 304 ? lastResponse?.body : response.body;
     const records = parseContentResponse(kind, body);
     const etag = response.headers.get('etag');
     if (etag) lastFeedResponses.set(url, { etag, body });

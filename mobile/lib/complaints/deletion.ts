@@ -7,7 +7,7 @@ import type { PhotoDirectory } from './photoAdapters';
 /** `withdrawal_unconfirmed` is a failed withdrawal of a complaint that may never have arrived. */
 export type DeletionOutcome = 'deleted' | 'withdrawn' | 'withdrawal_failed' | 'withdrawal_unconfirmed';
 
-/** Never rejects. A withdrawal by `localId` also makes the service refuse a POST that is still in flight. */
+/** Never rejects. A withdrawal by `localId` also makes the service reject a POST that is still in flight. */
 export async function withdrawComplaint(
   contentApi: ContentApi,
   complaint: Complaint,

@@ -61,7 +61,7 @@ describe('addPhotos', () => {
     expect([getDraft().photos.length, photos.storedFiles.size]).toEqual([3, 3]);
   });
 
-  test('refuses a photo over the size limit and keeps no file of it', async () => {
+  test('rejects a photo over the size limit and keeps no file of it', async () => {
     expect(await pickFiles(createJpegBlob(COMPLAINT_LIMITS.maxPhotoBytes + 1))).toBe('too_large');
     expect(photos.storedFiles.size).toBe(0);
   });

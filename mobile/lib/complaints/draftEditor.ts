@@ -20,7 +20,7 @@ export interface DraftEditor {
   addPhotos(localId: string, input: ComplaintInput, source: PhotoSource): Promise<PhotoError | null>;
   /** Rejects if the write fails. */
   removePhoto(localId: string, photoName: string): Promise<void>;
-  /** Attaches the photos of a picker behind which the app was killed. Resolves to that complaint's `localId`. */
+  /** Attaches the photos of a picker that was open when the app was killed. Resolves to that complaint's `localId`. */
   recoverPendingPhotos(): Promise<string | null>;
   /** Removes empty drafts, and photo files that no complaint refers to. The store must be loaded. */
   removeOrphans(): Promise<void>;

@@ -1,4 +1,4 @@
-/** Words for the error codes of the validator, the photo import and the service. */
+/** Messages for the error codes of the validator, the photo import and the service. */
 import { COMPLAINT_LIMITS } from '@lajur/core/complaints';
 import type { ComplaintFailure } from '@lajur/core/complaints';
 import type { TFunction } from 'i18next';
@@ -14,7 +14,7 @@ export function describeFieldError(t: TFunction, field: string, code: string): s
   return t(`complaintForm.errors.${key}`, COMPLAINT_LIMITS);
 }
 
-/** Returns the reason, followed by one line for each refused field. */
+/** Returns the reason, followed by one line for each rejected field. */
 export function describeFailure(t: TFunction, { code, fields }: ComplaintFailure): string {
   if (isKeyOf(complaints.id.failures, code)) return t(`complaints.failures.${code}`);
   const fieldLines = Object.entries(fields).flatMap(([field, fieldCode]) =>

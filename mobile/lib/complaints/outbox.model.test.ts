@@ -182,7 +182,7 @@ function assertFinalState({ device, expected, coverage }) {
   const remoteComplaints = device.service.listComplaints();
   assert.ok(
     remoteComplaints.every(({ submission }) => expected.has(submission.localId)),
-    'A complaint is doubled',
+    'A complaint is duplicated',
   );
 
   for (const { localId, description, photos, isSubmitted, isDeleted } of expected.values()) {
@@ -223,7 +223,7 @@ async function runHistory(scenario) {
   assert.equal(violations.join('\n'), '');
 }
 
-test(`no complaint is lost, doubled or stuck in ${HISTORY_COUNT} random histories`, async () => {
+test(`no complaint is lost, duplicated or stuck in ${HISTORY_COUNT} random histories`, async () => {
   installFakeTimers();
   const random = createRandom(SEED);
   const coverage = new Set();

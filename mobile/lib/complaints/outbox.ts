@@ -22,7 +22,7 @@ interface OutboxOptions {
   onResult: (result: OutboxResult, localId: string) => void;
 }
 
-export interface Outbox {
+interface Outbox {
   /** Starts the work that is due. Changes to the store and retry timers already call it. */
   flush(): void;
   stop(): void;
@@ -64,7 +64,7 @@ export function startOutbox(options: OutboxOptions): Outbox {
     unsavedOutcomes.delete(localId);
 
     if (!complaint || complaint.isDeleted) {
-      // It was deleted during the POST, and that withdrawal may have failed behind the upload.
+      // It was deleted during the POST, and that withdrawal may have failed during the upload.
       if (outcome.type === 'post_accepted') await contentApi.deleteComplaint(localId).catch(() => undefined);
     } else if (complaint.status === 'sent' || complaint.status === 'failed') {
       onResult(complaint.status, localId);

@@ -7,7 +7,7 @@ export class CameraPermissionError extends Error {}
 export interface PhotoPicker {
   /** Resolves to no URIs on cancel, and can exceed `maxCount`. Rejects with `CameraPermissionError` on a denial. */
   pickPhotos(source: PhotoSource, maxCount: number): Promise<string[]>;
-  /** Returns, once, the result of a picker behind which Android killed the app. */
+  /** Returns, once, the result of a picker that was open when Android killed the app. */
   takePendingPhotos(): Promise<string[]>;
   /** Returns the URI of an upright JPEG copy that has no metadata and is within the pixel limit. */
   encodePhoto(uri: string): Promise<string>;

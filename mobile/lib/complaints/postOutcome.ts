@@ -4,11 +4,14 @@ import type { Complaint, ComplaintEvent } from '@lajur/core/complaints';
 import { HttpStatusError } from '@/lib/api/contentApi';
 import type { ContentApi } from '@/lib/api/contentApi';
 
-export type PostOutcome = Extract<ComplaintEvent, { type: 'post_accepted' | 'post_failed' | 'post_refused' }>;
+export type PostOutcome = Extract<
+  ComplaintEvent,
+  { type: 'post_accepted' | 'post_failed' | 'post_rejected' }
+>;
 
 /** A complaint is never sent with fewer photos than the user attached. */
 export const MISSING_PHOTO_OUTCOME: PostOutcome = {
-  type: 'post_refused',
+  type: 'post_rejected',
   failure: { code: 'invalid_fields', fields: { photos: 'missing' } },
 };
 
@@ -24,10 +27,10 @@ export async function attemptPost(
       receipt: await contentApi.postComplaint(toSubmission(complaint), photos),
     };
   } catch (error) {
-    const isRefusal = error instanceof HttpStatusError && error.status >= 400 && error.status < 500;
-    if (!isRefusal) return { type: 'post_failed' };
+    const isClientError = error instanceof HttpStatusError && error.status >= 400 && error.status < 500;
+    if (!isClientError) return { type: 'post_failed' };
     return {
-      type: 'post_refused',
+      type: 'post_rejected',
       failure: { code: error.body?.code ?? 'refused', fields: error.body?.fields ?? {} },
     };
   }

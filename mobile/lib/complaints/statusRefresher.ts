@@ -1,4 +1,4 @@
-/** Fetches the status, history and reply of every complaint that the service still works on. */
+/** Fetches the status, history and reply of every delivered complaint that is not closed. */
 import { createStore } from 'zustand/vanilla';
 import type { StoreApi } from 'zustand/vanilla';
 import { HttpStatusError } from '@/lib/api/contentApi';

@@ -17,7 +17,7 @@ import { useComplaintServices } from './useComplaints';
 export interface ComplaintFormOptions {
   localId: string;
   initialInput: ComplaintInput;
-  /** Where Save draft leads. */
+  /** The route to open after Save draft. */
   draftHref: Href;
 }
 
@@ -87,7 +87,7 @@ export function useComplaintForm(
     }
   }
 
-  // Navigating after the render lets a successful write lift the guard against leaving first.
+  // Navigating after the render lets a successful write unmount `UnsavedInputGuard` first.
   useEffect(() => {
     if (exitHref) router.dismissTo(exitHref);
   }, [exitHref]);

@@ -1,4 +1,4 @@
-/** The complaint work that runs whichever screen is open. */
+/** The complaint tasks that run on every screen. */
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';

@@ -1,4 +1,4 @@
-/** Hands a destination to the device's maps app. */
+/** Opens a destination in the device's maps app. */
 import type { Position } from '@lajur/core/schemas';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';

@@ -1,4 +1,4 @@
-/** Words for a direction and for a position on a road. */
+/** Labels for a direction and for a position on a road. */
 import type { RoadLocation } from '@lajur/core/geo';
 import { getDestination } from '@lajur/core/network';
 import type { Direction, Road } from '@lajur/core/schemas';

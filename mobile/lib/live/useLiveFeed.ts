@@ -1,4 +1,4 @@
-/** The live feed as it stands now: an item leaves it at the moment it expires, with or without a network. */
+/** The current live feed: an item is removed at the instant it expires, with or without a network. */
 import { MINUTE_MS } from '@lajur/core/formats';
 import { findNextExpiryMs, listFeedItems } from '@lajur/core/live';
 import type { LiveItem } from '@lajur/core/schemas';

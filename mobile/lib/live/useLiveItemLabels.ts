@@ -1,4 +1,4 @@
-/** The words that describe a live item wherever it is shown. */
+/** The labels of a live item, shared by every view of it. */
 import { formatKmRange } from '@lajur/core/formats';
 import type { LiveItem } from '@lajur/core/schemas';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-/** An empty feed is only the absence of reports at a time, so it is never worded as "all clear". */
+/** An empty feed is only the absence of reports at a time, so it is never labelled "all clear". */
 import { useTranslation } from 'react-i18next';
 import { useNowMs } from '@/lib/hooks/useNowMs';
 import { formatTimestamp } from '@/lib/i18n/dates';

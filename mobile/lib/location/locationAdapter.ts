@@ -8,7 +8,7 @@ export interface LocationAdapter {
   /** Never prompts. */
   getPermission(): Promise<LocationPermission>;
   requestPermission(): Promise<LocationPermission>;
-  /** Resolves to false when location is switched off for the whole device. */
+  /** Resolves to false when location is disabled for the whole device. */
   isServiceEnabled(): Promise<boolean>;
   /** Never prompts. Resolves to the function that stops watching. */
   watchPosition(listener: (fix: GpsFix) => void): Promise<() => void>;

@@ -1,9 +1,9 @@
 /** The position to read out during a call. */
 import { useTranslation } from 'react-i18next';
 import { useRoadLabels } from '@/lib/hooks/useRoadLabels';
-import type { Whereabouts } from './useWhereabouts';
+import type { MatchedPosition } from './useMatchedPosition';
 
-export function useCallHint({ roadLocation: location, isCertain }: Whereabouts): string | undefined {
+export function useCallHint({ roadLocation: location, isCertain }: MatchedPosition): string | undefined {
   const { t } = useTranslation();
   const { describeDirection, describeLocation } = useRoadLabels();
   if (!location) return undefined;

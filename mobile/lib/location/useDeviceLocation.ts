@@ -9,7 +9,7 @@ import { watchLocation } from './watchLocation';
 import type { LocationState } from './watchLocation';
 
 /** After a shorter absence the last fix stays until the next one, so a list keeps its scroll position. */
-const KEEP_FIX_MS = 60_000;
+const FIX_RETENTION_MS = 60_000;
 
 export type DeviceLocation = LocationState & {
   /** Opens the prompt or the system settings, so call it only from a press. True if the prompt was accepted. */
@@ -27,7 +27,7 @@ export function useDeviceLocation(): DeviceLocation {
 
   useEffect(() => {
     if (!isFocused || !isInForeground) return undefined;
-    const canKeepFix = Date.now() - stoppedAtMs.current < KEEP_FIX_MS;
+    const canKeepFix = Date.now() - stoppedAtMs.current < FIX_RETENTION_MS;
     const stopWatching = watchLocation(adapter, (next) =>
       setState((previous) => (canKeepFix && previous.fix && next.status === 'searching' ? previous : next)),
     );
@@ -44,7 +44,7 @@ export function useDeviceLocation(): DeviceLocation {
         return false;
       }
       const permission = await adapter.requestPermission();
-      // Restarts the watch, which would otherwise see the answer only at its next poll.
+      // Restarts the watch, which would otherwise read the permission only at its next poll.
       setPromptCount((count) => count + 1);
       return permission === 'granted';
     } catch {

@@ -28,7 +28,7 @@ test('does not time out after a fix', async () => {
   expect(statuses).toEqual(['searching', 'located']);
 });
 
-test('drops the fix when location is switched off', async () => {
+test('drops the fix when location is disabled', async () => {
   const { adapter, statuses } = await startWatch();
   adapter.setFix(FIX);
   adapter.isEnabled = false;
@@ -36,14 +36,14 @@ test('drops the fix when location is switched off', async () => {
   expect(statuses.at(-1)).toBe('disabled');
 });
 
-test('starts searching when location is switched on', async () => {
+test('starts searching when location is enabled', async () => {
   const { adapter, statuses } = await startWatch({ isEnabled: false });
   adapter.isEnabled = true;
   await jest.advanceTimersByTimeAsync(ACCESS_POLL_MS);
   expect(statuses).toEqual(['disabled', 'searching']);
 });
 
-test('reports no fix when the device refuses the watch', async () => {
+test('reports no fix when watchPosition rejects', async () => {
   const { statuses } = await startWatch({
     watchPosition: () => Promise.reject(new Error('Provider unavailable')),
   });

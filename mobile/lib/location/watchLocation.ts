@@ -3,7 +3,7 @@ import type { GpsFix } from '@lajur/core/geo';
 import type { LocationAdapter, LocationPermission } from './locationAdapter';
 
 export const FIX_TIMEOUT_MS = 8000;
-/** Location can be switched from the quick settings, which raises no app state event. */
+/** Location can be toggled from the quick settings, which raises no app state event. */
 export const ACCESS_POLL_MS = 3000;
 
 type LocationAccess = LocationPermission | 'disabled';

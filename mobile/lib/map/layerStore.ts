@@ -1,10 +1,10 @@
-/** Which layers of the Map tab are switched on. */
+/** Which layers of the Map tab are visible. */
 import type { PinLayer } from '@lajur/core/map';
 import { create } from 'zustand';
-import type { GROUPED_PIN_KINDS } from '@/constants/pins';
+import type { CLUSTERED_PIN_KINDS } from '@/constants/pins';
 
-type LayerKind = (typeof GROUPED_PIN_KINDS)[number];
-export type SwitchableLayer = PinLayer & { kind: LayerKind };
+type LayerKind = (typeof CLUSTERED_PIN_KINDS)[number];
+export type ToggleableLayer = PinLayer & { kind: LayerKind };
 
 export const useLayerStore = create<Record<LayerKind, boolean>>(() => ({
   gate: true,

@@ -1,4 +1,4 @@
-/** What a map adapter draws and reports. It decides nothing itself. */
+/** The interface of a map adapter, which only draws its props and reports events. */
 import type { Bounds, LngLat } from '@lajur/core/geo';
 import type { Position } from '@lajur/core/schemas';
 import type { Ref } from 'react';
@@ -36,7 +36,7 @@ export interface MapCanvasProps {
   themeName: ThemeName;
   lines: readonly CanvasLine[];
   pins: readonly CanvasPin[];
-  /** Called when the map comes to rest. */
+  /** Called when a camera move ends. */
   onBoundsChange?: (bounds: Bounds) => void;
   onLinePress?: (roadId: string) => void;
   onPinPress?: (pinId: string) => void;

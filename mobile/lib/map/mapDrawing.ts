@@ -1,4 +1,4 @@
-/** Gives a scene its colours, images and labels, once for every map adapter. */
+/** Converts a scene to canvas lines and pins. Every map adapter shares this styling. */
 import type { LngLat } from '@lajur/core/geo';
 import type { MapLine, MapPin, PinKind } from '@lajur/core/map';
 import type { Position } from '@lajur/core/schemas';
@@ -15,7 +15,7 @@ export interface MapHighlight {
   tone: ColorToken;
 }
 
-export const ROAD_STATUS_TONES = { operating: 'good', partial: 'accent', construction: 'muted' } as const;
+export const ROAD_STATUS_TONES = { operating: 'success', partial: 'accent', construction: 'muted' } as const;
 
 const ROAD_WIDTH_PX = 3;
 const EMPHASIS_WIDTH_PX = 6;
@@ -58,9 +58,9 @@ export function toPlainPin(kind: PinImage['kind'], { lat, lng }: Position): Canv
 }
 
 function describePin({ kind, sites }: MapPin, t: TFunction): string {
-  const isGroup = sites.length > 1 && kind !== 'entry' && kind !== 'exit';
-  return isGroup
-    ? t(`map.group.${kind}`, { count: sites.length })
+  const isCluster = sites.length > 1 && kind !== 'entry' && kind !== 'exit';
+  return isCluster
+    ? t(`map.cluster.${kind}`, { count: sites.length })
     : t(`map.pin.${kind}`, { name: sites[0].name });
 }
 

@@ -41,7 +41,7 @@ export function createFeedCache(storage: KeyValueStorage, queryClient: QueryClie
   const item = createChunkedItem(storage, CACHE_KEYS.feeds);
   let storedText: string | null = null;
 
-  function forgetStoredText(): void {
+  function clearStoredText(): void {
     storedText = null;
   }
 
@@ -51,11 +51,11 @@ export function createFeedCache(storage: KeyValueStorage, queryClient: QueryClie
     serialize: serializeData,
     storage: {
       getItem: () => storedText,
-      removeItem: forgetStoredText,
+      removeItem: clearStoredText,
       setItem(_key, text) {
         if (text === storedText) return;
         storedText = text;
-        item.write(text).catch(forgetStoredText);
+        item.write(text).catch(clearStoredText);
       },
     },
   });
@@ -63,7 +63,7 @@ export function createFeedCache(storage: KeyValueStorage, queryClient: QueryClie
   return {
     async restore() {
       storedText = await item.read().catch(() => null);
-      await persistQueryClientRestore({ queryClient, persister, maxAge: Infinity }).catch(forgetStoredText);
+      await persistQueryClientRestore({ queryClient, persister, maxAge: Infinity }).catch(clearStoredText);
       persistQueryClientSubscribe({
         queryClient,
         persister,
@@ -76,7 +76,7 @@ export function createFeedCache(storage: KeyValueStorage, queryClient: QueryClie
     },
 
     async evict() {
-      forgetStoredText();
+      clearStoredText();
       await item.remove();
     },
   };

@@ -192,7 +192,7 @@ describe('a corrupt cache', () => {
   });
 });
 
-test('cached feeds are evicted to make room for a record of the user', async () => {
+test('cached feeds are evicted to free space for a record of the user', async () => {
   const runtime = await createRuntime(device.adapters);
   device.storage.shouldRejectWrite = (_key, value) =>
     value !== null && device.storage.rows.has(CACHE_KEYS.feeds);

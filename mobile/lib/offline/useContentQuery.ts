@@ -7,14 +7,14 @@ import { useIsConnected } from '@/lib/hooks/useDeviceState';
 import { useRuntime } from '@/lib/runtime/context';
 
 export interface ContentState<Data> {
-  /** The last good data. A failed refresh leaves it unchanged. */
+  /** The data of the last successful request. A failed refresh leaves it unchanged. */
   data: Data | undefined;
   /** When the service last confirmed `data`; 0 when unknown. */
   fetchedAtMs: number;
   /** True until the first request for data that was never saved has settled. */
   isLoading: boolean;
   isRefreshing: boolean;
-  /** True when the device has no network, or the service is unreachable or refusing. */
+  /** True when the device has no network, or the service is unreachable or responds with an error. */
   isOffline: boolean;
   /** Resolves when the request has settled, and never rejects. */
   refresh: () => Promise<unknown>;

@@ -20,7 +20,7 @@ export function RuntimeProvider({
 
   useEffect(() => {
     void Promise.all([createRuntime(adapters), refreshConnectivity(adapters.connectivity)]).then(
-      ([created]) => setRuntime(created),
+      ([createdRuntime]) => setRuntime(createdRuntime),
     );
     return watchDeviceState(adapters.connectivity);
   }, [adapters]);

@@ -1,10 +1,10 @@
-/** Everything that the app's entry point hands in: the service client and the device adapters. */
+/** Everything that the app's entry point injects: the service client and the device adapters. */
 import type { ComponentType } from 'react';
 import type { ContentApi } from '@/lib/api/contentApi';
 import type { PhotoDirectory, PhotoPicker } from '@/lib/complaints/photoAdapters';
 import type { LocationAdapter } from '@/lib/location/locationAdapter';
 import type { MapCanvasProps } from '@/lib/map/mapCanvas';
-import type { ArticleViewProps, RemotePictureProps } from '@/lib/news/newsAdapters';
+import type { ArticleViewProps, RemoteImageProps } from '@/lib/news/newsAdapters';
 import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
 
 export interface Connectivity {
@@ -25,7 +25,7 @@ export interface Adapters {
   connectivity: Connectivity;
   externalApps: ExternalApps;
   ArticleView: ComponentType<ArticleViewProps>;
-  RemotePicture: ComponentType<RemotePictureProps>;
+  RemoteImage: ComponentType<RemoteImageProps>;
   location: LocationAdapter;
   photoPicker: PhotoPicker;
   photoDirectory: PhotoDirectory;

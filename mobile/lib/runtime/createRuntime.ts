@@ -23,7 +23,7 @@ export interface Runtime {
 }
 
 /** Wraps `storage` so that a failed write evicts the cached feeds and is retried once. */
-function withFeedEviction(storage: KeyValueStorage, feedCache: FeedCache): KeyValueStorage {
+function createEvictingStorage(storage: KeyValueStorage, feedCache: FeedCache): KeyValueStorage {
   return {
     getItem: (key) => storage.getItem(key),
     removeItem: (key) => storage.removeItem(key),
@@ -44,7 +44,7 @@ export async function createRuntime(adapters: Adapters): Promise<Runtime> {
   const queryClient = createQueryClient((hasFailed) => readStatus.setState({ hasFailed }));
   const referenceCache = createReferenceCache(adapters.storage);
   const feedCache = createFeedCache(adapters.storage, queryClient);
-  const recordStorage = withFeedEviction(adapters.storage, feedCache);
+  const recordStorage = createEvictingStorage(adapters.storage, feedCache);
   const recordStores = new Map<string, unknown>();
 
   const [saved] = await Promise.all([referenceCache.load(), feedCache.restore()]);

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { CONNECTIVITY_POLL_MS } from '@/constants/timing';
 import type { Connectivity } from './adapters';
 
-/** Never rejects. If the device cannot tell, it counts as connected and requests decide. */
+/** Never rejects. An unreadable network state counts as connected, so requests are still attempted. */
 export async function refreshConnectivity(connectivity: Connectivity): Promise<void> {
   onlineManager.setOnline(await connectivity.isConnected().catch(() => true));
 }

@@ -10,7 +10,7 @@ const MAX_CHUNK_LENGTH = 300_000;
 const manifestSchema = z.object({ generation: z.int(), chunkKeys: z.array(z.string()), length: z.int() });
 type Manifest = z.infer<typeof manifestSchema>;
 
-export interface ChunkedItem {
+interface ChunkedItem {
   /** Resolves to null when the item is absent or corrupt. */
   read(): Promise<string | null>;
   /** On rejection the previous value is still readable. */
@@ -31,7 +31,7 @@ function splitIntoChunks(text: string): string[] {
 }
 
 export function createChunkedItem(storage: KeyValueStorage, key: string): ChunkedItem {
-  const enqueue = createSerialQueue();
+  const enqueueTask = createSerialQueue();
 
   async function readManifest(): Promise<Manifest | null> {
     const text = await storage.getItem(key);
@@ -79,8 +79,8 @@ export function createChunkedItem(storage: KeyValueStorage, key: string): Chunke
   }
 
   return {
-    read: () => enqueue(readText),
-    write: (text) => enqueue(() => writeText(text)),
-    remove: () => enqueue(removeText),
+    read: () => enqueueTask(readText),
+    write: (text) => enqueueTask(() => writeText(text)),
+    remove: () => enqueueTask(removeText),
   };
 }

@@ -26,8 +26,8 @@ export interface RecordStore<Item> {
   /** Never rejects: failures set `hasUnreadableRows`. */
   load(): Promise<void>;
   save(record: Item): Promise<void>;
-  /** Applies `change` to the latest value. Resolves to undefined when no record has `id`. */
-  update(id: string, change: (record: Item) => Item): Promise<Item | undefined>;
+  /** Calls `applyChange` with the latest value. Resolves to undefined when no record has `id`. */
+  update(id: string, applyChange: (record: Item) => Item): Promise<Item | undefined>;
   remove(id: string): Promise<void>;
 }
 
@@ -35,7 +35,7 @@ export function createRecordStore<Item>(
   storage: KeyValueStorage,
   { keyPrefix, schema, getId }: RecordDefinition<Item>,
 ): RecordStore<Item> {
-  const enqueue = createSerialQueue();
+  const enqueueTask = createSerialQueue();
   const state = createStore<RecordState<Item>>(() => ({
     records: [],
     isLoaded: false,
@@ -67,10 +67,10 @@ export function createRecordStore<Item>(
     state.setState({ records: [...listRecordsExcept(getId(record)), record] });
   }
 
-  async function updateRecord(id: string, change: (record: Item) => Item): Promise<Item | undefined> {
+  async function updateRecord(id: string, applyChange: (record: Item) => Item): Promise<Item | undefined> {
     const current = state.getState().records.find((record) => getId(record) === id);
     if (current === undefined) return undefined;
-    const changed = change(current);
+    const changed = applyChange(current);
     if (changed !== current) await saveRecord(changed);
     return changed;
   }
@@ -82,9 +82,9 @@ export function createRecordStore<Item>(
 
   return {
     state,
-    load: () => enqueue(loadRecords),
-    save: (record) => enqueue(() => saveRecord(record)),
-    update: (id, change) => enqueue(() => updateRecord(id, change)),
-    remove: (id) => enqueue(() => removeRecord(id)),
+    load: () => enqueueTask(loadRecords),
+    save: (record) => enqueueTask(() => saveRecord(record)),
+    update: (id, applyChange) => enqueueTask(() => updateRecord(id, applyChange)),
+    remove: (id) => enqueueTask(() => removeRecord(id)),
   };
 }

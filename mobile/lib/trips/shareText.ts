@@ -24,7 +24,7 @@ function listMainRoadNames(route: Route, viaRoads: readonly Road[]): string[] {
     .map((road) => road.name);
 }
 
-/** The link comes last, so no punctuation can run into it. */
+/** The link comes last, so no trailing punctuation becomes part of the URL. */
 export function formatShareText(
   network: TollNetwork,
   { trip, fare }: PricedTrip,

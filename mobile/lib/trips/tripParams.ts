@@ -44,7 +44,7 @@ export function toTripUrl(trip: Trip): string {
   return `lajur://trip?${new URLSearchParams(toTripParams(trip))}`.replaceAll('%2C', ',');
 }
 
-/** Returns the class to show where there is room for only one. */
+/** Returns the class to show in a view that shows only one. */
 export function getDisplayClass(trip: Trip): VehicleClass {
   return trip.vehicleClass ?? 'I';
 }

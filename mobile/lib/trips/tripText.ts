@@ -1,4 +1,4 @@
-/** The wording of gates, trips and amounts. */
+/** Formats gates, trips and amounts. */
 import { formatRupiah } from '@lajur/core/formats';
 import type { TollNetwork } from '@lajur/core/network';
 import type { Gate } from '@lajur/core/schemas';

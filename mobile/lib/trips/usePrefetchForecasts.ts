@@ -1,4 +1,4 @@
-/** Loads the forecast of every road of a route, so the trip sheet has its weather once the signal is gone. */
+/** Loads the forecast of every road of a route, so the trip sheet has its weather while offline. */
 import type { Route } from '@lajur/core/fares';
 import { useEffect } from 'react';
 import { getForecastQueryOptions } from '@/lib/offline/feedQueries';

@@ -6,7 +6,7 @@ import { USER_RECORD_PREFIXES } from '@/constants/storage';
 import { useRecords } from '@/lib/hooks/useRecords';
 import type { RecordDefinition, RecordStore } from '@/lib/storage/recordStore';
 
-const SAVED_TRIP_DEFINITION: RecordDefinition<SavedTrip> = {
+const SAVED_TRIP_RECORDS: RecordDefinition<SavedTrip> = {
   keyPrefix: USER_RECORD_PREFIXES.trips,
   schema: savedTripSchema,
   getId: (trip) => trip.id,
@@ -20,7 +20,7 @@ interface SavedTrips {
 }
 
 export function useSavedTrips(): SavedTrips {
-  const { records, isLoaded, store } = useRecords(SAVED_TRIP_DEFINITION);
+  const { records, isLoaded, store } = useRecords(SAVED_TRIP_RECORDS);
   const trips = useMemo(
     () => [...records].sort((left, right) => (left.createdAt < right.createdAt ? 1 : -1)),
     [records],

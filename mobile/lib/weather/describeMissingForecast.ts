@@ -1,9 +1,10 @@
-/** Says in one line why a road has no current forecast step. */
+/** The status text of a road that has no current forecast step. */
 import type { Forecast } from '@lajur/core/schemas';
 import type { TFunction } from 'i18next';
+import { describeMissingData } from '@/lib/offline/describeMissingData';
 import type { ContentState } from '@/lib/offline/useContentQuery';
 
 export function describeMissingForecast({ data, isLoading }: ContentState<Forecast[]>, t: TFunction): string {
-  if (data === undefined) return t(isLoading ? 'common.loading' : 'common.neverLoaded');
+  if (data === undefined) return describeMissingData(isLoading, t);
   return t(data.length === 0 ? 'weather.empty' : 'weather.ended');
 }

@@ -8,7 +8,7 @@ import { useRecords } from '@/lib/hooks/useRecords';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 import type { RecordDefinition, RecordStore } from '@/lib/storage/recordStore';
 
-const FAVOURITES: RecordDefinition<Favourite> = {
+const FAVOURITE_RECORDS: RecordDefinition<Favourite> = {
   keyPrefix: USER_RECORD_PREFIXES.favourites,
   schema: favouriteSchema,
   getId: (favourite) => favourite.roadId,
@@ -21,7 +21,7 @@ interface StarredRoads {
 }
 
 export function useStarredRoads(): StarredRoads {
-  const { records, store } = useRecords(FAVOURITES);
+  const { records, store } = useRecords(FAVOURITE_RECORDS);
   const { roadsById } = useTollNetwork();
   const starredRoads = useMemo(() => {
     const roads = records.flatMap(({ roadId }) => roadsById.get(roadId) ?? []);

@@ -1,4 +1,4 @@
-/** Words for when a forecast step starts. */
+/** The label for a forecast step's start time. */
 import type { TimeZone } from '@lajur/core/schemas';
 import type { ForecastStep } from '@lajur/core/weather';
 import { useTranslation } from 'react-i18next';

@@ -3,8 +3,7 @@ import { complaintCategorySchema } from '@lajur/core/complaints';
 import type { ComplaintCategory } from '@lajur/core/complaints';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Chip } from '@/components/ui/Chip';
+import { RadioChipGroup } from '@/components/ui/RadioChipGroup';
 import { CATEGORY_ICONS } from '@/constants/complaints';
 import { FormField } from './FormField';
 
@@ -18,23 +17,17 @@ export function CategoryField({ value, error, onChange }: CategoryFieldProps): R
   const { t } = useTranslation();
   return (
     <FormField name="category" error={error}>
-      <View
-        role="radiogroup"
-        aria-label={t('complaintForm.labels.category')}
-        className="flex-row flex-wrap gap-2"
-      >
-        {complaintCategorySchema.options.map((category) => (
-          <Chip
-            key={category}
-            role="radio"
-            icon={CATEGORY_ICONS[category]}
-            label={t(`complaints.categories.${category}`)}
-            isSelected={category === value}
-            onPress={() => onChange(category)}
-            className="max-w-full grow"
-          />
-        ))}
-      </View>
+      <RadioChipGroup
+        label={t('complaintForm.labels.category')}
+        options={complaintCategorySchema.options.map((category) => ({
+          value: category,
+          label: t(`complaints.categories.${category}`),
+          icon: CATEGORY_ICONS[category],
+        }))}
+        selectedValue={value}
+        onSelect={onChange}
+        chipClasses="max-w-full grow"
+      />
     </FormField>
   );
 }

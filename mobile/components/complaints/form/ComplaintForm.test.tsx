@@ -4,7 +4,7 @@ import { CameraPermissionError } from '@/lib/complaints/photoAdapters';
 import { advanceTime, launchApp, restartApp } from '@/test/launchApp';
 import { pressControl } from '@/test/pressControl';
 import { readStoredComplaints, storeComplaint } from '@/test/storedComplaints';
-import { createTestDevice, readStarterContent } from '@/test/testDevice';
+import { buildOperatorsWithoutComplaints, createTestDevice, readStarterRestArea } from '@/test/testDevice';
 import type { TestDevice } from '@/test/testDevice';
 
 const FORM_URL = '/complaints/new?road=jagorawi';
@@ -51,6 +51,11 @@ test('sends every field and the photo', async () => {
       photos: [expect.any(Blob)],
     },
   ]);
+});
+
+test('opens the sent complaint after Send', async () => {
+  await fillValidForm();
+  await pressControl('Send');
   expect(screen.getByTestId('complaint-status')).toHaveTextContent('Sent');
 });
 
@@ -136,7 +141,7 @@ describe('saving', () => {
 
 describe('road', () => {
   test("fills in the road and km from the driver's position", async () => {
-    const { lat, lng } = readStarterContent().restAreas.find(({ id }) => id === 'japek.57a');
+    const { lat, lng } = readStarterRestArea('japek.57a');
     device.location.setFix({ lat, lng });
     await launchApp(device, '/complaints/new');
     await pressControl(/Use my position/);
@@ -144,10 +149,7 @@ describe('road', () => {
   });
 
   test('offers only the call centre when the operator takes no complaints', async () => {
-    const operators = readStarterContent().operators.map((operator) => ({
-      ...operator,
-      complaintsEnabled: false,
-    }));
+    const operators = buildOperatorsWithoutComplaints();
     await launchApp(createTestDevice({ operators }), FORM_URL);
     expect(screen.getByRole('button', { name: /14080/ })).toBeVisible();
     expect(screen.queryByLabelText('Description')).toBeNull();
@@ -175,7 +177,7 @@ describe('photos', () => {
     expect(screen.queryByRole('button', { name: /Library|Camera/ })).toBeNull();
   });
 
-  test('leads to the settings when the camera is denied', async () => {
+  test('opens the settings when the camera is denied', async () => {
     device.photos.picker.pickPhotos.mockRejectedValue(new CameraPermissionError());
     await launchApp(device, FORM_URL);
     await pressControl('Camera');
@@ -183,7 +185,7 @@ describe('photos', () => {
     expect(device.photos.picker.openCameraSettings).toHaveBeenCalled();
   });
 
-  test('reopens the form with its photo after a kill behind the camera', async () => {
+  test('reopens the form with its photo after a kill while the camera is open', async () => {
     await fillValidForm();
     device.photos.picker.pickPhotos.mockReturnValue(new Promise(() => undefined));
     await pressControl('Camera');

@@ -39,7 +39,7 @@ export function ComplaintForm(options: ComplaintFormOptions): ReactElement {
     <>
       {form.hasUnsavedInput && <UnsavedInputGuard />}
       <FormScrollView ref={scrollHandle}>
-        {complaint?.failure && <Notice tone="caution" message={describeFailure(t, complaint.failure)} />}
+        {complaint?.failure && <Notice tone="warning" message={describeFailure(t, complaint.failure)} />}
         <RoadField
           road={road}
           error={errors.roadId}

@@ -30,7 +30,7 @@ export function FormField(props: PropsWithChildren<FormFieldProps>): ReactElemen
       </View>
       {children}
       {error ? (
-        <Text variant="caption" tone="bad" role="alert">
+        <Text variant="caption" tone="danger" role="alert">
           {error}
         </Text>
       ) : null}

@@ -39,7 +39,7 @@ export function RoadField({
 
   return (
     <FormField name="roadId" error={error}>
-      <Card className={clsx('border', error ? 'border-bad' : 'border-line')}>
+      <Card className={clsx('border', error ? 'border-danger' : 'border-line')}>
         <ListRow
           leading={<Icon name="highway" tone="accent" size={22} />}
           title={title}
@@ -53,7 +53,7 @@ export function RoadField({
         />
         {location && offersPosition && (
           <ListRow
-            leading={<Icon name="crosshairs-gps" tone="good" size={22} />}
+            leading={<Icon name="crosshairs-gps" tone="success" size={22} />}
             title={t('complaintForm.usePosition')}
             subtitle={describeLocation(location)}
             trailing={null}

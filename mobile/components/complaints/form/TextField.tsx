@@ -35,10 +35,10 @@ export function TextField(props: FormFieldProps & TextInputProps): ReactElement 
           registry?.clearFocusedField(name);
         }}
         className={clsx(
-          'rounded-card border bg-card px-3.5 py-3 font-regular text-[16px] text-ink',
+          'rounded-card border bg-card px-3.5 py-3 font-regular text-[16px] text-foreground',
           // A multiline input scrolls inside a fixed height, so its cursor stays above the keyboard.
           inputProps.multiline ? 'h-40' : 'min-h-[52px]',
-          error ? 'border-bad' : validBorderClass,
+          error ? 'border-danger' : validBorderClass,
         )}
         {...inputProps}
       />

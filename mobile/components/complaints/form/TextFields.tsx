@@ -10,7 +10,7 @@ import { getPhoneMask } from '@/lib/complaints/phoneMask';
 import { useLanguage } from '@/lib/i18n/LanguageProvider';
 import { TextField } from './TextField';
 
-/** Far above the valid lengths, so that a long paste gets an error and is not cut to fit. They bound the stored row. */
+/** Far above the valid lengths, so that a long paste gets an error and is not truncated. They bound the stored row. */
 const MAX_INPUT_LENGTHS = { singleLine: 60, multiline: 10_000 };
 
 interface TextValueProps {

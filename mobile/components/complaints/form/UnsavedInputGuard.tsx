@@ -17,7 +17,7 @@ export function UnsavedInputGuard(): ReactElement {
 
   return (
     <View className="px-4 py-2">
-      <Notice tone="bad" message={t('common.saveFailed')} />
+      <Notice tone="danger" message={t('common.saveFailed')} />
       {blockedAction && (
         <ConfirmSheet
           title={t('complaintForm.unsaved.title')}

@@ -6,7 +6,7 @@ export const map = defineMessages({
     routeTitle: 'Rute di Peta',
     incidentTitle: 'Lokasi Kejadian',
     layer: { gate: 'Gerbang', restArea: 'Rest area', incident: 'Kejadian' },
-    group: {
+    cluster: {
       gate: '{{count}} gerbang tol, perbesar',
       restArea: '{{count}} rest area, perbesar',
       incident: '{{count}} kejadian, perbesar',
@@ -30,7 +30,7 @@ export const map = defineMessages({
     routeTitle: 'Route Map',
     incidentTitle: 'Incident Location',
     layer: { gate: 'Gates', restArea: 'Rest areas', incident: 'Incidents' },
-    group: {
+    cluster: {
       gate: '{{count}} toll gates, zoom in',
       restArea: '{{count}} rest areas, zoom in',
       incident: '{{count}} incidents, zoom in',

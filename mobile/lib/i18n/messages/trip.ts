@@ -22,7 +22,7 @@ export const trip = defineMessages({
     alongRoute: 'Sepanjang rute',
     alongRouteHint: 'Saldo, rest area, laporan, cuaca',
     balance: 'Siapkan saldo minimal',
-    inward: 'Arah pulang',
+    inbound: 'Arah pulang',
     roundTrip: 'Pulang pergi',
     sameCard: 'Pakai kartu yang sama saat masuk dan keluar.',
     gap: {
@@ -63,7 +63,7 @@ export const trip = defineMessages({
     alongRoute: 'Along the route',
     alongRouteHint: 'Balance, stops, reports, weather',
     balance: 'Balance to prepare',
-    inward: 'The way back',
+    inbound: 'The way back',
     roundTrip: 'Return trip',
     sameCard: 'Use the same card at the entry and the exit.',
     gap: {

@@ -1,4 +1,4 @@
-/** Groups the sites in view on a grid that is fixed to the world, so that a pan does not regroup them. */
+/** Clusters the sites in view on a grid that is fixed to the world, so that a pan does not recluster them. */
 import type { Bounds } from '../geo';
 import type { Position } from '../schemas';
 import type { MapSite, PinKind, PinLayer } from './pinLayers';
@@ -7,11 +7,11 @@ export interface MapPin extends Position {
   /** Changes whenever the pin's image must change. */
   key: string;
   kind: PinKind;
-  /** More than one for a grouped pin. */
+  /** More than one for a clustered pin. */
   sites: [MapSite, ...MapSite[]];
 }
 
-interface Group extends Position {
+interface Cluster extends Position {
   sites: MapPin['sites'];
 }
 
@@ -19,17 +19,17 @@ interface Group extends Position {
 const ROW_STRIDE = 2 ** 24;
 /** The neighbouring cells that precede a cell in key order. */
 const PRECEDING_CELL_OFFSETS = [-1, -ROW_STRIDE, -ROW_STRIDE - 1, -ROW_STRIDE + 1];
-/** Groups nearer than this fraction of a cell would overlap on screen. */
+/** Clusters nearer than this fraction of a cell would overlap on screen. */
 const MIN_SPACING = 0.75;
 
-function createGroup(sites: MapPin['sites']): Group {
+function createCluster(sites: MapPin['sites']): Cluster {
   const lat = sites.reduce((sum, site) => sum + site.lat, 0) / sites.length;
   const lng = sites.reduce((sum, site) => sum + site.lng, 0) / sites.length;
   return { lat, lng, sites };
 }
 
-function toPin(kind: PinKind, group: Group): MapPin {
-  return { ...group, kind, key: `${kind} ${group.sites[0].id} ${group.sites.length}` };
+function toPin(kind: PinKind, cluster: Cluster): MapPin {
+  return { ...cluster, kind, key: `${kind} ${cluster.sites[0].id} ${cluster.sites.length}` };
 }
 
 function listSitesInBounds(sites: readonly MapSite[], { west, south, east, north }: Bounds): MapSite[] {
@@ -38,11 +38,11 @@ function listSitesInBounds(sites: readonly MapSite[], { west, south, east, north
 
 /** Returns one pin for each site in `bounds`. */
 export function listSinglePins({ kind, sites }: PinLayer, bounds: Bounds): MapPin[] {
-  return listSitesInBounds(sites, bounds).map((site) => toPin(kind, createGroup([site])));
+  return listSitesInBounds(sites, bounds).map((site) => toPin(kind, createCluster([site])));
 }
 
 /** Returns at most one pin for each grid cell of `cellDegrees`. Each site in `bounds` is in exactly one pin. */
-export function listGroupedPins({ kind, sites }: PinLayer, bounds: Bounds, cellDegrees: number): MapPin[] {
+export function listClusteredPins({ kind, sites }: PinLayer, bounds: Bounds, cellDegrees: number): MapPin[] {
   const sitesByCell = new Map<number, MapPin['sites']>();
   listSitesInBounds(sites, bounds).forEach((site) => {
     const cell = Math.floor(site.lng / cellDegrees) * ROW_STRIDE + Math.floor(site.lat / cellDegrees);
@@ -51,15 +51,15 @@ export function listGroupedPins({ kind, sites }: PinLayer, bounds: Bounds, cellD
     else sitesByCell.set(cell, [site]);
   });
 
-  const groupsByCell = new Map<number, Group>();
+  const clustersByCell = new Map<number, Cluster>();
   for (const [cell, cellSites] of [...sitesByCell].sort((left, right) => left[0] - right[0])) {
-    const group = createGroup(cellSites);
-    const neighbour = PRECEDING_CELL_OFFSETS.map((offset) => groupsByCell.get(cell + offset)).find(
+    const cluster = createCluster(cellSites);
+    const neighbour = PRECEDING_CELL_OFFSETS.map((offset) => clustersByCell.get(cell + offset)).find(
       (other) =>
-        other && Math.hypot(other.lat - group.lat, other.lng - group.lng) < cellDegrees * MIN_SPACING,
+        other && Math.hypot(other.lat - cluster.lat, other.lng - cluster.lng) < cellDegrees * MIN_SPACING,
     );
-    if (neighbour) Object.assign(neighbour, createGroup([...neighbour.sites, ...cellSites]));
-    else groupsByCell.set(cell, group);
+    if (neighbour) Object.assign(neighbour, createCluster([...neighbour.sites, ...cellSites]));
+    else clustersByCell.set(cell, cluster);
   }
-  return [...groupsByCell.values()].map((group) => toPin(kind, group));
+  return [...clustersByCell.values()].map((cluster) => toPin(kind, cluster));
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 
-export function NewReplyMark(): ReactElement {
+export function NewReplyBadge(): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="rounded-full bg-amber px-2 py-0.5">

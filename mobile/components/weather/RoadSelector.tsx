@@ -4,10 +4,10 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
+import { RadioChipGroup } from '@/components/ui/RadioChipGroup';
 import { StarButton } from './StarButton';
 
 export interface RoadShortcut {
@@ -18,35 +18,28 @@ export interface RoadShortcut {
 interface RoadShortcutChipsProps {
   road: Road;
   shortcuts: readonly RoadShortcut[];
-  onSelect: (road: Road) => void;
+  onSelect: (roadId: string) => void;
 }
 
 function RoadShortcutChips({ road, shortcuts, onSelect }: RoadShortcutChipsProps): ReactElement | null {
   const { t } = useTranslation();
   if (shortcuts.every((shortcut) => shortcut.road.id === road.id)) return null;
   return (
-    <View role="radiogroup" aria-label={t('weather.shortcuts')} className="flex-row flex-wrap gap-2">
-      {shortcuts.map((shortcut) => (
-        <Chip
-          key={shortcut.road.id}
-          role="radio"
-          label={shortcut.road.name}
-          icon={shortcut.icon}
-          isSelected={shortcut.road.id === road.id}
-          onPress={() => onSelect(shortcut.road)}
-          className="max-w-full"
-        />
-      ))}
-    </View>
+    <RadioChipGroup
+      label={t('weather.shortcuts')}
+      options={shortcuts.map(({ road: { id, name }, icon }) => ({ value: id, label: name, icon }))}
+      selectedValue={road.id}
+      onSelect={onSelect}
+    />
   );
 }
 
-interface RoadChooserProps extends RoadShortcutChipsProps {
+interface RoadSelectorProps extends RoadShortcutChipsProps {
   onOpenPicker: () => void;
 }
 
 /** `children` are further rows of the card. */
-export function RoadChooser(props: PropsWithChildren<RoadChooserProps>): ReactElement {
+export function RoadSelector(props: PropsWithChildren<RoadSelectorProps>): ReactElement {
   const { road, shortcuts, onSelect, onOpenPicker, children } = props;
   const { t } = useTranslation();
   return (

@@ -3,11 +3,11 @@ import { expect, test } from 'vitest';
 import { buildForecasts } from '../../../dev/testing/feedRecords';
 import { HOUR_MS } from '../formats';
 import type { Forecast } from '../schemas';
-import { getOutlook } from './outlook';
+import { getForecastWindow } from './forecastWindow';
 
 const buildForecastsAtHours = (hours: number[]) => hours.flatMap((hour) => buildForecasts(hour * HOUR_MS, 1));
 const listStepHours = (forecasts: Forecast[], nowHour: number) =>
-  getOutlook(forecasts, nowHour * HOUR_MS).steps.map((step) => step.startMs / HOUR_MS);
+  getForecastWindow(forecasts, nowHour * HOUR_MS).steps.map((step) => step.startMs / HOUR_MS);
 
 const hourArbitrary = fc.integer({ min: 0, max: 72 });
 const hoursArbitrary = fc.uniqueArray(hourArbitrary, { maxLength: 40, size: 'max' });
@@ -18,8 +18,8 @@ test('lists eight steps from the one that covers now', () => {
 
 test('keeps a step current until the millisecond at which the next starts', () => {
   const forecasts = buildForecasts(0, 2);
-  expect(getOutlook(forecasts, 3 * HOUR_MS - 1).current?.startMs).toBe(0);
-  expect(getOutlook(forecasts, 3 * HOUR_MS).current?.startMs).toBe(3 * HOUR_MS);
+  expect(getForecastWindow(forecasts, 3 * HOUR_MS - 1).current?.startMs).toBe(0);
+  expect(getForecastWindow(forecasts, 3 * HOUR_MS).current?.startMs).toBe(3 * HOUR_MS);
 });
 
 test('starts at the nearest step when the first lies in the future', () => {
@@ -42,19 +42,22 @@ test('omits a missing step without reaching past 24 hours', () => {
   expect(listStepHours(buildForecastsAtHours([0, 3, 21, 24]), 0)).toEqual([0, 3, 21]);
 });
 
-test('is not running out with exactly eight steps left', () => {
-  expect(getOutlook(buildForecasts(0, 8), 2 * HOUR_MS).isRunningOut).toBe(false);
+test('is not truncated with exactly eight steps left', () => {
+  expect(getForecastWindow(buildForecasts(0, 8), 2 * HOUR_MS).isTruncated).toBe(false);
 });
 
-test('is running out with seven steps left', () => {
-  expect(getOutlook(buildForecasts(0, 8), 3 * HOUR_MS)).toMatchObject({
-    isRunningOut: true,
+test('is truncated with seven steps left', () => {
+  expect(getForecastWindow(buildForecasts(0, 8), 3 * HOUR_MS)).toMatchObject({
+    isTruncated: true,
     endMs: 24 * HOUR_MS,
   });
 });
 
 test('has no current step once the last has ended', () => {
-  expect(getOutlook(buildForecasts(0, 8), 24 * HOUR_MS)).toMatchObject({ current: undefined, steps: [] });
+  expect(getForecastWindow(buildForecasts(0, 8), 24 * HOUR_MS)).toMatchObject({
+    current: undefined,
+    steps: [],
+  });
 });
 
 test('never lists a step that has ended', () => {
@@ -78,7 +81,7 @@ test('lists distinct steps in time order', () => {
 test('has a current step whenever any step has not ended', () => {
   fc.assert(
     fc.property(hoursArbitrary, hourArbitrary, (hours, nowHour) => {
-      const { current } = getOutlook(buildForecastsAtHours(hours), nowHour * HOUR_MS);
+      const { current } = getForecastWindow(buildForecastsAtHours(hours), nowHour * HOUR_MS);
       expect(current !== undefined).toBe(hours.some((hour) => hour + 3 > nowHour));
     }),
   );

@@ -3,6 +3,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-export function HomeBarSpacer(): ReactElement {
+export function BottomInsetSpacer(): ReactElement {
   return <View className="bg-bar" style={{ height: useSafeAreaInsets().bottom }} />;
 }

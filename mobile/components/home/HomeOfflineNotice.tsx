@@ -8,7 +8,7 @@ import { OfflineStrip } from '@/components/ui/OfflineStrip';
 import { useLiveQuery } from '@/lib/offline/feedQueries';
 import { useReference } from '@/lib/offline/ReferenceProvider';
 
-export function ConnectionStatus(): ReactElement | null {
+export function HomeOfflineNotice(): ReactElement | null {
   const { t } = useTranslation();
   const reference = useReference();
   const live = useLiveQuery();
@@ -16,7 +16,7 @@ export function ConnectionStatus(): ReactElement | null {
   if (reference.isLoading) return null;
   if (reference.data === undefined) {
     return (
-      <Notice tone="caution" icon="cloud-download-outline" message={t('common.neverLoaded')}>
+      <Notice tone="warning" icon="cloud-download-outline" message={t('common.neverLoaded')}>
         <Button
           label={t('common.retry')}
           size="compact"
@@ -27,7 +27,7 @@ export function ConnectionStatus(): ReactElement | null {
     );
   }
 
-  // The banner is the only part of Home that goes out of date within a day.
+  // The banner is the only part of Home that becomes stale within a day.
   const state = live.data === undefined ? reference : live;
   if (!state.isOffline) return null;
   return (

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import type { Tone } from './Text';
-import { Tint } from './Tint';
+import { TintedView } from './TintedView';
 
-export function IconWell({ name, tone = 'accent' }: { name: IconName; tone?: Tone }): ReactElement {
+export function TintedIcon({ name, tone = 'accent' }: { name: IconName; tone?: Tone }): ReactElement {
   return (
-    <Tint tone={tone} className="h-10 w-10 items-center justify-center rounded-card">
+    <TintedView tone={tone} className="h-10 w-10 items-center justify-center rounded-card">
       <Icon name={name} tone={tone} size={22} />
-    </Tint>
+    </TintedView>
   );
 }

@@ -2,9 +2,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { ScrollBody } from './ScrollBody';
 
 function leaveScreen(): void {
   if (router.canGoBack()) router.back();

@@ -1,21 +1,21 @@
-/** An amount in rupiah, or the words for a missing one. */
+/** An amount in rupiah, or the fallback label when `amountIdr` is null. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/Text';
 import { formatTotal } from '@/lib/trips/tripText';
 
-interface AmountProps {
+interface FareAmountProps {
   amountIdr: number | null;
   variant?: 'strong' | 'amount' | 'display';
 }
 
-export function Amount({ amountIdr, variant = 'strong' }: AmountProps): ReactElement {
+export function FareAmount({ amountIdr, variant = 'strong' }: FareAmountProps): ReactElement {
   const { t } = useTranslation();
   const isMissing = amountIdr === null;
   return (
     <Text
       variant={isMissing ? 'body' : variant}
-      tone={isMissing ? 'muted' : 'ink'}
+      tone={isMissing ? 'muted' : 'foreground'}
       // Beyond this scale, a large amount in the millions would break across two lines.
       maxFontSizeMultiplier={variant === 'strong' ? 2 : 1.25}
       tabular

@@ -3,12 +3,16 @@ import { clsx } from 'clsx';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
-interface CardSliceProps {
+interface CardListItemProps {
   index: number;
   rowCount: number;
 }
 
-export function CardSlice({ index, rowCount, children }: PropsWithChildren<CardSliceProps>): ReactElement {
+export function CardListItem({
+  index,
+  rowCount,
+  children,
+}: PropsWithChildren<CardListItemProps>): ReactElement {
   const edgeClasses = [
     index === 0 ? 'rounded-t-card' : 'border-t border-line',
     index === rowCount - 1 && 'rounded-b-card',

@@ -1,4 +1,4 @@
-/** A view whose background is a translucent wash of a tone. */
+/** A view whose background is `tone` at low opacity. */
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ViewProps } from 'react-native';
@@ -8,6 +8,6 @@ import type { Tone } from './Text';
 /** 12% opacity, which keeps text of the same tone above a contrast of 4.5. */
 const TINT_ALPHA_HEX = '1f';
 
-export function Tint({ tone, ...props }: Omit<ViewProps, 'style'> & { tone: Tone }): ReactElement {
+export function TintedView({ tone, ...props }: Omit<ViewProps, 'style'> & { tone: Tone }): ReactElement {
   return <View style={{ backgroundColor: usePalette()[tone] + TINT_ALPHA_HEX }} {...props} />;
 }

@@ -24,31 +24,31 @@ export function chooseRoad(roadId: string): void {
   useTravelChoiceStore.setState({ chosenRoadId: roadId });
 }
 
-export function rememberDirection(roadId: string, direction: Carriageway): void {
+export function setLastDirection(roadId: string, direction: Carriageway): void {
   useTravelChoiceStore.setState({
     lastDirection: { roadId, direction, expiresAtMs: Date.now() + DIRECTION_LIFETIME_MS },
   });
 }
 
-export interface Whereabouts extends LocatedPosition {
+export interface MatchedPosition extends LocatedPosition {
   /** The chosen candidate, else the likeliest. */
   roadLocation: RoadLocation | null;
   /** True while the GPS course gives the direction, which the driver then cannot override. */
   isDirectionMeasured: boolean;
 }
 
-export function useWhereabouts(fix: GpsFix | null): Whereabouts {
+export function useMatchedPosition(fix: GpsFix | null): MatchedPosition {
   const network = useTollNetwork();
   const nowMs = useNowMs();
   const { chosenRoadId, lastDirection } = useTravelChoiceStore();
   const located = useMemo(() => (fix ? locatePosition(network, fix) : UNLOCATED), [network, fix]);
   const candidate = located.candidates.find(({ road }) => road.id === chosenRoadId) ?? located.candidates[0];
-  const isRemembered =
+  const isLastDirectionValid =
     lastDirection && lastDirection.roadId === candidate?.road.id && lastDirection.expiresAtMs > nowMs;
-  const direction = candidate?.direction ?? (isRemembered ? lastDirection.direction : null);
+  const direction = candidate?.direction ?? (isLastDirectionValid ? lastDirection.direction : null);
 
   useEffect(() => {
-    if (candidate?.direction) rememberDirection(candidate.road.id, candidate.direction);
+    if (candidate?.direction) setLastDirection(candidate.road.id, candidate.direction);
   }, [candidate]);
 
   return useMemo(

@@ -5,18 +5,18 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { STATUS_STYLES } from '@/constants/complaints';
 import { useComplaints } from '@/lib/complaints/useComplaints';
-import { NewReplyMark } from './NewReplyMark';
+import { NewReplyBadge } from './NewReplyBadge';
 
 /** In order of urgency. */
 const UNSENT_STATUSES = ['failed', 'queued'] as const;
 
-export function ComplaintTileMark(): ReactElement | null {
+export function ComplaintTileBadge(): ReactElement | null {
   const { t } = useTranslation();
   const complaints = useComplaints();
   if (complaints.some((complaint) => complaint.hasUnreadReply)) {
     return (
       <View className="-my-1.5">
-        <NewReplyMark />
+        <NewReplyBadge />
       </View>
     );
   }

@@ -1,4 +1,4 @@
-/** One segment's outlook: the current reading, driving advice, the next steps and their source. */
+/** One segment's forecast window: the current reading, driving advice, the next steps and their source. */
 import type { TimeZone } from '@lajur/core/schemas';
 import { isHazardous } from '@lajur/core/weather';
 import type { ReactElement } from 'react';
@@ -9,19 +9,19 @@ import { GroupLabel } from '@/components/ui/GroupLabel';
 import { Notice } from '@/components/ui/Notice';
 import { useLanguage } from '@/lib/i18n/LanguageProvider';
 import { formatZonedTimestamp } from '@/lib/i18n/zonedTimes';
-import type { RoadOutlook } from '@/lib/weather/useRoadOutlook';
+import type { RoadForecastState } from '@/lib/weather/useRoadForecast';
 import { useStepStartLabel } from '@/lib/weather/useStepStartLabel';
 import { CurrentReading } from './CurrentReading';
 import { ForecastStepRow } from './ForecastStepRow';
 import { SourceCredit } from './SourceCredit';
 
-interface OutlookDetailsProps {
-  roadOutlook: RoadOutlook;
+interface ForecastDetailsProps {
+  roadForecast: RoadForecastState;
   timeZone: TimeZone | undefined;
 }
 
-export function OutlookDetails({ roadOutlook, timeZone = 'WIB' }: OutlookDetailsProps): ReactElement {
-  const { state, segment, outlook, nowMs } = roadOutlook;
+export function ForecastDetails({ roadForecast, timeZone = 'WIB' }: ForecastDetailsProps): ReactElement {
+  const { state, segment, forecastWindow, nowMs } = roadForecast;
   const { t } = useTranslation();
   const language = useLanguage();
   const describeStart = useStepStartLabel(timeZone, nowMs);
@@ -31,8 +31,8 @@ export function OutlookDetails({ roadOutlook, timeZone = 'WIB' }: OutlookDetails
     );
   }
 
-  const endTime = formatZonedTimestamp(outlook.endMs, nowMs, language, timeZone);
-  if (!outlook.current) {
+  const endTime = formatZonedTimestamp(forecastWindow.endMs, nowMs, language, timeZone);
+  if (!forecastWindow.current) {
     return (
       <EmptyState
         icon="weather-cloudy-clock"
@@ -42,24 +42,24 @@ export function OutlookDetails({ roadOutlook, timeZone = 'WIB' }: OutlookDetails
     );
   }
 
-  const hazard = outlook.steps.find(isHazardous);
+  const hazard = forecastWindow.steps.find(isHazardous);
   return (
     <>
       <CurrentReading
-        step={outlook.current}
-        startLabel={describeStart(outlook.current)}
+        step={forecastWindow.current}
+        startLabel={describeStart(forecastWindow.current)}
         timeZone={timeZone}
         state={state}
       />
       {hazard && (
         <Notice
-          tone="caution"
+          tone="warning"
           message={t(`weather.advice.${hazard.condition}`, { when: describeStart(hazard) })}
         />
       )}
       <GroupLabel label={t('weather.nextHours', { timeZone })} />
       <Card role="list">
-        {outlook.steps.map((step, index) => (
+        {forecastWindow.steps.map((step, index) => (
           <ForecastStepRow
             key={step.time}
             step={step}
@@ -69,8 +69,8 @@ export function OutlookDetails({ roadOutlook, timeZone = 'WIB' }: OutlookDetails
           />
         ))}
       </Card>
-      {outlook.isRunningOut && <Notice message={t('weather.runningOut', { time: endTime })} />}
-      <SourceCredit steps={outlook.steps} />
+      {forecastWindow.isTruncated && <Notice message={t('weather.truncated', { time: endTime })} />}
+      <SourceCredit steps={forecastWindow.steps} />
     </>
   );
 }

@@ -1,8 +1,8 @@
-/** Stands in for the web view, and serves the samples' articles and pictures from this origin. */
+/** Stands in for the web view, and serves the samples' articles and images from this origin. */
 import { useEffect } from 'react';
 import type { ReactElement } from 'react';
-import { DeviceRemotePicture } from '@/lib/adapters/DeviceRemotePicture';
-import type { ArticleViewProps, RemotePictureProps } from '@/lib/news/newsAdapters';
+import { DeviceRemoteImage } from '@/lib/adapters/DeviceRemoteImage';
+import type { ArticleViewProps, RemoteImageProps } from '@/lib/news/newsAdapters';
 import { toPreviewUrl } from '../samples/sampleUrls';
 
 const FRAME_STYLE = { flex: 1, border: 0, background: '#fff' };
@@ -27,6 +27,6 @@ export function FrameArticleView({ url, onProgress, onError }: ArticleViewProps)
   );
 }
 
-export function PreviewRemotePicture({ url }: RemotePictureProps): ReactElement {
-  return <DeviceRemotePicture url={toPreviewUrl(url)} />;
+export function PreviewRemoteImage({ url }: RemoteImageProps): ReactElement {
+  return <DeviceRemoteImage url={toPreviewUrl(url)} />;
 }

@@ -1,20 +1,20 @@
-/** "Where am I": the road, km, direction and operator, with a choice wherever the position leaves doubt. */
+/** The matched road, km, direction and operator, with a selector for each value that is ambiguous. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
+import { RadioChipRow } from '@/components/ui/RadioChipRow';
 import { useRoadLabels } from '@/lib/hooks/useRoadLabels';
-import { chooseRoad, rememberDirection } from '@/lib/location/useWhereabouts';
-import type { Whereabouts } from '@/lib/location/useWhereabouts';
-import { ChoiceChips } from './ChoiceChips';
+import { chooseRoad, setLastDirection } from '@/lib/location/useMatchedPosition';
+import type { MatchedPosition } from '@/lib/location/useMatchedPosition';
 import { DirectionChips } from './DirectionChips';
 
-export function WhereaboutsRows({ whereabouts }: { whereabouts: Whereabouts }): ReactElement {
+export function MatchedPositionRows({ matchedPosition }: { matchedPosition: MatchedPosition }): ReactElement {
   const { t } = useTranslation();
   const { describeDirection, describeLocation } = useRoadLabels();
-  const { roadLocation, candidates, isCertain, isDirectionMeasured } = whereabouts;
-  const icon = <Icon name="crosshairs-gps" tone={roadLocation ? 'good' : 'muted'} size={22} />;
+  const { roadLocation, candidates, isCertain, isDirectionMeasured } = matchedPosition;
+  const icon = <Icon name="crosshairs-gps" tone={roadLocation ? 'success' : 'muted'} size={22} />;
   if (!roadLocation)
     return <ListRow leading={icon} title={t('location.offRoad')} subtitle={t('location.offRoadHint')} />;
 
@@ -34,14 +34,14 @@ export function WhereaboutsRows({ whereabouts }: { whereabouts: Whereabouts }): 
             <IconButton
               icon="swap-horizontal"
               label={t('location.swapDirection')}
-              onPress={() => rememberDirection(road.id, direction === 'A' ? 'B' : 'A')}
+              onPress={() => setLastDirection(road.id, direction === 'A' ? 'B' : 'A')}
             />
           )
         }
       />
       {offersRoads && (
-        <ChoiceChips
-          question={t('location.whichRoad')}
+        <RadioChipRow
+          label={t('location.whichRoad')}
           options={candidates.map((candidate) => ({ value: candidate.road.id, label: candidate.road.name }))}
           selectedValue={road.id}
           onSelect={chooseRoad}
@@ -51,7 +51,7 @@ export function WhereaboutsRows({ whereabouts }: { whereabouts: Whereabouts }): 
         <DirectionChips
           road={road}
           direction={null}
-          onSelect={(chosen) => rememberDirection(road.id, chosen)}
+          onSelect={(chosen) => setLastDirection(road.id, chosen)}
         />
       )}
     </>

@@ -5,7 +5,7 @@ import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { Text } from './Text';
 
-export function CardTitle({
+export function CardTitleRow({
   icon,
   title,
   children,

@@ -1,4 +1,4 @@
-/** An article's picture, over an icon that stays when there is none or it cannot load. */
+/** An article's image, over an icon that stays when there is none or it cannot load. */
 import { isHttpsUrl } from '@lajur/core/formats';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
@@ -6,12 +6,12 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { useAdapters } from '@/lib/runtime/context';
 
-export function ArticlePicture({ url, className }: { url: string; className: string }): ReactElement {
-  const { RemotePicture } = useAdapters();
+export function ArticleImage({ url, className }: { url: string; className: string }): ReactElement {
+  const { RemoteImage } = useAdapters();
   return (
     <View aria-hidden className={clsx('items-center justify-center overflow-hidden bg-raised', className)}>
       <Icon name="newspaper-variant-outline" tone="muted" size={28} />
-      {isHttpsUrl(url) && <RemotePicture url={url} />}
+      {isHttpsUrl(url) && <RemoteImage url={url} />}
     </View>
   );
 }

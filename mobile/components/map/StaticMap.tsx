@@ -1,6 +1,6 @@
 /** A small map for the top of a detail screen. It ignores touches, so a drag over it scrolls the screen. */
 import type { Bounds } from '@lajur/core/geo';
-import { buildMapScene, frameBounds } from '@lajur/core/map';
+import { buildMapScene, fitBoundsToFrame } from '@lajur/core/map';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { GUTTER } from '@/constants/theme';
@@ -13,13 +13,13 @@ import { useAdapters } from '@/lib/runtime/context';
 
 const HEIGHT_PX = 176;
 
-interface StillMapProps {
+interface StaticMapProps {
   target: Bounds | null;
   pins?: readonly CanvasPin[];
   highlight?: MapHighlight;
 }
 
-export function StillMap({ target, pins = [], highlight }: StillMapProps): ReactElement | null {
+export function StaticMap({ target, pins = [], highlight }: StaticMapProps): ReactElement | null {
   const { MapCanvas } = useAdapters();
   const { roads } = useTollNetwork();
   const widthPx = useWindowDimensions().width - 2 * GUTTER;
@@ -27,7 +27,7 @@ export function StillMap({ target, pins = [], highlight }: StillMapProps): React
   const themeName = useThemeName();
   if (!MapCanvas || !target) return null;
 
-  const bounds = frameBounds(target, { widthPx, heightPx: HEIGHT_PX, topInsetPx: 0, bottomInsetPx: 0 });
+  const bounds = fitBoundsToFrame(target, { widthPx, heightPx: HEIGHT_PX, topInsetPx: 0, bottomInsetPx: 0 });
   const lines = toCanvasLines(buildMapScene(roads, [], { bounds, widthPx }).lines, palette, null, highlight);
   return (
     <View style={{ height: HEIGHT_PX }} pointerEvents="none" aria-hidden>

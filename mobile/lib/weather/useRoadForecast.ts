@@ -1,7 +1,7 @@
-/** One road's forecast, reduced to a segment and its outlook from now. */
+/** One road's forecast, reduced to a segment and its forecast window. */
 import type { Forecast, Road } from '@lajur/core/schemas';
-import { findNearestSegment, getOutlook, listSegments } from '@lajur/core/weather';
-import type { ForecastSegment, Outlook } from '@lajur/core/weather';
+import { findNearestSegment, getForecastWindow, listSegments } from '@lajur/core/weather';
+import type { ForecastSegment, ForecastWindow } from '@lajur/core/weather';
 import { useMemo } from 'react';
 import { useNowMs } from '@/lib/hooks/useNowMs';
 import { useForecastQuery } from '@/lib/offline/feedQueries';
@@ -13,20 +13,23 @@ export interface SegmentChoice {
   kmMarker?: number;
 }
 
-export interface RoadOutlook {
+export interface RoadForecastState {
   state: ContentState<Forecast[]>;
   segments: ForecastSegment[];
   segment: ForecastSegment | undefined;
-  outlook: Outlook;
+  forecastWindow: ForecastWindow;
   nowMs: number;
 }
 
-export function useRoadOutlook(road: Road, { segmentName, kmMarker }: SegmentChoice = {}): RoadOutlook {
+export function useRoadForecast(
+  road: Road,
+  { segmentName, kmMarker }: SegmentChoice = {},
+): RoadForecastState {
   const state = useForecastQuery(road.id);
   const nowMs = useNowMs();
   const segments = useMemo(() => listSegments(road, state.data ?? []), [road, state.data]);
   const segment =
     segments.find(({ name }) => name === segmentName) ?? findNearestSegment(road, segments, kmMarker);
-  const outlook = useMemo(() => getOutlook(segment?.forecasts ?? [], nowMs), [segment, nowMs]);
-  return { state, segments, segment, outlook, nowMs };
+  const forecastWindow = useMemo(() => getForecastWindow(segment?.forecasts ?? [], nowMs), [segment, nowMs]);
+  return { state, segments, segment, forecastWindow, nowMs };
 }

@@ -5,7 +5,7 @@ import { GateRow } from '@/components/roads/GateRow';
 import { RoadRow } from '@/components/roads/RoadRow';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 
-export function PlazaSummary({ gate }: { gate: Gate }): ReactElement {
+export function SelectedGateSummary({ gate }: { gate: Gate }): ReactElement {
   const road = useTollNetwork().roadsById.get(gate.roadId);
   return (
     <>

@@ -10,7 +10,7 @@ import { RoadScene, SCENE_HEIGHT } from './RoadScene';
 
 const MAX_HERO_FONT_SCALE = 1.2;
 
-export function Hero(): ReactElement {
+export function HomeHero(): ReactElement {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   return (
