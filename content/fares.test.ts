@@ -26,13 +26,22 @@ describe('starter fares', () => {
     ['Sumatra', 'bakter.bakauheni-s', 'bakter.terbanggi', 254_000, 381_000, 507_500],
     ['Bali', 'bali-mandara.benoa', 'bali-mandara.ngurah-rai', 14_000, 21_000, 28_000],
   ])('%s: %s to %s', (_, entryGateId, exitGateId, car, lightTruck, heavyTruck) => {
-    expect(quoteTrip(entryGateId, exitGateId).totals).toEqual({ I: car, II: lightTruck, III: lightTruck, IV: heavyTruck, V: heavyTruck });
+    expect(quoteTrip(entryGateId, exitGateId).totals).toEqual({
+      I: car,
+      II: lightTruck,
+      III: lightTruck,
+      IV: heavyTruck,
+      V: heavyTruck,
+    });
   });
 
   it('prices Jakarta IC to Waru section by section', () => {
     const quote = quoteTrip('japek.jakarta-ic', 'sumo.waru');
     expect(quote.totals.I).toBe(929_500);
-    expect(listClassIAmounts(quote)).toEqual([27_000, 132_000, 13_500, 31_500, 66_000, 53_000, 144_500, 6_000, 92_000, 163_500, 102_000, 55_000, 43_500]);
+    expect(listClassIAmounts(quote)).toEqual([
+      27_000, 132_000, 13_500, 31_500, 66_000, 53_000, 144_500, 6_000, 92_000, 163_500, 102_000, 55_000,
+      43_500,
+    ]);
   });
 
   it.each([
@@ -69,9 +78,12 @@ describe('starter fares', () => {
     ['a copied reverse', 'paspro.gending', 'paspro.grati', 'I', true],
     ['a sum of stretches', 'bocimi.ciawi', 'bocimi.cibadak', 'I', true],
     ['a repaired row', 'semsol.bawen', 'semsol.salatiga', 'I', true],
-  ])('flags %s (%s to %s, class %s) with approximate=%s', (_, entryGateId, exitGateId, vehicleClass, expected) => {
-    expect(quoteTrip(entryGateId, exitGateId).sections[0].prices[vehicleClass].approximate).toBe(expected);
-  });
+  ])(
+    'flags %s (%s to %s, class %s) with approximate=%s',
+    (_, entryGateId, exitGateId, vehicleClass, expected) => {
+      expect(quoteTrip(entryGateId, exitGateId).sections[0].prices[vehicleClass].approximate).toBe(expected);
+    },
+  );
 
   it.each([
     ['merak.cilegon-b', 'merak.merak'],
@@ -85,7 +97,9 @@ describe('starter fares', () => {
   });
 
   it("prices the share of Java's gate pairs that docs/sources.md states", () => {
-    const gates = listSelectableGates(network).filter(({ roadId }) => network.roadsById.get(roadId).network === 'Jawa');
+    const gates = listSelectableGates(network).filter(
+      ({ roadId }) => network.roadsById.get(roadId).network === 'Jawa',
+    );
     const countsByStatus = { priced: 0, unpriced: 0, no_route: 0, same_gate: 0 };
     for (const entryGate of gates) {
       for (const exitGate of gates) countsByStatus[quoteTrip(entryGate.id, exitGate.id).status] += 1;

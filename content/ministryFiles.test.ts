@@ -48,7 +48,9 @@ describeWithPublicData("the publishers' JSON files on the starter content", () =
   it.each(LINE_FILES)('shortens no road with %s', async (name) => {
     const { roads } = await importLines([name]);
     const shortenedRoads = roads.filter(
-      (road, index) => getLineLengthKm(road.geometry.coordinates) < getLineLengthKm(starterContent.roads[index].geometry.coordinates) - 0.5,
+      (road, index) =>
+        getLineLengthKm(road.geometry.coordinates) <
+        getLineLengthKm(starterContent.roads[index].geometry.coordinates) - 0.5,
     );
     expect(shortenedRoads.map(({ id }) => id)).toEqual([]);
   });
@@ -64,15 +66,21 @@ describeWithPublicData("the publishers' JSON files on the starter content", () =
     );
   });
 
-  it('meets the gates of each surveyed road in km order', () => {
+  it('passes the gates of each surveyed road in km order', () => {
     const gatesOutOfOrder = surveyedContent.roads
       .filter(({ surveyed }) => surveyed)
       .flatMap((road) => {
         const points = surveyedContent.gates
           .filter(({ roadId, lat }) => roadId === road.id && lat !== null)
-          .map((gate) => ({ id: gate.id, chainageKm: toChainageKm(road, gate.kmMarker), ...projectOnLine(road.geometry.coordinates, gate) }))
+          .map((gate) => ({
+            id: gate.id,
+            chainageKm: toChainageKm(road, gate.kmMarker),
+            ...projectOnLine(road.geometry.coordinates, gate),
+          }))
           .filter(({ offsetKm }) => offsetKm < 1);
-        return points.filter((point) => points.some((other) => other.chainageKm > point.chainageKm && other.alongKm < point.alongKm - 0.2));
+        return points.filter((point) =>
+          points.some((other) => other.chainageKm > point.chainageKm && other.alongKm < point.alongKm - 0.2),
+        );
       });
     expect(gatesOutOfOrder).toEqual([]);
   });
@@ -82,9 +90,16 @@ describeWithPublicData("the publishers' JSON files on the starter content", () =
   });
 
   it('locates as many rest areas as docs/sources.md states', () => {
-    const isSameStop = (site, other) => site.roadId === other.roadId && Math.abs(site.kmMarker - other.kmMarker) <= 1;
-    const getCounts = (content) => [countLocatedRestAreas(content), countLocatedRestAreas(content, isSameStop)];
-    expect({ surveyed: getCounts(surveyedContent), starter: getCounts(starterContent) }).toEqual({ surveyed: [89, 85], starter: [90, 86] });
+    const isSameStop = (site, other) =>
+      site.roadId === other.roadId && Math.abs(site.kmMarker - other.kmMarker) <= 1;
+    const getCounts = (content) => [
+      countLocatedRestAreas(content),
+      countLocatedRestAreas(content, isSameStop),
+    ];
+    expect({ surveyed: getCounts(surveyedContent), starter: getCounts(starterContent) }).toEqual({
+      surveyed: [89, 85],
+      starter: [90, 86],
+    });
   });
 
   it('finds every usable rest area of the ministry in the starter content, unchanged', async () => {
@@ -92,8 +107,11 @@ describeWithPublicData("the publishers' JSON files on the starter content", () =
     expect(plan).toMatchObject({ changes: [], unchangedCount: 90, errors: [], unknownNames: [] });
   });
 
-  it("reads every step of BMKG's answer", async () => {
-    const plan = await planPublicFiles(['bmkg-forecast.json'], starterContent, { road: 'Jagorawi', segment: 'Gunung Putri' });
+  it("reads every step of BMKG's response", async () => {
+    const plan = await planPublicFiles(['bmkg-forecast.json'], starterContent, {
+      road: 'Jagorawi',
+      segment: 'Gunung Putri',
+    });
     const { forecasts } = toChangedContent(plan.changes);
     expect(forecasts).toHaveLength(22);
     expect(forecasts[0]).toMatchObject({ time: '2024-12-14T00:00:00.000Z', condition: 'rain', tempC: 25 });

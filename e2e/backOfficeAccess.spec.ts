@@ -4,7 +4,7 @@ import { listActions, listRoutePatterns, postAction } from './support/backOffice
 import { OTHER_OPERATOR_LOGIN, startTargetService } from './support/backOfficeTargets';
 
 const PUBLIC_ROUTES = ['/sign-in', '/icon.svg'];
-const OWN_ACCOUNT_ACTIONS = ['signIn', 'signOut', 'changeOwnPassword'];
+const OWN_ACCOUNT_ACTIONS = ['signInStaff', 'signOutStaff', 'changeOwnPassword'];
 // A navigation from another signed-in page, for which Next renders the page without its layout.
 const NAVIGATION_HEADERS = {
   rsc: '1',
@@ -19,7 +19,7 @@ let otherOperator;
 let administrator;
 
 async function createSignedInCaller({ email, password }) {
-  const response = await postAction(signedOut, 'signIn', { email, password });
+  const response = await postAction(signedOut, 'signInStaff', { email, password });
   return { ...signedOut, headers: { cookie: response.headers.get('set-cookie').split(';')[0] } };
 }
 
@@ -149,7 +149,7 @@ test.describe('an administrator', () => {
     expect(body).not.toContain('Panel petugas');
   });
 
-  test('is admitted to every action', async () => {
+  test('is authorized for every action', async () => {
     await expectEveryActionStatus(administrator, /^(success|invalid|conflict)$/);
   });
 });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { STAFF_LOGINS } from '../dev/staffLogins';
 import { addStaff, listStaff } from '../service/src/lib/auth/staffStore';
-import { signIn, submitCredentials, submitSignIn } from './support/backOffice';
+import { signInAs, submitCredentials, submitSignIn } from './support/backOffice';
 import { expect, test } from './support/fixtures';
 import { startProductionService } from './support/service';
 
@@ -38,7 +38,7 @@ test("an administrator adds an operator's staff, who see only that operator's ro
   service,
 }) => {
   const login = buildLogin();
-  await signIn(page, service, STAFF_LOGINS.administrator);
+  await signInAs(page, service, STAFF_LOGINS.administrator);
   await page.goto(`${service.url}/admin/staff/new`);
   await page.getByLabel('Name').fill(login.name);
   await page.getByLabel('Email').fill(login.email);
@@ -48,7 +48,7 @@ test("an administrator adds an operator's staff, who see only that operator's ro
   await page.waitForURL('**/admin/staff');
   await page.context().clearCookies();
 
-  await signIn(page, service, login);
+  await signInAs(page, service, login);
   await page.goto(`${service.url}/admin/roads`);
   await expect(page.getByRole('listitem').getByRole('link')).toHaveText(['Cipali']);
 });
@@ -63,9 +63,9 @@ test('signing in returns to the requested page', async ({ page, service }) => {
 test('disabling an account ends its session at once', async ({ page, browser, service }) => {
   const login = await addLogin(service);
   const staffPage = await browser.newPage();
-  await signIn(staffPage, service, login);
+  await signInAs(staffPage, service, login);
 
-  await signIn(page, service, STAFF_LOGINS.administrator);
+  await signInAs(page, service, STAFF_LOGINS.administrator);
   await page.getByRole('link', { name: 'Staff', exact: true }).click();
   await page.getByRole('link', { name: login.name }).click();
   await page.getByRole('button', { name: 'Disable' }).click();
@@ -77,10 +77,18 @@ test('disabling an account ends its session at once', async ({ page, browser, se
   await staffPage.close();
 });
 
-test('staff change their own password, sign out, and sign in with the new one', async ({ page, service }) => {
+test('signing out returns to the sign-in page', async ({ page, service }) => {
+  await signInAs(page, service, await addLogin(service));
+  await page.goto(`${service.url}/admin/account`);
+  await page.getByRole('button', { name: 'Account menu' }).click();
+  await page.getByRole('menuitem', { name: 'Sign out' }).click();
+  await expect(page).toHaveURL(`${service.url}/admin/sign-in`);
+});
+
+test('staff change their own password, and sign in with the new one', async ({ page, service }) => {
   const login = await addLogin(service);
   const password = 'the second password';
-  await signIn(page, service, login);
+  await signInAs(page, service, login);
   await page.getByRole('button', { name: 'Account menu' }).click();
   await page.getByRole('menuitem', { name: 'Change password' }).click();
   await page.getByLabel('Current password').fill(login.password);
@@ -89,13 +97,14 @@ test('staff change their own password, sign out, and sign in with the new one', 
   await page.getByRole('button', { name: 'Change password' }).click();
   await expect(page.getByText('Password changed.', { exact: true })).toBeVisible();
 
-  await page.getByRole('button', { name: 'Account menu' }).click();
-  await page.getByRole('menuitem', { name: 'Sign out' }).click();
-  await expect(page).toHaveURL(`${service.url}/admin/sign-in`);
-  await signIn(page, service, { ...login, password });
+  await page.reload();
+  await expect(page).toHaveURL(`${service.url}/admin/account`);
+
+  await page.context().clearCookies();
+  await signInAs(page, service, { ...login, password });
 });
 
-test('a forged X-Forwarded-For header does not lift the sign-in limit', async ({ page, service }) => {
+test('a forged X-Forwarded-For header does not bypass the sign-in limit', async ({ page, service }) => {
   const login = await addLogin(service);
   for (const attemptNumber of [1, 2, 3, 4, 5]) {
     await submitSignIn(page, service, { ...login, password: 'wrong' });

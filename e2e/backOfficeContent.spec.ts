@@ -2,7 +2,7 @@ import { STAFF_LOGINS } from '../dev/staffLogins';
 import { buildLiveItem } from '../dev/testing/minimalContent';
 import { publishTestChanges } from '../dev/testing/testDatabase';
 import { loadRecords } from '../service/src/lib/db/content';
-import { clickButton, signIn } from './support/backOffice';
+import { clickButton, signInAs } from './support/backOffice';
 import { expect, test } from './support/fixtures';
 
 const TEXT_PREFIX = 'Uji panel';
@@ -27,7 +27,7 @@ async function confirmRemoval(page) {
 }
 
 test.use({ viewport: { width: 360, height: 740 } });
-test.beforeEach(({ page, service }) => signIn(page, service, STAFF_LOGINS.astra));
+test.beforeEach(({ page, service }) => signInAs(page, service, STAFF_LOGINS.astra));
 test.afterEach(async ({ service }) => {
   await publishTestChanges(service.pool, {
     liveItems: { deletes: (await listTestItems(service)).map(({ id }) => id) },
@@ -125,7 +125,7 @@ test.describe('typed text', () => {
 test('a gate with a link is added, found and removed', async ({ page, context, service }) => {
   // A link between operators needs national access.
   await context.clearCookies();
-  await signIn(page, service, STAFF_LOGINS.administrator);
+  await signInAs(page, service, STAFF_LOGINS.administrator);
   const findGate = async () =>
     (await loadRecords(service.pool, 'gates')).find(({ name }) => name === 'Gerbang Uji');
   await page.goto(`${service.url}/admin/gates/new?road=cipali`);

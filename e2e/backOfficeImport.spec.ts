@@ -2,7 +2,7 @@ import { STAFF_LOGINS } from '../dev/staffLogins';
 import { buildTariff } from '../dev/testing/importFixtures';
 import { publishTestChanges } from '../dev/testing/testDatabase';
 import { IMPORT_LIMITS, MEGABYTE } from '../service/src/lib/import/limits';
-import { signIn } from './support/backOffice';
+import { signInAs } from './support/backOffice';
 import { expect, getScreen, listSeriousViolations, test, waitForSavedReference } from './support/fixtures';
 import { addTariffRoad, listStoredTariffs, removeTariffRoad } from './support/tariffRoad';
 
@@ -17,17 +17,17 @@ async function uploadFile(page, text) {
 
 test.beforeEach(async ({ page, service }) => {
   await addTariffRoad(service);
-  await signIn(page, service, STAFF_LOGINS.astra);
+  await signInAs(page, service, STAFF_LOGINS.astra);
   await page.goto(`${service.url}/admin/import`);
 });
 test.afterEach(({ service }) => removeTariffRoad(service));
 
 test('staff publish a tariff decree, and the app shows it after a refresh', async ({ page, context }) => {
-  const phone = await context.newPage();
-  await phone.goto('/trip?entry=coast-0&exit=coast-20');
-  await expect(getScreen(phone, 'fare-totals')).toContainText('Rp 20.000');
-  await phone.getByRole('button', { name: 'Save trip' }).click();
-  await waitForSavedReference(phone);
+  const appPage = await context.newPage();
+  await appPage.goto('/trip?entry=coast-0&exit=coast-20');
+  await expect(getScreen(appPage, 'fare-totals')).toContainText('Rp 20.000');
+  await appPage.getByRole('button', { name: 'Save trip' }).click();
+  await waitForSavedReference(appPage);
 
   await uploadFile(page, 'LAMPIRAN KEPUTUSAN MENTERI;;\r\nAsal;Tujuan;Gol I\r\nBojnog Barat;Anyer;Rp 22.500');
   await page.getByLabel('Road', { exact: true }).selectOption('Anyer–Dadap');
@@ -42,13 +42,13 @@ test('staff publish a tariff decree, and the app shows it after a refresh', asyn
   await page.getByRole('button', { name: 'Publish' }).click();
   await expect(page.getByText('The import is published.', { exact: true })).toBeVisible();
 
-  await phone.goto('/more');
-  await phone.getByRole('button', { name: /^About/ }).click();
-  await phone.getByRole('button', { name: 'Refresh' }).click();
-  await phone.goBack();
-  await phone.getByRole('tab', { name: 'Fare' }).click();
+  await appPage.goto('/more');
+  await appPage.getByRole('button', { name: /^About/ }).click();
+  await appPage.getByRole('button', { name: 'Refresh' }).click();
+  await appPage.goBack();
+  await appPage.getByRole('tab', { name: 'Fare' }).click();
   await expect(
-    getScreen(phone, 'fare-screen').getByRole('button', { name: /^Anyer → Bojong Barat/ }),
+    getScreen(appPage, 'fare-screen').getByRole('button', { name: /^Anyer → Bojong Barat/ }),
   ).toContainText('Rp 22.500');
 });
 

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { STAFF_LOGINS } from '../dev/staffLogins';
-import { signIn } from './support/backOffice';
+import { signInAs } from './support/backOffice';
 import { startTargetService } from './support/backOfficeTargets';
 import { listSeriousViolations } from './support/fixtures';
 
@@ -21,7 +21,7 @@ async function visitEveryPage(page, checkPage) {
     await checkPage?.(path);
   }
   await visitPath('/sign-in');
-  await signIn(page, target.service, STAFF_LOGINS.administrator);
+  await signInAs(page, target.service, STAFF_LOGINS.administrator);
   // A record's form is the same on its new page as on its edit page.
   const paths = target.pagePaths.filter((path) => !path.endsWith('/new'));
   for (const path of [...paths, '/live/new', '/staff/new', '/no-such-page']) await visitPath(path);
@@ -40,7 +40,7 @@ for (const [locale, colorScheme] of [
       );
     });
 
-    test('no back-office page scrolls sideways at 200% text', async ({ page }) => {
+    test('no back-office page scrolls horizontally at 200% text', async ({ page }) => {
       await visitEveryPage(page, async (path) => {
         await page.addStyleTag({ content: 'html { font-size: 200% }' });
         expect.soft(await page.evaluate(() => document.documentElement.scrollWidth), path).toBe(360);
@@ -60,7 +60,7 @@ test('no back-office page violates the content security policy or throws', async
   expect(errors).toEqual([]);
 });
 
-test('the content security policy admits scripts only by a nonce that changes', async () => {
+test('the content security policy allows scripts only by a nonce that changes', async () => {
   const responses = await Promise.all([1, 2].map(() => fetch(`${target.service.url}/admin/sign-in`)));
   const [firstPolicy, secondPolicy] = responses.map(({ headers }) => headers.get('content-security-policy'));
   expect(firstPolicy).toMatch(/script-src 'nonce-[^']+' 'strict-dynamic';/);

@@ -2,7 +2,7 @@ import { STAFF_LOGINS } from '../dev/staffLogins';
 import { buildTariff } from '../dev/testing/importFixtures';
 import { publishTestChanges } from '../dev/testing/testDatabase';
 import { loadRecords } from '../service/src/lib/db/content';
-import { clickButton, signIn } from './support/backOffice';
+import { clickButton, signInAs } from './support/backOffice';
 import { expect, test } from './support/fixtures';
 import { addTariffRoad, listStoredTariffs, removeTariffRoad } from './support/tariffRoad';
 
@@ -21,7 +21,7 @@ async function openNewVersion(page, effectiveFrom) {
 
 test.beforeEach(async ({ page, service }) => {
   await addTariffRoad(service);
-  await signIn(page, service, STAFF_LOGINS.astra);
+  await signInAs(page, service, STAFF_LOGINS.astra);
   await page.goto(`${service.url}/admin/tariffs/coast`);
 });
 test.afterEach(({ service }) => removeTariffRoad(service));

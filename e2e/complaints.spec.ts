@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { STAFF_LOGINS } from '../dev/staffLogins';
 import { createImage } from '../dev/testing/complaintRequests';
-import { signIn } from './support/backOffice';
+import { signInAs } from './support/backOffice';
 import { blockService, expect, getScreen, listSeriousViolations, test } from './support/fixtures';
 import type { Service } from './support/service';
 
@@ -161,7 +161,7 @@ test('staff answer a complaint with a photo, and the driver reads the reply', as
   await pressSend(page, 'Sent');
 
   const staffPage = await context.newPage();
-  await signIn(staffPage, service, STAFF_LOGINS.jasaMarga);
+  await signInAs(staffPage, service, STAFF_LOGINS.jasaMarga);
   const [{ reference }] = await listStoredComplaints(service, description);
   await staffPage.goto(`${service.url}/admin/complaints?q=${reference}`);
   await staffPage.getByRole('link', { name: 'Road damage · Cipularang' }).click();

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { STAFF_LOGINS } from '../dev/staffLogins';
 import { buildSubmission, createImage, postComplaint } from '../dev/testing/complaintRequests';
-import { clickButton, signIn } from './support/backOffice';
+import { clickButton, signInAs } from './support/backOffice';
 import { expect, listSeriousViolations, test } from './support/fixtures';
 
 const REPLY = 'Lubang sudah kami tambal pagi ini.';
@@ -18,16 +18,19 @@ test.beforeEach(async ({ page, service }) => {
   receipt = await (
     await postComplaint(service.url, submission, [await createImage(640, 480).jpeg().toBuffer()])
   ).json();
-  await signIn(page, service, STAFF_LOGINS.jasaMarga);
+  await signInAs(page, service, STAFF_LOGINS.jasaMarga);
   await page.goto(`${service.url}/admin/complaints/${receipt.reference}`);
 });
 
-test("a complaint shows the driver's text as text, and the photo", async ({ page }) => {
+test("a complaint shows the driver's text as text", async ({ page }) => {
   await expect(page.getByText(submission.description)).toBeVisible();
+});
+
+test("a complaint shows the driver's photo", async ({ page }) => {
   await expect(page.getByAltText('Photo 1 from the driver')).toHaveJSProperty('naturalWidth', 640);
 });
 
-test('each move reaches the driver, and a half-written reply survives "in review"', async ({
+test('each transition reaches the driver, and a half-written reply survives "in review"', async ({
   page,
   service,
 }) => {

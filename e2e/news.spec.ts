@@ -14,10 +14,10 @@ test('an article opens inside the app', async ({ page }) => {
   await expect(getPageHeading(page)).toHaveText(SAMPLE_TITLE);
 });
 
-test('a sample’s picture loads without the internet', async ({ page }) => {
+test('a sample’s image loads without the internet', async ({ page }) => {
   await page.goto('/news');
-  const picture = page.getByTestId('article-card').filter({ hasText: SAMPLE_TITLE }).locator('img');
-  await expect(picture).toHaveJSProperty('naturalWidth', 640);
+  const image = page.getByTestId('article-card').filter({ hasText: SAMPLE_TITLE }).locator('img');
+  await expect(image).toHaveJSProperty('naturalWidth', 640);
 });
 
 test('a page that fails shows its summary, and loads on a retry', async ({ page }) => {

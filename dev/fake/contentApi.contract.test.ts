@@ -5,7 +5,7 @@ import { addStarterLines } from '@lajur/core/geo';
 import { packReference } from '@lajur/core/network';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { createHttpContentApi } from '@/lib/api/httpContentApi';
-import { moveComplaint } from '../../service/src/lib/db/complaintMoves';
+import { transitionComplaint } from '../../service/src/lib/db/complaintTransitions';
 import { toUpserts } from '../../service/src/lib/db/publish';
 import { buildSubmission, createImage } from '../testing/complaintRequests';
 import { MINIMAL_CONTENT } from '../testing/minimalContent';
@@ -43,7 +43,7 @@ async function startReal() {
     api: createHttpContentApi(url),
     publish: (content) => publish(toUpserts(content)),
     moveComplaint: (reference, status, reply) =>
-      moveComplaint(pool, { reference, status, reply, actor: 'test' }),
+      transitionComplaint(pool, { reference, status, reply, actor: 'test' }),
     async listStored(localId) {
       const { rows } = await pool.query(
         `SELECT description, (SELECT count(*)::int FROM complaint_photos WHERE local_id = $1) AS "photoCount"

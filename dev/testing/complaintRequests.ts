@@ -22,12 +22,24 @@ export function createImage(width = 64, height = 48): Sharp {
   return sharp({ create: { width, height, channels: 3, background: '#f2a93b' } });
 }
 
-export function buildComplaintForm(complaint: unknown, photos: readonly Uint8Array[]): FormData {
+function buildComplaintForm(complaint: unknown, photos: readonly Uint8Array[]): FormData {
   const form = new FormData();
   form.append('complaint', JSON.stringify(complaint));
   for (const photo of photos)
     form.append('photos', new File([new Uint8Array(photo)], 'photo.jpg', { type: 'image/jpeg' }));
   return form;
+}
+
+/** Returns the multipart request as bytes, so that a caller controls when each part of it is sent. */
+export async function encodeComplaintForm(
+  complaint: unknown,
+  photos: readonly Uint8Array[],
+): Promise<{ contentType: string; body: Buffer }> {
+  const encoded = new Response(buildComplaintForm(complaint, photos));
+  return {
+    contentType: encoded.headers.get('content-type') ?? '',
+    body: Buffer.from(await encoded.arrayBuffer()),
+  };
 }
 
 /** Sends JSON, or multipart if there are photos. */

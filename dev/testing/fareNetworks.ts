@@ -18,7 +18,7 @@ type TariffDefinition = [
   fields?: Partial<Tariff>,
 ];
 
-export interface RoadDefinition extends Partial<Road> {
+interface RoadDefinition extends Partial<Road> {
   id: string;
   /** The system of every gate that gives none. Defaults to closed. */
   system?: Gate['system'];

@@ -12,7 +12,7 @@ const GRID_STEP_DEGREES = 0.36;
 const CROSS_ROAD_PROBABILITY = 0.25;
 const SPUR_PROBABILITY = 0.15;
 
-export interface GenerateNetworkOptions {
+interface GenerateNetworkOptions {
   /** 1 is about the national network: 85 roads, 3,300 km, 430 gates and 1,600 tariff pairs. */
   scale: number;
   seed?: number;

@@ -26,7 +26,7 @@ export interface Town extends Position {
   name: string;
 }
 
-export interface RoadPlan {
+interface RoadPlan {
   id: string;
   operatorId: string;
   from: Town;

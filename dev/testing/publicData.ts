@@ -1,6 +1,7 @@
 /** Gives tests the publishers' files, which are not in the repository. See docs/sources.md. */
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import Papa from 'papaparse';
 import { describe } from 'vitest';
 import type { ImportFile } from '../../service/src/lib/import/types';
 
@@ -14,4 +15,9 @@ export function describeWithPublicData(title: string, defineSuite: () => void): 
 
 export function readPublicFile(name: string): ImportFile & { bytes: Buffer } {
   return { name, bytes: readFileSync(join(directory, name)) };
+}
+
+export function readPublicCsv(name: string): Record<string, string>[] {
+  const text = readPublicFile(name).bytes.toString();
+  return Papa.parse<Record<string, string>>(text, { header: true, skipEmptyLines: true }).data;
 }

@@ -17,6 +17,7 @@ export function toGridLine(...pointsKm: [eastKm: number, northKm: number][]): Ln
 
 /** Returns `[eastKm, northKm]` to 10 m. */
 export function toGridKm([lng, lat]: LngLat): number[] {
+  // Adding 0 turns -0 into 0, which `toEqual` would treat as different.
   return [lng - ORIGIN_LNG, lat].map((degrees) => Math.round(degrees * KM_PER_DEGREE * 100) / 100 + 0);
 }
 

@@ -25,7 +25,7 @@ interface TestServiceOptions {
   settings?: Record<string, string>;
 }
 
-export interface TestService {
+interface TestService {
   url: string;
   databaseUrl: string;
   pool: Pool;

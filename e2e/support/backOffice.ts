@@ -1,4 +1,4 @@
-/** Steps that the back-office journeys share. */
+/** Steps that the back-office tests share. */
 import type { Locator, Page } from '@playwright/test';
 import type { Service } from './service';
 
@@ -23,7 +23,7 @@ export async function submitSignIn(page: Page, service: Pick<Service, 'url'>, lo
 }
 
 /** Works in either language, and ends on the overview. */
-export async function signIn(page: Page, service: Service, login: Login): Promise<void> {
+export async function signInAs(page: Page, service: Service, login: Login): Promise<void> {
   await submitSignIn(page, service, login);
   await page.waitForURL(`${service.url}/admin`);
 }

@@ -1,4 +1,4 @@
-/** Sample requests for every back-office route and action, all aimed at the records of operator `alpha`. */
+/** Sample requests for every back-office route and action, all targeting the records of operator `alpha`. */
 import { CONTENT_PATHS } from '@lajur/core/schemas';
 import type { Pool } from 'pg';
 import { STAFF_LOGINS } from '../../dev/staffLogins';
@@ -95,7 +95,7 @@ function listActionSamples(reference: string, staffId: string): Record<string, A
       { ...getRecordFields('roads'), operatorId: 'beta' },
     ],
     endLiveItem: [liveItem],
-    submitComplaintMove: [{ reference, forcedStatus: 'answered', reply: 'Sudah diperbaiki.' }],
+    submitComplaintTransition: [{ reference, forcedStatus: 'answered', reply: 'Sudah diperbaiki.' }],
     submitImport: [{ files: new File(['id,name,call_centre\nalpha,Alpha Tol,133'], 'operators.csv') }],
     saveTariffVersion: [tariffVersion],
     withdrawTariffVersion: [tariffVersion],

@@ -1,4 +1,4 @@
-/** The `test` function of every journey. `page.goto('/')` opens the app against `service`. */
+/** The `test` function of every test. `page.goto('/')` opens the app against `service`. */
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 import type { Locator, Page } from '@playwright/test';
@@ -10,21 +10,21 @@ export { expect };
 
 export const test = base.extend<object, { service: Service }>({
   service: [
-    async ({}, provide) => {
+    async ({}, provideFixture) => {
       const service = await startService();
-      await provide(service);
+      await provideFixture(service);
       await service.stop();
     },
     { scope: 'worker' },
   ],
-  baseURL: ({}, provide) => provide(process.env.E2E_PREVIEW_URL),
-  async context({ context, service }, provide) {
+  baseURL: ({}, provideFixture) => provideFixture(process.env.E2E_PREVIEW_URL),
+  async context({ context, service }, provideFixture) {
     const uncaughtErrors: string[] = [];
     context.on('weberror', (webError) => uncaughtErrors.push(String(webError.error().stack)));
     await setPreviewSettings(context, { serviceUrl: service.url });
     // A development server would reload the page whenever a source file is saved.
     await context.routeWebSocket(/\/(hot|message)$/, () => undefined);
-    await provide(context);
+    await provideFixture(context);
     expect(uncaughtErrors).toEqual([]);
   },
 });

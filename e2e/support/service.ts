@@ -19,10 +19,10 @@ export async function startService(): Promise<Service> {
   return startProductionService(seedDatabase);
 }
 
-/** Runs the production build on a new database, which stays empty without `seed`. */
-export async function startProductionService(seed?: (pool: Pool) => Promise<void>): Promise<Service> {
+/** Runs the production build on a new database, which stays empty without `seedData`. */
+export async function startProductionService(seedData?: (pool: Pool) => Promise<void>): Promise<Service> {
   const database = await createTestDatabase();
-  await seed?.(database.pool);
+  await seedData?.(database.pool);
   const port = await getFreePort();
   const child = spawnService('production', database.url, port);
   const url = `http://localhost:${port}`;

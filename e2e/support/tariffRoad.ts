@@ -1,4 +1,4 @@
-/** A road of the `astra` login's operator, whose tariffs the journeys may change. */
+/** A road of the `astra` login's operator, whose tariffs the tests may change. */
 import { buildTariff, IMPORT_CONTENT } from '../../dev/testing/importFixtures';
 import { STAFF_LOGINS } from '../../dev/staffLogins';
 import { publishTestChanges } from '../../dev/testing/testDatabase';

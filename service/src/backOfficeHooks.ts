@@ -1,4 +1,4 @@
-/** What happens to a back-office request before Next receives it. */
+/** Limits the body size and sets the trusted headers of a back-office request before Next receives it. */
 import { normalizeIP } from '@fastify/rate-limit';
 import { getSessionCookie } from 'better-auth/cookies';
 import type { FastifyInstance, FastifyRequest } from 'fastify';

@@ -1,6 +1,6 @@
 import Fastify from 'fastify';
 import { afterAll, expect, test } from 'vitest';
-import { backOfficeProxy } from './backOfficeProxy';
+import { backOfficeProxyRoutes } from './backOfficeProxy';
 
 const ECHO_WORKER_SOURCE = `
   import http from 'node:http';
@@ -18,7 +18,7 @@ const ECHO_WORKER_SOURCE = `
 
 const server = Fastify({ forceCloseConnections: true });
 const workerPath = new URL(`data:text/javascript,${encodeURIComponent(ECHO_WORKER_SOURCE)}`);
-await server.register(backOfficeProxy, { directory: '', workerPath });
+await server.register(backOfficeProxyRoutes, { directory: '', workerPath });
 const url = await server.listen({ host: '127.0.0.1', port: 0 });
 afterAll(() => server.close());
 

@@ -30,7 +30,7 @@ function omitHopByHopHeaders(headers: http.IncomingHttpHeaders): http.IncomingHt
   );
 }
 
-export async function backOfficeProxy(
+export async function backOfficeProxyRoutes(
   scope: FastifyInstance,
   { directory, workerPath = WORKER_PATH }: { directory: string; workerPath?: string | URL },
 ): Promise<void> {

@@ -1,18 +1,22 @@
 import { expect, test } from 'vitest';
 import { readConfig } from './config';
 
-const REQUIRED = {
+const REQUIRED_VARIABLES = {
   DATABASE_URL: 'postgres://db/lajur',
   PUBLIC_URL: 'https://lajur.example/',
   AUTH_SECRET: 's'.repeat(32),
 };
 
 test('the defaults are production mode, loopback and no trusted proxy', () => {
-  expect(readConfig(REQUIRED)).toMatchObject({ isDevelopment: false, host: '127.0.0.1', trustedProxies: [] });
+  expect(readConfig(REQUIRED_VARIABLES)).toMatchObject({
+    isDevelopment: false,
+    host: '127.0.0.1',
+    trustedProxies: [],
+  });
 });
 
 test('an empty variable counts as unset', () => {
-  expect(readConfig({ ...REQUIRED, PORT: '' }).port).toBe(3000);
+  expect(readConfig({ ...REQUIRED_VARIABLES, PORT: '' }).port).toBe(3000);
 });
 
 test('all missing variables are reported together', () => {
@@ -28,5 +32,5 @@ test.each([
   ['COMPLAINT_WRITES_PER_MINUTE', '0'],
   ['TLS_KEY_FILE', 'key.pem'],
 ])('%s=%s is refused', (name, value) => {
-  expect(() => readConfig({ ...REQUIRED, [name]: value })).toThrow(`${name} must`);
+  expect(() => readConfig({ ...REQUIRED_VARIABLES, [name]: value })).toThrow(`${name} must`);
 });

@@ -7,7 +7,7 @@ const databaseSchema = z.object({
     .regex(/^postgres(ql)?:\/\//, { error: 'must start with postgres://' }),
 });
 
-function countSchema(defaultCount: number): z.ZodType<number> {
+function createCountSchema(defaultCount: number): z.ZodType<number> {
   return z.coerce.number({ error: 'must be a positive integer' }).int().min(1).max(1e9).default(defaultCount);
 }
 
@@ -41,8 +41,8 @@ const environmentSchema = databaseSchema
       .transform((list) => list.split(',').map((address) => address.trim()))
       .pipe(z.array(proxyAddressSchema))
       .default([]),
-    COMPLAINT_WRITES_PER_MINUTE: countSchema(300),
-    COMPLAINT_READS_PER_MINUTE: countSchema(3000),
+    COMPLAINT_WRITES_PER_MINUTE: createCountSchema(300),
+    COMPLAINT_READS_PER_MINUTE: createCountSchema(3000),
     LOG_LEVEL: z
       .enum(['debug', 'info', 'warn', 'error', 'silent'], {
         error: 'must be debug, info, warn, error or silent',

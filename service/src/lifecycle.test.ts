@@ -7,9 +7,9 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import {
-  buildComplaintForm,
   buildSubmission,
   createImage,
+  encodeComplaintForm,
   postComplaint,
 } from '../../dev/testing/complaintRequests';
 import { MINIMAL_CONTENT } from '../../dev/testing/minimalContent';
@@ -41,9 +41,8 @@ async function countStoredPhotos(submissions) {
 
 test('SIGTERM lets an upload finish', async () => {
   const service = await startService();
-  const encoded = new Response(buildComplaintForm(buildSubmission(), photos));
-  const body = Buffer.from(await encoded.arrayBuffer());
-  const headers = { 'content-type': encoded.headers.get('content-type'), expect: '100-continue' };
+  const { contentType, body } = await encodeComplaintForm(buildSubmission(), photos);
+  const headers = { 'content-type': contentType, expect: '100-continue' };
   const request = http.request(`${service.url}/complaints`, { method: 'POST', headers });
   await once(request, 'continue');
   request.write(body.subarray(0, 1000));

@@ -1,6 +1,6 @@
 /** The service's entry point: the public API and the back office, in one process and on one port. */
 import path from 'node:path';
-import { backOfficeProxy } from './backOfficeProxy';
+import { backOfficeProxyRoutes } from './backOfficeProxy';
 import { runServer } from './lifecycle';
 
 // This file is one level below the service directory, both as `src/main.ts` and as `dist/main.js`.
@@ -12,6 +12,6 @@ await runServer(async (server, { isDevelopment, host, port }) => {
     const { backOfficeRoutes } = await import('./backOffice');
     await server.register(backOfficeRoutes, { directory, isDevelopment, host, port });
   } else {
-    await server.register(backOfficeProxy, { directory });
+    await server.register(backOfficeProxyRoutes, { directory });
   }
 });

@@ -1,4 +1,4 @@
-/** Turns every failure into the one error body: a code, a message and the fields at fault. */
+/** Turns every failure into the one error body: a code, a message and the invalid fields. */
 import type { ErrorBody } from '@lajur/core/complaints';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { UNCACHED_HEADERS } from './headers';

@@ -1,4 +1,4 @@
-/** The HTTP or HTTPS server under Fastify. It answers the common reads itself. */
+/** The HTTP or HTTPS server under Fastify. It serves the common reads itself. */
 import { readFileSync } from 'node:fs';
 import http from 'node:http';
 import https from 'node:https';

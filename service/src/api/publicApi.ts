@@ -28,7 +28,7 @@ interface PublicApiOptions {
   cache: ResponseCache;
 }
 
-export async function publicApi(
+export async function publicApiRoutes(
   scope: FastifyInstance,
   { config, pool, cache }: PublicApiOptions,
 ): Promise<void> {
@@ -68,15 +68,15 @@ export async function publicApi(
   scope.setValidatorCompiler(validatorCompiler);
   scope.setSerializerCompiler(serializerCompiler);
   await scope.register(contentRoutes, { cache });
-  await scope.register(async (uncached) => {
-    uncached.addHook('onRequest', async (_request, reply) => {
+  await scope.register(async (uncachedScope) => {
+    uncachedScope.addHook('onRequest', async (_request, reply) => {
       reply.headers(UNCACHED_HEADERS);
     });
-    uncached.options('/*', (_request, reply) => reply.code(204).headers(PREFLIGHT_HEADERS).send());
-    uncached.get('/health', { schema: healthSchema }, () => ({
+    uncachedScope.options('/*', (_request, reply) => reply.code(204).headers(PREFLIGHT_HEADERS).send());
+    uncachedScope.get('/health', { schema: healthSchema }, () => ({
       status: watcher.isConnected ? 'ok' : 'degraded',
     }));
-    uncached.get('/openapi.json', () => scope.swagger());
-    await uncached.register(complaintRoutes, { pool, config });
+    uncachedScope.get('/openapi.json', () => scope.swagger());
+    await uncachedScope.register(complaintRoutes, { pool, config });
   });
 }

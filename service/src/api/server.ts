@@ -8,7 +8,7 @@ import { ResponseCache } from './content/responseCache';
 import { ApiError, sendError } from './errors';
 import { createHttpServer } from './httpServer';
 import { getOpenApiOptions } from './openApi';
-import { publicApi } from './publicApi';
+import { publicApiRoutes } from './publicApi';
 
 const QUERY_TIMEOUT_MS = 15_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
@@ -44,7 +44,7 @@ export function createServer(
     throw new ApiError('not_found');
   });
   server.register(swagger, getOpenApiOptions(config.publicUrl));
-  server.register(publicApi, { config, pool, cache });
+  server.register(publicApiRoutes, { config, pool, cache });
   return { server, cache };
 }
 

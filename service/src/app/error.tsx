@@ -3,8 +3,8 @@
 import { TriangleAlert } from 'lucide-react';
 import Link from 'next/link';
 import type { ReactNode } from 'react';
-import { useMessages } from '@/components/frame/LanguageProvider';
-import { frameMessages } from '@/components/frame/messages';
+import { useMessages } from '@/components/layout/LanguageProvider';
+import { layoutMessages } from '@/components/layout/messages';
 import { Button } from '@/components/ui/Button';
 import { EmptyNotice } from '@/components/ui/EmptyNotice';
 
@@ -14,19 +14,24 @@ interface FailurePageProps {
 }
 
 export default function FailurePage({ error, retry }: FailurePageProps): ReactNode {
-  const text = useMessages(frameMessages);
+  const messages = useMessages(layoutMessages);
   return (
     <main className="grid min-h-dvh content-center">
-      <EmptyNotice icon={TriangleAlert} title={text.failure} titleTag="h1" description={text.failureHelp}>
+      <EmptyNotice
+        icon={TriangleAlert}
+        title={messages.failure}
+        titleTag="h1"
+        description={messages.failureHelp}
+      >
         <div className="flex flex-wrap justify-center gap-2">
-          <Button onClick={retry}>{text.retry}</Button>
+          <Button onClick={retry}>{messages.retry}</Button>
           <Button asChild variant="outline">
-            <Link href="/">{text.toOverview}</Link>
+            <Link href="/">{messages.toOverview}</Link>
           </Button>
         </div>
         {error.digest && (
           <p className="mt-4 text-xs text-muted-foreground">
-            {text.errorCode}: {error.digest}
+            {messages.errorCode}: {error.digest}
           </p>
         )}
       </EmptyNotice>

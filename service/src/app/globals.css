@@ -11,9 +11,9 @@
   --accent: #8f4f00;
   --border: #e4d8c4;
   --input: #94836a;
-  --good: #136c3e;
-  --caution: #7d5700;
-  --bad: #b3261e;
+  --success: #136c3e;
+  --warning: #7d5700;
+  --danger: #b3261e;
   --info: #1a58b0;
 
   @media (prefers-color-scheme: dark) {
@@ -26,9 +26,9 @@
     --accent: #f2a93b;
     --border: #382a1d;
     --input: #7d6c57;
-    --good: #4cd08a;
-    --caution: #ffc857;
-    --bad: #ff8275;
+    --success: #4cd08a;
+    --warning: #ffc857;
+    --danger: #ff8275;
     --info: #7db5ff;
   }
 }
@@ -46,9 +46,9 @@
   --color-primary-foreground: #1d1203;
   --color-border: var(--border);
   --color-input: var(--input);
-  --color-good: var(--good);
-  --color-caution: var(--caution);
-  --color-bad: var(--bad);
+  --color-success: var(--success);
+  --color-warning: var(--warning);
+  --color-danger: var(--danger);
   --color-info: var(--info);
   --color-scrim: #130d08b3;
   --color-plate-road: #136c3e;

@@ -3,7 +3,7 @@ import '@fontsource-variable/plus-jakarta-sans/wght.css';
 import './globals.css';
 import type { Metadata } from 'next';
 import type { ReactNode } from 'react';
-import { LanguageProvider } from '@/components/frame/LanguageProvider';
+import { LanguageProvider } from '@/components/layout/LanguageProvider';
 import { ToastProvider } from '@/components/ui/Toast';
 import { getLanguage } from '@/lib/i18n/server';
 

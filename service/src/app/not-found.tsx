@@ -1,6 +1,6 @@
 /** The page for a URL that matches no route. */
 import type { ReactNode } from 'react';
-import { NotFoundNotice } from '@/components/frame/NotFoundNotice';
+import { NotFoundNotice } from '@/components/layout/NotFoundNotice';
 
 export default function UnknownRoutePage(): ReactNode {
   return (

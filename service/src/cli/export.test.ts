@@ -21,7 +21,7 @@ async function fetchEveryEndpoint(databaseUrl: string) {
   }
 }
 
-test('an export that is imported into an empty database gives the same answers from every endpoint', async () => {
+test('an export that is imported into an empty database gives the same responses from every endpoint', async () => {
   const [source, target] = [await createTestDatabase(), await createTestDatabase()];
   const directory = await mkdtemp(join(tmpdir(), 'lajur-export-'));
   onTestFinished(async () => {

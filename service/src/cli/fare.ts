@@ -8,7 +8,7 @@ import { InvalidArgumentError } from 'commander';
 import type { Command } from 'commander';
 import { loadContent } from '../lib/db/content';
 import { describeMissingFare, formatFareText, toFareJson } from './fareOutput';
-import { withDatabase } from './support';
+import { runWithDatabase } from './database';
 
 const MAX_SUGGESTION_COUNT = 8;
 
@@ -28,7 +28,7 @@ function formatCandidates(network: TollNetwork, gates: readonly Gate[]): string 
     .join('');
 }
 
-/** An id wins over a name, a name over an alias, and a toll gate over a junction. */
+/** An id takes precedence over a name, a name over an alias, and a toll gate over a junction. */
 function listMatchingGates(network: TollNetwork, text: string): Gate[] {
   const expectedName = toSearchText(text).toLowerCase();
   const isMatch = (name: string): boolean => toSearchText(name).toLowerCase() === expectedName;
@@ -56,7 +56,7 @@ function resolveGateId(network: TollNetwork, text: string): string {
 }
 
 async function printFare(entry: string, exit: string, options: FareOptions): Promise<void> {
-  const network = buildTollNetwork(packReference(await withDatabase(loadContent)));
+  const network = buildTollNetwork(packReference(await runWithDatabase(loadContent)));
   const nowMs = options.date ? toMiddayMs(options.date) : Date.now();
   const request = {
     entryGateId: resolveGateId(network, entry),

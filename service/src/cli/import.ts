@@ -8,7 +8,7 @@ import { IMPORT_LIMITS, MEGABYTE } from '../lib/import/limits';
 import { buildPreview } from '../lib/import/preview';
 import { describeErrors, describeWarnings } from '../lib/import/problemReport';
 import type { ImportOptions, NameChoice } from '../lib/import/types';
-import { withDatabase } from './support';
+import { runWithDatabase } from './database';
 
 interface ImportFlags extends Omit<ImportOptions, 'nameChoices'> {
   dryRun?: boolean;
@@ -34,7 +34,7 @@ function printLines(stream: NodeJS.WriteStream, lines: string[]): void {
 
 async function runImportCommand(path: string, { match, ...flags }: ImportFlags): Promise<void> {
   const options = { ...flags, nameChoices: match, actor: 'lajur import' };
-  const { plan, current, isAccepted } = await withDatabase((pool) => importPath(pool, path, options));
+  const { plan, current, isAccepted } = await runWithDatabase((pool) => importPath(pool, path, options));
   const preview = buildPreview(isAccepted ? plan.changes : [], current);
 
   if (flags.dryRun) printLines(process.stdout, describeChanges(preview));

@@ -6,7 +6,7 @@ import type { Command } from 'commander';
 import { z } from 'zod';
 import { newStaffSchema, PASSWORD_LENGTH, passwordSchema } from '../lib/auth/staff';
 import { addStaff, listStaff, resetStaffPassword } from '../lib/auth/staffStore';
-import { withDatabase } from './support';
+import { runWithDatabase } from './database';
 
 const ACTOR = 'lajur staff';
 const PASSWORD_HELP = `
@@ -49,7 +49,7 @@ async function addAccount(email: string, options: AddOptions): Promise<void> {
   });
   if (error) throw new Error(z.prettifyError(error));
 
-  const outcome = await withDatabase(async (pool) =>
+  const outcome = await runWithDatabase(async (pool) =>
     addStaff(pool, ACTOR, { ...profile, password: await readPassword() }),
   );
   if (outcome === 'email_taken') throw new Error(`${profile.email} already has an account.`);
@@ -58,7 +58,7 @@ async function addAccount(email: string, options: AddOptions): Promise<void> {
 }
 
 async function resetAccountPassword(email: string): Promise<void> {
-  await withDatabase(async (pool) => {
+  await runWithDatabase(async (pool) => {
     const staff = (await listStaff(pool)).find((candidate) => candidate.email === email.toLowerCase());
     if (!staff) throw new Error(`${email} has no account.`);
     await resetStaffPassword(pool, ACTOR, staff.id, await readPassword());
@@ -67,7 +67,7 @@ async function resetAccountPassword(email: string): Promise<void> {
 }
 
 async function printAccounts(): Promise<void> {
-  const accounts = await withDatabase(listStaff);
+  const accounts = await runWithDatabase(listStaff);
   if (accounts.length === 0) console.error('No accounts. Add one: lajur staff add <email> --administrator');
   for (const { email, role, operatorId, isDisabled, name } of accounts) {
     console.log([email, role, operatorId ?? 'national', isDisabled ? 'disabled' : 'active', name].join('\t'));

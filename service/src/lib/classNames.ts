@@ -1,4 +1,4 @@
-/** Joins class names; of two conflicting Tailwind classes the later one wins. */
+/** Joins class names; of two conflicting Tailwind classes the later one applies. */
 import { clsx } from 'clsx';
 import type { ClassValue } from 'clsx';
 import { twMerge } from 'tailwind-merge';

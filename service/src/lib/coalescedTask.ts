@@ -4,7 +4,7 @@ export class CoalescedTask {
   private isRunQueued = false;
   private isStopped = false;
 
-  constructor(private readonly task: () => Promise<void>) {}
+  constructor(private readonly runTask: () => Promise<void>) {}
 
   /** Settles with the first run that starts after this call. */
   run(): Promise<void> {
@@ -24,6 +24,6 @@ export class CoalescedTask {
   private async runAfter(previousRun: Promise<void>): Promise<void> {
     await Promise.allSettled([previousRun]);
     this.isRunQueued = false;
-    if (!this.isStopped) await this.task();
+    if (!this.isStopped) await this.runTask();
   }
 }

@@ -1,4 +1,4 @@
-/** Tells a database outage, which is a 503, from a faulty query, which is a 500. */
+/** Distinguishes a database outage, which is a 503, from a faulty query, which is a 500. */
 import pg from 'pg';
 import { ApiError } from '../errors';
 

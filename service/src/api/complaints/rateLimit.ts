@@ -31,7 +31,7 @@ export function getRateLimitOptions(pool: Pool, config: ServiceConfig): RateLimi
   return {
     store: PostgresStore,
     timeWindow: MINUTE_MS,
-    // Separate counters keep status polling from using up the allowance for sending.
+    // Separate counters keep status polling from using up the quota for sending.
     keyGenerator: (request) => `${isWrite(request) ? 'write' : 'read'} ${normalizeIP(request.ip)}`,
     max: (request) => (isWrite(request) ? config.complaintWritesPerMinute : config.complaintReadsPerMinute),
   };

@@ -3,7 +3,7 @@ import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { buildSubmission, createImage, postComplaint } from '../../../../dev/testing/complaintRequests';
 import { MINIMAL_CONTENT } from '../../../../dev/testing/minimalContent';
 import { startTestService } from '../../../../dev/testing/testService';
-import { moveComplaint } from '../../lib/db/complaintMoves';
+import { transitionComplaint } from '../../lib/db/complaintTransitions';
 import { publishContent } from '../../lib/db/publish';
 import { purgeExpiredData } from '../../lib/db/retention';
 
@@ -68,7 +68,7 @@ describe('POST', () => {
     expect(await selectRows('complaint_photos', submission)).toHaveLength(1);
   });
 
-  test('the highest revision stands when revisions race', async () => {
+  test('the highest revision is kept when revisions race', async () => {
     const submission = buildSubmission();
     await Promise.all(
       [3, 9, 0, 5, 1].map((revision) => sendComplaint({ ...submission, revision, kmMarker: revision })),
@@ -117,7 +117,12 @@ describe('POST', () => {
 describe('GET', () => {
   test('returns the status, history and reply, and nothing personal', async () => {
     const { remoteId, reference } = await sendComplaint(buildSubmission(), [photo]);
-    await moveComplaint(pool, { reference, status: 'answered', reply: 'Sudah ditambal.', actor: 'sari' });
+    await transitionComplaint(pool, {
+      reference,
+      status: 'answered',
+      reply: 'Sudah ditambal.',
+      actor: 'sari',
+    });
     expect(await (await getComplaint(remoteId)).json()).toEqual({
       remoteId,
       reference,
@@ -157,7 +162,7 @@ describe('DELETE', () => {
     });
   });
 
-  test('a withdrawal that overtakes its POST still takes effect', async () => {
+  test('a withdrawal that arrives before its POST still takes effect', async () => {
     const submission = buildSubmission();
     await deleteComplaint(submission.localId);
     expect(await sendComplaint(submission)).toMatchObject({ statusCode: 410 });
@@ -175,10 +180,10 @@ test.each([
   ['closed', 181, 404],
   ['closed', 179, 200],
   ['answered', 400, 200],
-])('after a purge, a complaint %s %i days ago answers %i', async (status, ageDays, expectedStatus) => {
+])('after a purge, a complaint %s %i days ago returns %i', async (status, ageDays, expectedStatus) => {
   const submission = buildSubmission();
   const { remoteId, reference } = await sendComplaint(submission);
-  await moveComplaint(pool, { reference, status, reply: 'Selesai.', actor: 'sari' });
+  await transitionComplaint(pool, { reference, status, reply: 'Selesai.', actor: 'sari' });
   await pool.query('UPDATE complaint_history SET at = at - make_interval(days => $2) WHERE local_id = $1', [
     submission.localId,
     ageDays,

@@ -64,7 +64,7 @@ export async function complaintRoutes(
       config: { swaggerTransform: addMultipartBody },
       schema: {
         summary:
-          'Send a complaint. A repeat of its `localId` answers 200, and a higher `revision` amends it.',
+          'Send a complaint. A repeat of its `localId` returns 200, and a higher `revision` amends it.',
         body: complaintSubmissionSchema,
         response: { 200: complaintReceiptSchema, 201: complaintReceiptSchema, default: errorBodySchema },
       },

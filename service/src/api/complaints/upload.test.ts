@@ -1,9 +1,9 @@
 import sharp from 'sharp';
 import { afterAll, describe, expect, test } from 'vitest';
 import {
-  buildComplaintForm,
   buildSubmission,
   createImage,
+  encodeComplaintForm,
   postComplaint,
 } from '../../../../dev/testing/complaintRequests';
 import { MINIMAL_CONTENT } from '../../../../dev/testing/minimalContent';
@@ -39,18 +39,18 @@ async function storePhotos(photos) {
 
 describe('stored photos', () => {
   test('have no metadata', async () => {
-    const tagged = await createImage()
+    const geotaggedPhoto = await createImage()
       .withExif({ IFD3: { GPSLatitude: '6/1 12/1 0/1' } })
       .jpeg()
       .toBuffer();
-    expect((await sharp(tagged).metadata()).exif).toBeDefined();
-    const [stored] = await storePhotos([tagged]);
+    expect((await sharp(geotaggedPhoto).metadata()).exif).toBeDefined();
+    const [stored] = await storePhotos([geotaggedPhoto]);
     expect(stored.exif).toBeUndefined();
   });
 
   test('are upright', async () => {
-    const sideways = await createImage(64, 48).withMetadata({ orientation: 6 }).jpeg().toBuffer();
-    expect(await storePhotos([sideways])).toMatchObject([{ width: 48, height: 64 }]);
+    const rotatedPhoto = await createImage(64, 48).withMetadata({ orientation: 6 }).jpeg().toBuffer();
+    expect(await storePhotos([rotatedPhoto])).toMatchObject([{ width: 48, height: 64 }]);
   });
 
   test('are JPEGs of at most 1600 px, in their order', async () => {
@@ -120,12 +120,15 @@ test.each([
 });
 
 test('uploads that stall are limited in memory, which is released when they abort', async () => {
-  const encoded = new Response(buildComplaintForm(buildSubmission(), Array(3).fill(padPhoto(2 * MEBIBYTE))));
-  const allButEnd = new Uint8Array(await encoded.arrayBuffer()).subarray(0, -100);
+  const { contentType, body: fullBody } = await encodeComplaintForm(
+    buildSubmission(),
+    Array(3).fill(padPhoto(2 * MEBIBYTE)),
+  );
+  const truncatedBody = fullBody.subarray(0, -100);
   const abortController = new AbortController();
   const stalledUploads = Array.from({ length: 23 }, () => {
-    const body = new ReadableStream({ start: (controller) => controller.enqueue(allButEnd) });
-    return postBody(encoded.headers.get('content-type'), body, { signal: abortController.signal });
+    const body = new ReadableStream({ start: (controller) => controller.enqueue(truncatedBody) });
+    return postBody(contentType, body, { signal: abortController.signal });
   });
   expect((await Promise.any(stalledUploads)).status).toBe(503);
 

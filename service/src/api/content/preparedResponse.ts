@@ -9,7 +9,7 @@ import Negotiator from 'negotiator';
 import { splitIntoBatches } from '../../lib/batches';
 import { PUBLIC_API_HEADERS } from '../headers';
 
-/** Phones always revalidate. A CDN may answer for 15 seconds, which also bounds how long a set is torn. */
+/** Phones always revalidate. A CDN may cache for 15 seconds, which also bounds how long revisions can be mixed. */
 const CACHE_CONTROL = 'public, max-age=0, s-maxage=15';
 /** Higher qualities take seconds on the tariffs, and a publish must be served within one. */
 const BROTLI_PARAMETERS = { [zlib.constants.BROTLI_PARAM_QUALITY]: 5, [zlib.constants.BROTLI_PARAM_LGWIN]: 18 };

@@ -84,7 +84,7 @@ export class ResponseCache {
 
   private createGroup<Kind extends ContentKind>(
     kinds: readonly Kind[],
-    build: (stored: Pick<Content, Kind>, timeMs: number) => Promise<ResponsesByUrl>,
+    buildResponses: (stored: Pick<Content, Kind>, timeMs: number) => Promise<ResponsesByUrl>,
   ): ResponseGroup {
     let built: { revisions: ContentRevisions; timeMs: number; responses: ResponsesByUrl } | undefined;
 
@@ -99,8 +99,8 @@ export class ResponseCache {
       const { content, revisions } = await loadSnapshot(this.pool, kinds);
       if (isCurrent(revisions)) return;
       const timeMs = getSelectionTimeMs(Date.now());
-      // A group's responses are replaced in one step, so this instance never serves a torn set.
-      built = { revisions, timeMs, responses: await build(content, timeMs) };
+      // A group's responses are replaced in one step, so this instance never serves a mix of revisions.
+      built = { revisions, timeMs, responses: await buildResponses(content, timeMs) };
     });
     return { findResponse: (url) => built?.responses.get(url), isCurrent, rebuildTask };
   }

@@ -38,11 +38,11 @@ describe('bodies', () => {
     ['gzip', 'gzip', gunzipSync],
     ['br;q=0, gzip', 'gzip', gunzipSync],
     ['', undefined, (body) => body],
-  ])('Accept-Encoding "%s" gets %s', async (acceptEncoding, expectedEncoding, decode) => {
+  ])('Accept-Encoding "%s" gets %s', async (acceptEncoding, expectedEncoding, decodeBody) => {
     const headers = { 'accept-encoding': acceptEncoding };
     const response = await new Promise((resolve) => get(`${service.url}/gates`, { headers }, resolve));
     expect(response.headers['content-encoding']).toBe(expectedEncoding);
-    expect(JSON.parse(decode(await buffer(response)))).toEqual(MINIMAL_CONTENT.gates);
+    expect(JSON.parse(decodeBody(await buffer(response)))).toEqual(MINIMAL_CONTENT.gates);
   });
 
   test('tariffs published in any order are served without the superseded versions', async () => {
@@ -61,9 +61,9 @@ describe('bodies', () => {
   });
 
   test('a read takes no database connection', async () => {
-    const connect = vi.spyOn(pg.Pool.prototype, 'connect');
+    const connectSpy = vi.spyOn(pg.Pool.prototype, 'connect');
     await Promise.all(Object.values(CONTENT_PATHS).map(fetchJson));
-    expect(connect).not.toHaveBeenCalled();
+    expect(connectSpy).not.toHaveBeenCalled();
   });
 
   test('an expired live item leaves the feed without a publish', async () => {
@@ -77,7 +77,7 @@ describe('bodies', () => {
 });
 
 describe('caching', () => {
-  test.each(Object.values(CONTENT_PATHS))('%s answers its own ETag with 304', async (path) => {
+  test.each(Object.values(CONTENT_PATHS))('%s returns 304 for its own ETag', async (path) => {
     const response = await fetchPath(path, { 'if-none-match': await fetchHeader(path, 'etag') });
     expect(response.status).toBe(304);
   });
@@ -127,7 +127,7 @@ describe('headers and errors', () => {
     ['/missing', 404, 'not_found'],
     ['/complaints/%zz', 400, 'malformed_request'],
     ['/forecasts?roadId=a&roadId=b', 422, 'invalid_fields'],
-  ])('%s answers %i with an error body', async (path, status, code) => {
+  ])('%s returns %i with an error body', async (path, status, code) => {
     const response = await fetchPath(path);
     expect(response.status).toBe(status);
     expect(await response.json()).toEqual({ code, message: expect.any(String), fields: expect.any(Object) });

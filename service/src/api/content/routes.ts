@@ -1,4 +1,4 @@
-/** The routes of the ten reads. They answer what `httpServer.ts` does not: HEAD, and other query strings. */
+/** The routes of the ten reads. They serve what `httpServer.ts` does not: HEAD, and other query strings. */
 import { CONTENT_KINDS, CONTENT_PATHS, RECORD_SCHEMAS } from '@lajur/core/schemas';
 import type { ContentKind } from '@lajur/core/schemas';
 import type { FastifyInstance } from 'fastify';

@@ -1,18 +1,18 @@
 /** The header and section bar. A layout is skipped on navigation, so every page checks access itself too. */
 import Link from 'next/link';
 import type { ReactNode } from 'react';
-import { AccountMenu } from '@/components/frame/AccountMenu';
-import { LanguageSwitch } from '@/components/frame/LanguageSwitch';
-import { frameMessages } from '@/components/frame/messages';
-import { SectionBar } from '@/components/frame/SectionBar';
-import { Wordmark } from '@/components/frame/Wordmark';
+import { AccountMenu } from '@/components/layout/AccountMenu';
+import { LanguageSwitch } from '@/components/layout/LanguageSwitch';
+import { layoutMessages } from '@/components/layout/messages';
+import { SectionBar } from '@/components/layout/SectionBar';
+import { Wordmark } from '@/components/layout/Wordmark';
 import { requireStaff } from '@/lib/auth/access';
 import { getMessages } from '@/lib/i18n/server';
 import { getContent } from '@/lib/runtime';
 
 export default async function SignedInLayout({ children }: { children: ReactNode }): Promise<ReactNode> {
   const staff = await requireStaff();
-  const text = await getMessages(frameMessages);
+  const messages = await getMessages(layoutMessages);
   const operator = (await getContent()).operators.find(({ id }) => id === staff.operatorId);
 
   return (
@@ -22,12 +22,12 @@ export default async function SignedInLayout({ children }: { children: ReactNode
           href="#content"
           className="sr-only font-semibold text-accent focus:not-sr-only focus:block focus:p-3"
         >
-          {text.skipToContent}
+          {messages.skipToContent}
         </a>
         <div className="mx-auto flex max-w-5xl flex-wrap items-center justify-end gap-1 px-4 py-2.5">
           <div className="flex min-w-0 flex-1 basis-40">
             <Link href="/" className="min-w-0 rounded-xl py-0.5">
-              <Wordmark caption={operator?.name ?? text.backOffice} />
+              <Wordmark caption={operator?.name ?? messages.backOffice} />
             </Link>
           </div>
           <LanguageSwitch />

@@ -1,1 +1,1 @@
-export { NotFoundNotice as default } from '@/components/frame/NotFoundNotice';
+export { NotFoundNotice as default } from '@/components/layout/NotFoundNotice';

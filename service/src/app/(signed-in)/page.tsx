@@ -13,10 +13,10 @@ export const generateMetadata = createTitleMetadata(overviewMessages);
 
 export default async function OverviewPage({ searchParams }: QueryPageProps): Promise<ReactNode> {
   const staff = await requireStaff();
-  const text = await getMessages(overviewMessages);
+  const messages = await getMessages(overviewMessages);
   return (
     <>
-      <PageHeader title={text.title} description={text.description} />
+      <PageHeader title={messages.title} description={messages.description} />
       <div className="grid items-start gap-4 lg:grid-cols-2">
         <AttentionCard staff={staff} />
         <FareTester query={await readQuery(searchParams)} />

@@ -1,15 +1,15 @@
 /** The only page that needs no session. */
 import { redirect } from 'next/navigation';
 import type { ReactNode } from 'react';
-import { signIn } from '@/components/account/actions';
+import { signInStaff } from '@/components/account/actions';
 import { signInMessages } from '@/components/account/messages';
 import { ActionForm } from '@/components/forms/ActionForm';
 import { TextField } from '@/components/forms/Fields';
 import { HiddenFields } from '@/components/forms/HiddenFields';
 import { SubmitButton } from '@/components/forms/SubmitButton';
-import { LanguageSwitch } from '@/components/frame/LanguageSwitch';
-import { frameMessages } from '@/components/frame/messages';
-import { Wordmark } from '@/components/frame/Wordmark';
+import { LanguageSwitch } from '@/components/layout/LanguageSwitch';
+import { layoutMessages } from '@/components/layout/messages';
+import { Wordmark } from '@/components/layout/Wordmark';
 import { Card } from '@/components/ui/Card';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { findSignedInStaff } from '@/lib/auth/access';
@@ -23,8 +23,8 @@ export const generateMetadata = createTitleMetadata(signInMessages);
 export default async function SignInPage({ searchParams }: QueryPageProps): Promise<ReactNode> {
   const returnPath = toReturnPath((await readQuery(searchParams))[RETURN_PATH_PARAMETER]);
   if (await findSignedInStaff()) redirect(returnPath);
-  const text = await getMessages(signInMessages);
-  const { backOffice } = await getMessages(frameMessages);
+  const messages = await getMessages(signInMessages);
+  const { backOffice } = await getMessages(layoutMessages);
 
   return (
     <main className="mx-auto flex min-h-dvh max-w-md flex-col justify-center gap-4 px-4 py-8">
@@ -33,15 +33,20 @@ export default async function SignInPage({ searchParams }: QueryPageProps): Prom
         <LanguageSwitch />
       </div>
       <Card className="space-y-5 border-t-2 border-t-primary p-4 sm:p-6">
-        <PageHeader title={text.title} description={text.description} />
-        <ActionForm action={signIn}>
+        <PageHeader title={messages.title} description={messages.description} />
+        <ActionForm action={signInStaff}>
           <HiddenFields values={{ [RETURN_PATH_PARAMETER]: returnPath }} />
-          <TextField name="email" type="email" label={text.email} autoComplete="username" />
-          <TextField name="password" type="password" label={text.password} autoComplete="current-password" />
-          <SubmitButton>{text.title}</SubmitButton>
+          <TextField name="email" type="email" label={messages.email} autoComplete="username" />
+          <TextField
+            name="password"
+            type="password"
+            label={messages.password}
+            autoComplete="current-password"
+          />
+          <SubmitButton>{messages.title}</SubmitButton>
         </ActionForm>
       </Card>
-      <p className="text-center text-sm text-balance text-muted-foreground">{text.help}</p>
+      <p className="text-center text-sm text-balance text-muted-foreground">{messages.help}</p>
     </main>
   );
 }

@@ -15,11 +15,11 @@ import { passwordMessages, signInMessages } from './messages';
 
 async function attemptPassword(
   email: string,
-  verify: (headers: Headers) => Promise<unknown>,
+  verifyPassword: (headers: Headers) => Promise<unknown>,
 ): Promise<AttemptOutcome> {
   const requestHeaders = await headers();
   const ipAddress = requestHeaders.get('x-forwarded-for') ?? '';
-  return runPasswordAttempt(getPool(), { email, ipAddress }, () => verify(requestHeaders));
+  return runPasswordAttempt(getPool(), { email, ipAddress }, () => verifyPassword(requestHeaders));
 }
 
 async function rejectRateLimited(): Promise<ActionFailure> {
@@ -29,7 +29,7 @@ async function rejectRateLimited(): Promise<ActionFailure> {
   };
 }
 
-export async function signIn(formData: FormData): Promise<ActionResult> {
+export async function signInStaff(formData: FormData): Promise<ActionResult> {
   const body = { email: readText(formData, 'email').trim(), password: readText(formData, 'password') };
   const outcome = await attemptPassword(body.email, (headers) =>
     getAuth().api.signInEmail({ body, headers }),
@@ -41,19 +41,19 @@ export async function signIn(formData: FormData): Promise<ActionResult> {
 }
 
 /** Removing the cookie renders the current page again, which then redirects to the sign-in page. */
-export async function signOut(): Promise<void> {
+export async function signOutStaff(): Promise<void> {
   await getAuth().api.signOut({ headers: await headers() });
 }
 
 export async function changeOwnPassword(formData: FormData): Promise<ActionResult> {
   return runStaffAction(async (staff) => {
-    const text = await getMessages(passwordMessages);
+    const messages = await getMessages(passwordMessages);
     const newPassword = readText(formData, 'newPassword');
     if (!passwordSchema.safeParse(newPassword).success) {
-      return rejectFields({ newPassword: text.invalidLength(PASSWORD_LENGTH.min, PASSWORD_LENGTH.max) });
+      return rejectFields({ newPassword: messages.invalidLength(PASSWORD_LENGTH.min, PASSWORD_LENGTH.max) });
     }
     if (newPassword !== readText(formData, 'confirmation'))
-      return rejectFields({ confirmation: text.mismatch });
+      return rejectFields({ confirmation: messages.mismatch });
 
     const body = {
       currentPassword: readText(formData, 'currentPassword'),
@@ -64,7 +64,7 @@ export async function changeOwnPassword(formData: FormData): Promise<ActionResul
       getAuth().api.changePassword({ body, headers }),
     );
     if (outcome === 'rate_limited') return rejectRateLimited();
-    if (outcome === 'rejected') return rejectFields({ currentPassword: text.rejected });
-    return { status: 'success', message: text.changed };
+    if (outcome === 'rejected') return rejectFields({ currentPassword: messages.rejected });
+    return { status: 'success', message: messages.changed };
   });
 }

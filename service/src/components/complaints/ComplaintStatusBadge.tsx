@@ -7,13 +7,13 @@ import { getMessages } from '@/lib/i18n/server';
 import { complaintMessages } from './messages';
 
 const STATUS_TONES: Record<RemoteStatus, Tone> = {
-  sent: 'caution',
+  sent: 'warning',
   in_review: 'info',
-  answered: 'good',
+  answered: 'success',
   closed: 'neutral',
 };
 
 export async function ComplaintStatusBadge({ status }: { status: RemoteStatus }): Promise<ReactNode> {
-  const text = await getMessages(complaintMessages);
-  return <Badge tone={STATUS_TONES[status]}>{text.views[status]}</Badge>;
+  const messages = await getMessages(complaintMessages);
+  return <Badge tone={STATUS_TONES[status]}>{messages.views[status]}</Badge>;
 }

@@ -15,9 +15,9 @@ export async function CountFilters({
   counts: StatusCounts;
   query: Query;
 }): Promise<ReactNode> {
-  const text = await getMessages(complaintMessages);
+  const messages = await getMessages(complaintMessages);
   return (
-    <nav aria-label={text.statusFilter} className="grid-fit-24 gap-2 sm:gap-3">
+    <nav aria-label={messages.statusFilter} className="grid-fit-24 gap-2 sm:gap-3">
       {INBOX_VIEWS.map((view) => (
         <Link
           key={view}
@@ -27,7 +27,7 @@ export async function CountFilters({
           className="rounded-xl border bg-card p-3 hover:bg-muted/40 active:bg-muted aria-[current=true]:border-accent aria-[current=true]:ring-1 aria-[current=true]:ring-accent"
         >
           <span className="block text-2xl font-bold tabular-nums">{countInView(counts, view)}</span>
-          <span className="block text-sm text-muted-foreground">{text.views[view]}</span>
+          <span className="block text-sm text-muted-foreground">{messages.views[view]}</span>
         </Link>
       ))}
     </nav>

@@ -12,17 +12,17 @@ export async function HistoryCard({
   timeZone,
 }: Pick<InboxComplaint, 'history' | 'timeZone'>): Promise<ReactNode> {
   const language = await getLanguage();
-  const text = complaintMessages[language];
+  const messages = complaintMessages[language];
   return (
     <Card>
-      <CardHeader title={text.history} icon={History} />
+      <CardHeader title={messages.history} icon={History} />
       <ol className="divide-y">
         {history.toReversed().map(({ status, at }) => (
           <li key={status} className="flex items-center gap-3 px-4 py-3 text-sm">
-            <CircleCheck className="size-5 shrink-0 text-good" />
+            <CircleCheck className="size-5 shrink-0 text-success" />
             <div>
               <p className="font-semibold">
-                {status === 'sent' ? text.fields.createdAt : text.views[status]}
+                {status === 'sent' ? messages.fields.createdAt : messages.views[status]}
               </p>
               <p className="text-muted-foreground">{formatTimestamp(at, language, timeZone)}</p>
             </div>

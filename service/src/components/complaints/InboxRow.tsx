@@ -14,12 +14,12 @@ import { complaintMessages } from './messages';
 
 export async function InboxRow({ complaint }: { complaint: InboxComplaint }): Promise<ReactNode> {
   const language = await getLanguage();
-  const text = complaintMessages[language];
+  const messages = complaintMessages[language];
   const { reference, status, kmMarker, photoCount, ageDays } = complaint;
   return (
     <LinkRow
       href={`${INBOX_PATH}/${reference}`}
-      title={`${text.categories[complaint.category]} · ${complaint.roadName}`}
+      title={`${messages.categories[complaint.category]} · ${complaint.roadName}`}
       leading={kmMarker !== null && <KmPlate kmMarker={kmMarker} language={language} />}
       description={
         <>
@@ -31,12 +31,12 @@ export async function InboxRow({ complaint }: { complaint: InboxComplaint }): Pr
       {photoCount > 0 && (
         <Badge>
           <Camera />
-          {text.photoCount(photoCount)}
+          {messages.photoCount(photoCount)}
         </Badge>
       )}
-      {complaint.amendedAt && <Badge>{text.fields.amendedAt}</Badge>}
+      {complaint.amendedAt && <Badge>{messages.fields.amendedAt}</Badge>}
       {WAITING_STATUSES.includes(status) && ageDays > 0 && (
-        <Badge tone="bad">{text.waitingDays(ageDays)}</Badge>
+        <Badge tone="danger">{messages.waitingDays(ageDays)}</Badge>
       )}
       <ComplaintStatusBadge status={status} />
     </LinkRow>

@@ -1,6 +1,6 @@
 /** The inbox's search box, road filter and category filter. */
-import { searchRoads } from '@lajur/core/network';
 import type { ReactNode } from 'react';
+import { toNameOptions } from '@/components/editor/referenceOptions';
 import { FilterBar } from '@/components/forms/FilterBar';
 import { scopeContent } from '@/lib/auth/scope';
 import type { Staff } from '@/lib/auth/staff';
@@ -11,22 +11,22 @@ import { getInboxView, INBOX_PATH } from './inboxViews';
 import { complaintMessages } from './messages';
 
 export async function InboxSearch({ staff, query }: { staff: Staff; query: Query }): Promise<ReactNode> {
-  const text = await getMessages(complaintMessages);
+  const messages = await getMessages(complaintMessages);
   const { roads } = scopeContent(staff, await getContent());
-  const roadOptions = searchRoads(roads, '').map(({ id, name }) => ({ value: id, label: name }));
-  const categoryOptions = Object.entries(text.categories).map(([value, label]) => ({ value, label }));
+  const roadOptions = toNameOptions(roads);
+  const categoryOptions = Object.entries(messages.categories).map(([value, label]) => ({ value, label }));
   return (
     <FilterBar
       pathname={INBOX_PATH}
       query={query}
-      searchLabel={text.searchLabel}
+      searchLabel={messages.searchLabel}
       fixedValues={{ status: getInboxView(query) }}
       filters={[
-        { name: 'road', label: text.fields.road, placeholder: text.allRoads, options: roadOptions },
+        { name: 'road', label: messages.fields.road, placeholder: messages.allRoads, options: roadOptions },
         {
           name: 'category',
-          label: text.fields.category,
-          placeholder: text.allCategories,
+          label: messages.fields.category,
+          placeholder: messages.allCategories,
           options: categoryOptions,
         },
       ]}

@@ -1,4 +1,4 @@
-/** The reply form with the moves that are still open, or the final reply of a closed complaint. */
+/** The reply form with the transitions that are still open, or the final reply of a closed complaint. */
 import { COMPLAINT_LIMITS } from '@lajur/core/complaints';
 import { CheckCheck, Eye, MessageSquareReply, Send } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -9,19 +9,19 @@ import { SubmitButton } from '@/components/forms/SubmitButton';
 import { Card, CardContent, CardHeader } from '@/components/ui/Card';
 import type { InboxComplaint } from '@/lib/db/complaintInbox';
 import { getMessages } from '@/lib/i18n/server';
-import { submitComplaintMove } from './actions';
+import { submitComplaintTransition } from './actions';
 import { complaintMessages } from './messages';
 
 export async function ReplyCard({ complaint }: { complaint: InboxComplaint }): Promise<ReactNode> {
-  const text = await getMessages(complaintMessages);
+  const messages = await getMessages(complaintMessages);
   const { reference, version, status, reply } = complaint;
 
   if (status === 'closed') {
     return (
       <Card>
         <CardHeader
-          title={text.fields.reply}
-          description={text.retention(COMPLAINT_LIMITS.retentionDays)}
+          title={messages.fields.reply}
+          description={messages.retention(COMPLAINT_LIMITS.retentionDays)}
           icon={MessageSquareReply}
         />
         <CardContent className="wrap-anywhere whitespace-pre-wrap">{reply}</CardContent>
@@ -31,28 +31,28 @@ export async function ReplyCard({ complaint }: { complaint: InboxComplaint }): P
 
   return (
     <Card>
-      <ActionForm action={submitComplaintMove} warnsOnLeave className="p-4">
+      <ActionForm action={submitComplaintTransition} warnsOnLeave className="p-4">
         <HiddenFields values={{ reference, version: String(version) }} />
         <TextareaField
           name="reply"
-          label={text.fields.reply}
-          hint={text.replyHint}
+          label={messages.fields.reply}
+          hint={messages.replyHint}
           defaultValue={reply ?? ''}
           rows={5}
         />
         <div className="flex flex-wrap gap-2">
           <SubmitButton name="status" value="answered">
             <Send />
-            {reply ? text.correctReply : text.sendReply}
+            {reply ? messages.correctReply : messages.sendReply}
           </SubmitButton>
           <SubmitButton name="status" value="closed" variant="outline">
             <CheckCheck />
-            {reply ? text.close : text.replyAndClose}
+            {reply ? messages.close : messages.replyAndClose}
           </SubmitButton>
           {status === 'sent' && (
             <SubmitButton name="status" value="in_review" variant="outline">
               <Eye />
-              {text.markInReview}
+              {messages.markInReview}
             </SubmitButton>
           )}
         </div>

@@ -13,7 +13,7 @@ import { complaintMessages } from './messages';
 
 export async function ReportCard({ complaint }: { complaint: InboxComplaint }): Promise<ReactNode> {
   const language = await getLanguage();
-  const text = complaintMessages[language];
+  const messages = complaintMessages[language];
   const { reference, kmMarker, contactPhone, photoCount } = complaint;
   const photoUrls = Array.from(
     { length: photoCount },
@@ -32,7 +32,7 @@ export async function ReportCard({ complaint }: { complaint: InboxComplaint }): 
             <a key={url} href={url} target="_blank" className="rounded-lg active:opacity-80">
               <img
                 src={url}
-                alt={text.photo(index + 1)}
+                alt={messages.photo(index + 1)}
                 className="aspect-4/3 w-full rounded-lg bg-muted object-cover"
               />
             </a>
@@ -46,7 +46,7 @@ export async function ReportCard({ complaint }: { complaint: InboxComplaint }): 
             </a>
           </Button>
         ) : (
-          <p className="text-sm text-muted-foreground">{text.noPhone}</p>
+          <p className="text-sm text-muted-foreground">{messages.noPhone}</p>
         )}
       </CardContent>
     </Card>

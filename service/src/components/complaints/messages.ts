@@ -60,7 +60,7 @@ export const complaintMessages = defineMessages({
     replyAndClose: 'Jawab dan tutup',
     close: 'Tutup pengaduan',
     retention: (dayCount: number): string => `Pengaduan dihapus otomatis ${dayCount} hari setelah ditutup.`,
-    moved: {
+    statusChanged: {
       in_review: 'Ditandai sedang ditinjau.',
       answered: 'Jawaban terkirim.',
       closed: 'Pengaduan ditutup.',
@@ -129,7 +129,11 @@ export const complaintMessages = defineMessages({
     replyAndClose: 'Reply and close',
     close: 'Close complaint',
     retention: (dayCount) => `A complaint is erased ${dayCount} days after it is closed.`,
-    moved: { in_review: 'Marked as in review.', answered: 'Reply sent.', closed: 'Complaint closed.' },
+    statusChanged: {
+      in_review: 'Marked as in review.',
+      answered: 'Reply sent.',
+      closed: 'Complaint closed.',
+    },
     replyRequired: 'Write a reply for the driver.',
     replyTooLong: (maxLength) => `Use at most ${maxLength} characters.`,
     conflict: 'Not saved yet: the driver or a colleague has just changed this complaint.',

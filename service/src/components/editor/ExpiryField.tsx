@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { ChipsField } from '@/components/forms/ChoiceFields';
 import { TextField } from '@/components/forms/Fields';
 import type { FieldProps } from '@/components/forms/Fields';
-import { useMessages } from '@/components/frame/LanguageProvider';
+import { useMessages } from '@/components/layout/LanguageProvider';
 import { EXPIRY_HOURS } from '@/lib/editor/liveDefaults';
 import { editorMessages } from './messages';
 
@@ -15,13 +15,13 @@ interface ExpiryFieldProps extends FieldProps {
 }
 
 export function ExpiryField({ name, label, defaultValues, timeZone }: ExpiryFieldProps): ReactNode {
-  const text = useMessages(editorMessages);
+  const messages = useMessages(editorMessages);
   const [defaultChoice, defaultTime] = defaultValues;
   const [choice, setChoice] = useState(defaultChoice);
   const options = [
-    ...EXPIRY_HOURS.map((hours) => ({ value: String(hours), label: text.hours(hours) })),
-    { value: 'custom', label: text.customExpiry },
-    { value: 'never', label: text.noExpiry },
+    ...EXPIRY_HOURS.map((hours) => ({ value: String(hours), label: messages.hours(hours) })),
+    { value: 'custom', label: messages.customExpiry },
+    { value: 'never', label: messages.noExpiry },
   ];
   return (
     <>
@@ -36,7 +36,7 @@ export function ExpiryField({ name, label, defaultValues, timeZone }: ExpiryFiel
         <TextField
           name={name}
           type="datetime-local"
-          label={`${text.endsAt} (${timeZone})`}
+          label={`${messages.endsAt} (${timeZone})`}
           defaultValue={defaultTime}
         />
       )}

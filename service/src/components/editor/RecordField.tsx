@@ -4,7 +4,7 @@ import type { Road } from '@lajur/core/schemas';
 import type { ComponentProps, ReactNode } from 'react';
 import { CheckboxField, ChipsField } from '@/components/forms/ChoiceFields';
 import { SelectField, TextareaField, TextField } from '@/components/forms/Fields';
-import { useLanguage, useMessages } from '@/components/frame/LanguageProvider';
+import { useLanguage, useMessages } from '@/components/layout/LanguageProvider';
 import type { SelectOption } from '@/components/ui/Input';
 import type { EditorField, FieldType } from '@/lib/editor/fields';
 import { commonMessages } from '@/lib/i18n/commonMessages';
@@ -14,7 +14,7 @@ import { fieldMessages } from './fieldMessages';
 import { editorMessages } from './messages';
 import { ReferenceListField } from './ReferenceListField';
 
-export type RoadFacts = Pick<Road, 'id' | 'timeZone' | 'kmStart' | 'kmEnd' | 'towardsA' | 'towardsB'>;
+export type RoadSummary = Pick<Road, 'id' | 'timeZone' | 'kmStart' | 'kmEnd' | 'towardsA' | 'towardsB'>;
 
 // A latitude keeps the full keyboard, because the decimal keypad of iOS has no minus sign.
 const INPUT_PROPS: Partial<Record<FieldType, Pick<ComponentProps<'input'>, 'type' | 'inputMode'>>> = {
@@ -30,12 +30,12 @@ interface RecordFieldProps {
   defaultValues: string[];
   referenceOptions: SelectOption[] | undefined;
   /** The road that is selected in the form. */
-  road: RoadFacts | undefined;
+  road: RoadSummary | undefined;
 }
 
 export function RecordField({ field, defaultValues, referenceOptions, road }: RecordFieldProps): ReactNode {
   const language = useLanguage();
-  const text = useMessages(editorMessages);
+  const messages = useMessages(editorMessages);
   const { labels, hints } = useMessages(fieldMessages);
   const { choose } = useMessages(commonMessages);
   const { name, type } = field;
@@ -44,13 +44,15 @@ export function RecordField({ field, defaultValues, referenceOptions, road }: Re
     const destination = name === 'direction' ? { A: road?.towardsA, B: road?.towardsB }[value] : undefined;
     return {
       value,
-      label: destination ? `${value} · ${text.towards(destination)}` : getChoiceLabel(name, value, language),
+      label: destination
+        ? `${value} · ${messages.towards(destination)}`
+        : getChoiceLabel(name, value, language),
     };
   }
 
   function getHint(): string | undefined {
     if (name !== 'kmFrom' || road?.kmStart === undefined || road.kmEnd === undefined) return hints[name];
-    return text.roadRange(formatKmRange(road.kmStart, road.kmEnd, language));
+    return messages.roadRange(formatKmRange(road.kmStart, road.kmEnd, language));
   }
 
   const [defaultValue] = defaultValues;
@@ -86,7 +88,7 @@ export function RecordField({ field, defaultValues, referenceOptions, road }: Re
           {...props}
           options={options}
           defaultValue={defaultValue}
-          placeholder={isOptional ? text.byKind : undefined}
+          placeholder={isOptional ? messages.byKind : undefined}
         />
       );
     case 'reference':

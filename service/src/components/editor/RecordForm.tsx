@@ -1,12 +1,12 @@
 'use client';
-/** The form of any editor kind, drawn from its list of fields. */
+/** The form of any editor kind, rendered from its list of fields. */
 import Link from 'next/link';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { ActionForm } from '@/components/forms/ActionForm';
 import { HiddenFields } from '@/components/forms/HiddenFields';
 import { SubmitButton } from '@/components/forms/SubmitButton';
-import { useMessages } from '@/components/frame/LanguageProvider';
+import { useMessages } from '@/components/layout/LanguageProvider';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import type { SelectOption } from '@/components/ui/Input';
@@ -20,7 +20,7 @@ import { commonMessages } from '@/lib/i18n/commonMessages';
 import { saveRecord } from './actions';
 import { editorMessages } from './messages';
 import { RecordField } from './RecordField';
-import type { RoadFacts } from './RecordField';
+import type { RoadSummary } from './RecordField';
 
 export interface OpenedRecord {
   formValues: FormValues;
@@ -31,11 +31,11 @@ export interface OpenedRecord {
 interface RecordFormProps {
   record: OpenedRecord;
   referenceOptions: Partial<Record<FieldName, SelectOption[]>>;
-  roads: RoadFacts[];
+  roads: RoadSummary[];
 }
 
 export function RecordForm({ record, referenceOptions, roads }: RecordFormProps): ReactNode {
-  const text = useMessages(editorMessages);
+  const messages = useMessages(editorMessages);
   const { cancel } = useMessages(commonMessages);
   // A refresh must not pair a newer version with the older values on screen, so the first ones are kept.
   const [{ formValues, hiddenValues }] = useState(record);
@@ -64,7 +64,7 @@ export function RecordForm({ record, referenceOptions, roads }: RecordFormProps)
         ))}
       </Card>
       <div className="bottom-0 flex flex-wrap gap-2 bg-background py-3 [@media(min-height:35rem)]:sticky">
-        <SubmitButton className="min-w-32 max-sm:flex-1">{text.publish}</SubmitButton>
+        <SubmitButton className="min-w-32 max-sm:flex-1">{messages.publish}</SubmitButton>
         <Button asChild variant="outline">
           <Link href={getListHref(recordKind, listRoad)}>{cancel}</Link>
         </Button>

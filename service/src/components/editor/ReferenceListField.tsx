@@ -4,7 +4,7 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { SelectField } from '@/components/forms/Fields';
 import type { FieldProps } from '@/components/forms/Fields';
-import { useMessages } from '@/components/frame/LanguageProvider';
+import { useMessages } from '@/components/layout/LanguageProvider';
 import { Button } from '@/components/ui/Button';
 import type { SelectOption } from '@/components/ui/Input';
 import { commonMessages } from '@/lib/i18n/commonMessages';
@@ -20,7 +20,7 @@ export function ReferenceListField({
   defaultValues,
   ...fieldProps
 }: ReferenceListFieldProps): ReactNode {
-  const text = useMessages(editorMessages);
+  const messages = useMessages(editorMessages);
   const { choose } = useMessages(commonMessages);
   const [addedIds, setAddedIds] = useState(defaultValues);
   const [selectedId, setSelectedId] = useState('');
@@ -52,7 +52,7 @@ export function ReferenceListField({
               <Button
                 variant="ghost"
                 size="icon"
-                aria-label={text.removeItem(label)}
+                aria-label={messages.removeItem(label)}
                 onClick={() => setAddedIds(addedIds.filter((addedId) => addedId !== id))}
               >
                 <X />
@@ -63,7 +63,7 @@ export function ReferenceListField({
         {selectedId && (
           <Button variant="outline" onClick={addSelected}>
             <Plus />
-            {text.addItem}
+            {messages.addItem}
           </Button>
         )}
       </div>

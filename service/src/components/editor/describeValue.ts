@@ -46,7 +46,7 @@ export function describeValue(
   return [Reflect.get(record, fieldName) ?? []].flat().map(describeItem).join(', ');
 }
 
-/** Leaves out the id and `updatedAt`, which staff never set. */
+/** Omits the id and `updatedAt`, which staff never set. */
 export function listDifferingFields(left: object, right: object): string[] {
   return Object.keys({ ...left, ...right }).filter(
     (name) =>

@@ -1,4 +1,4 @@
-/** What is needed to show a record in the user's words. */
+/** The name lookups, language and time that formatting a record needs. */
 import type { Language } from '@lajur/core/formats';
 import { buildTollNetwork } from '@lajur/core/network';
 import type { TollNetwork } from '@lajur/core/network';

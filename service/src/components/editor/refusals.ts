@@ -1,4 +1,4 @@
-/** Puts the reasons for refusing a save or a removal into the user's words. */
+/** Localizes the reasons for refusing a save or a removal. */
 import type { TollNetwork } from '@lajur/core/network';
 import type { ActionFailure } from '@/lib/actions/actionResult';
 import { rejectFields } from '@/lib/actions/rejectFields';
@@ -21,10 +21,10 @@ import { fieldMessages } from './fieldMessages';
 import { editorMessages } from './messages';
 
 async function explainFieldErrors(errors: FieldErrors): Promise<ActionFailure> {
-  const text = await getMessages(errorMessages);
+  const messages = await getMessages(errorMessages);
   const entries = Object.entries(errors).map(([name, { code, limit }]) => [
     name,
-    text[code].replace('{limit}', String(limit)),
+    messages[code].replace('{limit}', String(limit)),
   ]);
   return rejectFields(Object.fromEntries(entries));
 }
@@ -34,12 +34,12 @@ export async function explainRefusedSave(
   plan: Exclude<SavePlan, { status: 'ready' }>,
 ): Promise<ActionFailure> {
   if (plan.status === 'invalid') return explainFieldErrors(plan.errors);
-  const text = await getMessages(editorMessages);
+  const messages = await getMessages(editorMessages);
   if (plan.status === 'removed') {
     return {
       status: 'conflict',
-      message: text.removedMeanwhile,
-      override: { label: text.saveAsNew, name: 'version', value: '' },
+      message: messages.removedMeanwhile,
+      override: { label: messages.saveAsNew, name: 'version', value: '' },
     };
   }
 
@@ -48,11 +48,15 @@ export async function explainRefusedSave(
   const storedRecord = { ...TABLES[kind].defaults, ...plan.storedRecord };
   return {
     status: 'conflict',
-    message: text.changedMeanwhile,
+    message: messages.changedMeanwhile,
     details: listDifferingFields(storedRecord, plan.submittedRecord).map((name) => ({
       label: `${labels[name as FieldName]}: ${describeValue(storedRecord, name, context) || '–'}`,
     })),
-    override: { label: text.overwrite, name: 'version', value: getRecordVersion(kind, plan.storedRecord) },
+    override: {
+      label: messages.overwrite,
+      name: 'version',
+      value: getRecordVersion(kind, plan.storedRecord),
+    },
   };
 }
 
@@ -74,19 +78,19 @@ export async function explainPublishErrors([error]: PublishError[]): Promise<Act
   if (error?.code === 'missing_reference')
     return explainFieldErrors({ [error.field]: { code: 'missingReference' } });
   if (error?.code === 'invalid_record') return explainFieldErrors({ [error.field]: { code: 'invalid' } });
-  const text = await getMessages(editorMessages);
-  if (error?.code !== 'has_dependants') return { status: 'conflict', message: text.outdated };
+  const messages = await getMessages(editorMessages);
+  if (error?.code !== 'has_dependants') return { status: 'conflict', message: messages.outdated };
 
   const { andMore } = await getMessages(commonMessages);
   const { network } = await getDisplayContext();
   const details = error.dependants.map(({ kind, count, labels }) => {
     const names = count > labels.length ? [...labels, andMore(count - labels.length)] : labels;
     // Tariffs and forecasts have keys but no names.
-    const list = kind === 'tariffs' || kind === 'forecasts' ? text.recordCount(count) : names.join(', ');
+    const list = kind === 'tariffs' || kind === 'forecasts' ? messages.recordCount(count) : names.join(', ');
     return {
-      label: `${text.subjects[kind]}: ${list}`,
+      label: `${messages.subjects[kind]}: ${list}`,
       href: getDependantsHref(error, kind, network),
     };
   });
-  return { status: 'invalid', message: text.hasDependants, details };
+  return { status: 'invalid', message: messages.hasDependants, details };
 }

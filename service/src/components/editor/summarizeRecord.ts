@@ -19,7 +19,7 @@ interface RecordSummary {
 
 interface SummaryHelpers {
   describeField: (fieldName: string) => string;
-  text: (typeof editorMessages)['id'];
+  messages: (typeof editorMessages)['id'];
   context: DisplayContext;
 }
 
@@ -27,8 +27,8 @@ type Summarizers = {
   [Kind in EditorKind]: (record: ContentRecord<Kind>, helpers: SummaryHelpers) => RecordSummary;
 };
 
-const STATUS_TONES = { operating: 'good', partial: 'caution', construction: 'neutral' } as const;
-const SEVERITY_TONES = { info: 'info', warning: 'caution', closure: 'bad' } as const;
+const STATUS_TONES = { operating: 'success', partial: 'warning', construction: 'neutral' } as const;
+const SEVERITY_TONES = { info: 'info', warning: 'warning', closure: 'danger' } as const;
 
 function describeDestination(
   { roadId, direction }: LiveItem | RestArea,
@@ -40,10 +40,10 @@ function describeDestination(
 }
 
 const SUMMARIZERS: Summarizers = {
-  operators: (operator, { text }) => ({
+  operators: (operator, { messages }) => ({
     title: operator.name,
-    details: [operator.callCentre || text.noNumber],
-    badge: operator.complaintsEnabled ? undefined : { label: text.complaintsOff, tone: 'caution' },
+    details: [operator.callCentre || messages.noNumber],
+    badge: operator.complaintsEnabled ? undefined : { label: messages.complaintsOff, tone: 'warning' },
   }),
   roads: (road, { describeField, context }) => ({
     title: road.name,
@@ -54,38 +54,38 @@ const SUMMARIZERS: Summarizers = {
     ],
     badge: { label: describeField('status'), tone: STATUS_TONES[road.status] },
   }),
-  gates: (gate, { describeField, text }) => ({
+  gates: (gate, { describeField, messages }) => ({
     title: gate.name,
     details: [
       ...['roadId', 'system', 'placement'].map(describeField),
-      gate.links && text.linkCount(gate.links.length),
+      gate.links && messages.linkCount(gate.links.length),
     ],
     plate: { kmMarker: gate.kmMarker },
-    badge: gate.lat === null ? { label: text.noPosition, tone: 'caution' } : undefined,
+    badge: gate.lat === null ? { label: messages.noPosition, tone: 'warning' } : undefined,
   }),
   restAreas: (restArea, { describeField, context }) => ({
     title: restArea.name,
     details: [describeField('roadId'), describeDestination(restArea, context), describeField('facilities')],
     plate: { kmMarker: restArea.kmMarker, direction: restArea.direction, isRestArea: true },
   }),
-  callCentres: (callCentre, { describeField, text }) => ({
+  callCentres: (callCentre, { describeField, messages }) => ({
     title: callCentre.label,
-    details: [describeField('operatorId'), describeField('roadIds') || text.allRoads],
+    details: [describeField('operatorId'), describeField('roadIds') || messages.allRoads],
     badge: { label: callCentre.number, tone: 'neutral' },
   }),
   relatedApps: (app, { describeField }) => ({
     title: app.name,
     details: [describeField('operatorId'), app.description],
   }),
-  liveItems: (item, { describeField, text, context }) => ({
+  liveItems: (item, { describeField, messages, context }) => ({
     title: `${describeField('kind')} · ${describeField('roadId')}`,
     details: [
       describeDestination(item, context),
-      item.expiresAt ? text.until(describeField('expiresAt')) : text.noExpiry,
+      item.expiresAt ? messages.until(describeField('expiresAt')) : messages.noExpiry,
     ],
     plate: { kmMarker: item.kmFrom, direction: item.direction },
     badge: isExpired(item, context.nowMs)
-      ? { label: text.ended, tone: 'neutral' }
+      ? { label: messages.ended, tone: 'neutral' }
       : { label: describeField('severity'), tone: SEVERITY_TONES[item.severity] },
   }),
   news: (article, { describeField }) => ({
@@ -106,7 +106,7 @@ export function summarizeRecord<Kind extends EditorKind>(
 ): RecordSummary {
   return SUMMARIZERS[kind](record, {
     describeField: (fieldName) => describeValue(record, fieldName, context),
-    text: editorMessages[context.language],
+    messages: editorMessages[context.language],
     context,
   });
 }

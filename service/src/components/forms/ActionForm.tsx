@@ -3,7 +3,7 @@
 import { useRouter } from 'next/navigation';
 import { useEffect, useRef, useState, useTransition } from 'react';
 import type { ComponentProps, ReactNode, SubmitEvent } from 'react';
-import { useMessages } from '@/components/frame/LanguageProvider';
+import { useMessages } from '@/components/layout/LanguageProvider';
 import { useShowToast } from '@/components/ui/Toast';
 import type { ActionFailure, ActionSuccess, FormAction } from '@/lib/actions/actionResult';
 import { mergeClasses } from '@/lib/classNames';
@@ -31,7 +31,7 @@ export function ActionForm<Data>({
 }: ActionFormProps<Data>): ReactNode {
   const router = useRouter();
   const showToast = useShowToast();
-  const text = useMessages(commonMessages);
+  const messages = useMessages(commonMessages);
   const formRef = useRef<HTMLFormElement>(null);
   const [failure, setFailure] = useState<ActionFailure | null>(null);
   const [isPending, startTransition] = useTransition();
@@ -48,7 +48,7 @@ export function ActionForm<Data>({
   async function submitForm(formData: FormData): Promise<void> {
     const result = await action(formData).catch((): ActionFailure => ({
       status: 'failed',
-      message: text.requestFailed,
+      message: messages.requestFailed,
     }));
     if (result.status !== 'success') return setFailure(result);
 

@@ -3,7 +3,7 @@
 import { AlertDialog } from 'radix-ui';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { useMessages } from '@/components/frame/LanguageProvider';
+import { useMessages } from '@/components/layout/LanguageProvider';
 import { Button } from '@/components/ui/Button';
 import type { ButtonProps } from '@/components/ui/Button';
 import type { FormAction } from '@/lib/actions/actionResult';
@@ -31,7 +31,7 @@ export function ConfirmAction({
   variant = 'destructive',
   children,
 }: ConfirmActionProps): ReactNode {
-  const text = useMessages(commonMessages);
+  const messages = useMessages(commonMessages);
   const isHydrated = useIsHydrated();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -52,7 +52,7 @@ export function ConfirmAction({
             <HiddenFields values={values} />
             <div className="flex flex-wrap justify-end gap-2">
               <AlertDialog.Cancel asChild>
-                <Button variant="outline">{text.cancel}</Button>
+                <Button variant="outline">{messages.cancel}</Button>
               </AlertDialog.Cancel>
               <SubmitButton variant={variant === 'destructive' ? variant : 'primary'}>
                 {children}

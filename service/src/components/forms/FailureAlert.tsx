@@ -9,7 +9,7 @@ export function FailureAlert({ failure }: { failure: ActionFailure }): ReactNode
   const { message, details = [], override } = failure;
   return (
     <div data-failure tabIndex={-1} className="rounded-xl outline-none">
-      <Alert tone="bad" title={message}>
+      <Alert tone="danger" title={message}>
         {details.length > 0 && (
           <ul className="list-disc space-y-1 pl-4">
             {details.map(({ label, href }, index) => (

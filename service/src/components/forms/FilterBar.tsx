@@ -3,7 +3,7 @@
 import { Search } from 'lucide-react';
 import Form from 'next/form';
 import type { ReactNode } from 'react';
-import { useMessages } from '@/components/frame/LanguageProvider';
+import { useMessages } from '@/components/layout/LanguageProvider';
 import { Button } from '@/components/ui/Button';
 import { Input, Select } from '@/components/ui/Input';
 import type { SelectOption } from '@/components/ui/Input';
@@ -35,7 +35,7 @@ export function FilterBar({
   filters = [],
   fixedValues = {},
 }: FilterBarProps): ReactNode {
-  const text = useMessages(commonMessages);
+  const messages = useMessages(commonMessages);
   return (
     <Form action={pathname} scroll={false} role="search" className="flex flex-wrap gap-2">
       <HiddenFields values={fixedValues} />
@@ -53,7 +53,7 @@ export function FilterBar({
           type="submit"
           variant="ghost"
           size="icon"
-          aria-label={text.search}
+          aria-label={messages.search}
           className="absolute inset-y-0 right-0 text-muted-foreground hover:bg-transparent"
         >
           <Search />

@@ -15,7 +15,7 @@ export function useFieldNote(name: string, hint: string | undefined): FieldNote 
     controlProps: { id, 'aria-invalid': Boolean(error), 'aria-describedby': `${id}-note` },
     note: (
       <div id={`${id}-note`} className="empty:hidden">
-        {error && <p className="text-sm font-medium text-bad">{error}</p>}
+        {error && <p className="text-sm font-medium text-danger">{error}</p>}
         {hint && <p className="text-xs text-muted-foreground">{hint}</p>}
       </div>
     ),

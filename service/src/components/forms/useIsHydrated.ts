@@ -1,13 +1,13 @@
 /** False in the server's HTML, where a button has no event handlers yet. */
 import { useSyncExternalStore } from 'react';
 
-function subscribe(): () => void {
+function subscribeToStore(): () => void {
   return () => undefined;
 }
 
 export function useIsHydrated(): boolean {
   return useSyncExternalStore(
-    subscribe,
+    subscribeToStore,
     () => true,
     () => false,
   );

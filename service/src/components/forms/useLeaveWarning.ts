@@ -1,6 +1,6 @@
 /** Asks before a link, a reload or closing the tab discards what was typed. */
 import { useEffect } from 'react';
-import { useMessages } from '@/components/frame/LanguageProvider';
+import { useMessages } from '@/components/layout/LanguageProvider';
 import { commonMessages } from '@/lib/i18n/commonMessages';
 
 export function useLeaveWarning(hasUnsavedChanges: boolean): void {

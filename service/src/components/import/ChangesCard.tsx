@@ -1,7 +1,7 @@
 /** The records and tariffs that an import adds or changes, old beside new. */
 import { GitCompareArrows } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { useMessages } from '@/components/frame/LanguageProvider';
+import { useMessages } from '@/components/layout/LanguageProvider';
 import { Badge } from '@/components/ui/Badge';
 import { Card, CardHeader } from '@/components/ui/Card';
 import { commonMessages } from '@/lib/i18n/commonMessages';
@@ -11,12 +11,14 @@ import type { ReportedChanges, ReportedRecord } from './report';
 import { TariffChangesTable } from './TariffChangesTable';
 
 function RecordChange({ record }: { record: ReportedRecord }): ReactNode {
-  const text = useMessages(importMessages);
+  const messages = useMessages(importMessages);
   return (
     <li className="space-y-1 px-4 py-3 text-sm wrap-anywhere">
       <p className="font-semibold">
         {record.title}{' '}
-        <Badge tone={record.isAdded ? 'good' : 'info'}>{record.isAdded ? text.added : text.changed}</Badge>
+        <Badge tone={record.isAdded ? 'success' : 'info'}>
+          {record.isAdded ? messages.added : messages.changed}
+        </Badge>
       </p>
       <dl className="flex flex-wrap gap-x-6 gap-y-1">
         {record.fields.map(({ label, before, after }) => (
@@ -40,12 +42,12 @@ export function ChangesCard({
   changes: ReportedChanges;
   children: ReactNode;
 }): ReactNode {
-  const text = useMessages(importMessages);
+  const messages = useMessages(importMessages);
   const { andMore } = useMessages(commonMessages);
   const { counts, records, tariffs, omittedCount } = changes;
   return (
     <Card>
-      <CardHeader icon={GitCompareArrows} title={text.changes} description={counts.join(' · ')}>
+      <CardHeader icon={GitCompareArrows} title={messages.changes} description={counts.join(' · ')}>
         {children}
       </CardHeader>
       <div className="divide-y">

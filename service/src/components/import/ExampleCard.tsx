@@ -1,7 +1,7 @@
 /** Shows the simplest tariff table, until a file is chosen. */
 import { Sheet } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { useMessages } from '@/components/frame/LanguageProvider';
+import { useMessages } from '@/components/layout/LanguageProvider';
 import { Card, CardHeader } from '@/components/ui/Card';
 import { Table, TableCell, TableHead } from '@/components/ui/Table';
 import { importMessages } from './messages';
@@ -9,14 +9,14 @@ import { importMessages } from './messages';
 const EXAMPLE_CELLS = ['Cikopo', 'Palimanan', 'Rp 132.000', 'Rp 217.500', 'Rp 273.000'];
 
 export function ExampleCard(): ReactNode {
-  const text = useMessages(importMessages);
+  const messages = useMessages(importMessages);
   return (
     <Card>
-      <CardHeader icon={Sheet} title={text.exampleTitle} description={text.exampleHelp} />
-      <Table label={text.exampleTitle} className="whitespace-nowrap">
+      <CardHeader icon={Sheet} title={messages.exampleTitle} description={messages.exampleHelp} />
+      <Table label={messages.exampleTitle} className="whitespace-nowrap">
         <thead>
           <tr>
-            {text.exampleHeadings.map((heading) => (
+            {messages.exampleHeadings.map((heading) => (
               <TableHead key={heading}>{heading}</TableHead>
             ))}
           </tr>

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { ActionForm } from '@/components/forms/ActionForm';
 import { SubmitButton } from '@/components/forms/SubmitButton';
-import { useLanguage, useMessages } from '@/components/frame/LanguageProvider';
+import { useLanguage, useMessages } from '@/components/layout/LanguageProvider';
 import { Alert } from '@/components/ui/Alert';
 import type { SelectOption } from '@/components/ui/Input';
 import type { ActionResult } from '@/lib/actions/actionResult';
@@ -52,7 +52,7 @@ async function uploadImport(formData: FormData): Promise<ActionResult<ImportRepo
 }
 
 export function ImportForm(props: ImportFormProps): ReactNode {
-  const text = useMessages(importMessages);
+  const messages = useMessages(importMessages);
   const language = useLanguage();
   const [files, setFiles] = useState<File[]>([]);
   const [editCount, setEditCount] = useState(0);
@@ -101,7 +101,7 @@ export function ImportForm(props: ImportFormProps): ReactNode {
       {files.length === 0 && <ExampleCard />}
       {questions.names.length > 0 && <NameQuestionsCard questions={questions.names} />}
       {report && <ProblemAlerts report={report} />}
-      {report?.changes?.counts.length === 0 && <Alert tone="info" title={text.noChanges} />}
+      {report?.changes?.counts.length === 0 && <Alert tone="info" title={messages.noChanges} />}
       {report?.changes && report.changes.counts.length > 0 && (
         <ChangesCard changes={report.changes}>
           <SubmitButton
@@ -110,7 +110,7 @@ export function ImportForm(props: ImportFormProps): ReactNode {
             disabled={report.editCount !== editCount || report.needsDirectionChoice}
           >
             <Send />
-            {text.publish}
+            {messages.publish}
           </SubmitButton>
         </ChangesCard>
       )}

@@ -1,6 +1,6 @@
 /** What blocks an import, and what looks wrong in it. */
 import type { ReactNode } from 'react';
-import { useMessages } from '@/components/frame/LanguageProvider';
+import { useMessages } from '@/components/layout/LanguageProvider';
 import { Alert } from '@/components/ui/Alert';
 import { importMessages } from './messages';
 import type { ImportReport, ReportedProblem } from './report';
@@ -18,23 +18,25 @@ function ProblemList({ problems }: { problems: ReportedProblem[] }): ReactNode {
 }
 
 export function ProblemAlerts({ report }: { report: ImportReport }): ReactNode {
-  const text = useMessages(importMessages);
+  const messages = useMessages(importMessages);
   const { errors, warnings, omittedProblemCount } = report;
   return (
     <>
       {errors.length > 0 && (
-        <Alert tone="bad" title={text.errors}>
+        <Alert tone="danger" title={messages.errors}>
           <ProblemList problems={errors} />
         </Alert>
       )}
       {warnings.length > 0 && (
-        <Alert tone="caution" title={text.warnings(warnings.length)}>
+        <Alert tone="warning" title={messages.warnings(warnings.length)}>
           <ProblemList problems={warnings} />
         </Alert>
       )}
-      {omittedProblemCount > 0 && <Alert tone="neutral" title={text.omittedProblems(omittedProblemCount)} />}
-      {report.needsDirectionChoice && <Alert tone="info" title={text.chooseDirections} />}
-      {report.isOutdated && <Alert tone="bad" title={text.previewOutdated} />}
+      {omittedProblemCount > 0 && (
+        <Alert tone="neutral" title={messages.omittedProblems(omittedProblemCount)} />
+      )}
+      {report.needsDirectionChoice && <Alert tone="info" title={messages.chooseDirections} />}
+      {report.isOutdated && <Alert tone="danger" title={messages.previewOutdated} />}
     </>
   );
 }

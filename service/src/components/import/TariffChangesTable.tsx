@@ -2,7 +2,7 @@
 import { groupBy } from '@lajur/core/network';
 import { VEHICLE_CLASSES } from '@lajur/core/schemas';
 import type { ReactNode } from 'react';
-import { useLanguage, useMessages } from '@/components/frame/LanguageProvider';
+import { useLanguage, useMessages } from '@/components/layout/LanguageProvider';
 import { formatPrice } from '@/components/tariffs/formatPrice';
 import { tariffMessages } from '@/components/tariffs/messages';
 import { Table, TableCell, TableHead } from '@/components/ui/Table';
@@ -22,7 +22,7 @@ function AmountCell({ amount }: { amount: AmountPreview | null }): ReactNode {
 }
 
 export function TariffChangesTable({ tariffs }: { tariffs: TariffPreview[] }): ReactNode {
-  const text = useMessages(importMessages);
+  const messages = useMessages(importMessages);
   const tariffText = useMessages(tariffMessages);
   const language = useLanguage();
   const groups = groupBy(
@@ -33,7 +33,7 @@ export function TariffChangesTable({ tariffs }: { tariffs: TariffPreview[] }): R
     <Table label={tariffText.title}>
       <thead>
         <tr>
-          <TableHead>{text.trip}</TableHead>
+          <TableHead>{messages.trip}</TableHead>
           {VEHICLE_CLASSES.map((vehicleClass) => (
             <TableHead key={vehicleClass} className="text-right">
               {tariffText.vehicleClass(vehicleClass)}

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { ChipsField } from '@/components/forms/ChoiceFields';
 import { SelectField, TextField } from '@/components/forms/Fields';
 import { SubmitButton } from '@/components/forms/SubmitButton';
-import { useMessages } from '@/components/frame/LanguageProvider';
+import { useMessages } from '@/components/layout/LanguageProvider';
 import { Card, CardContent } from '@/components/ui/Card';
 import type { SelectOption } from '@/components/ui/Input';
 import { FileField } from './FileField';
@@ -26,7 +26,7 @@ export function UploadCard({
   asksDirections,
   onChooseFiles,
 }: UploadCardProps): ReactNode {
-  const text = useMessages(importMessages);
+  const messages = useMessages(importMessages);
 
   return (
     <Card>
@@ -35,18 +35,23 @@ export function UploadCard({
         <div className="grid-fit-56 gap-4">
           <SelectField
             name="road"
-            label={text.road}
-            hint={text.ifFileLacks}
-            placeholder={text.asInFile}
+            label={messages.road}
+            hint={messages.ifFileLacks}
+            placeholder={messages.asInFile}
             options={roadOptions}
             defaultValue={defaultRoadId}
           />
-          <TextField type="date" name="effectiveFrom" label={text.effectiveFrom} hint={text.ifFileLacks} />
+          <TextField
+            type="date"
+            name="effectiveFrom"
+            label={messages.effectiveFrom}
+            hint={messages.ifFileLacks}
+          />
           {files.some(({ name }) => /\.json$/i.test(name)) && (
             <TextField
               name="segment"
-              label={text.segment}
-              hint={text.segmentHint}
+              label={messages.segment}
+              hint={messages.segmentHint}
               defaultValue={defaultSegment}
             />
           )}
@@ -55,18 +60,18 @@ export function UploadCard({
           <ChipsField
             type="radio"
             name="sameBothWays"
-            label={text.directions}
-            hint={text.directionsHint}
+            label={messages.directions}
+            hint={messages.directionsHint}
             defaultValues={[]}
             options={[
-              { value: 'true', label: text.sameBothWays },
-              { value: 'false', label: text.listedDirections },
+              { value: 'true', label: messages.sameBothWays },
+              { value: 'false', label: messages.listedDirections },
             ]}
           />
         )}
         <SubmitButton variant="outline" className="self-start">
           <Eye />
-          {text.preview}
+          {messages.preview}
         </SubmitButton>
       </CardContent>
     </Card>

@@ -47,20 +47,23 @@ function readOptions(formData: FormData): ImportOptions {
 export async function submitImport(formData: FormData): Promise<ActionResult<ImportReport>> {
   return runStaffAction(async (staff) => {
     const language = await getLanguage();
-    const text = importMessages[language];
+    const messages = importMessages[language];
     const files = await readFiles(formData);
     const options = readOptions(formData);
-    if (!files.length) return rejectFields({ files: text.chooseFile });
+    if (!files.length) return rejectFields({ files: messages.chooseFile });
     if (readText(formData, 'effectiveFrom') && !options.effectiveFrom)
-      return rejectFields({ effectiveFrom: text.invalidDate });
+      return rejectFields({ effectiveFrom: messages.invalidDate });
 
     const fingerprint = readText(formData, 'fingerprint');
-    const result = await runImport((plan) => publishAsStaff(staff, plan, { dryRun: !fingerprint }), {
-      files,
-      options,
-      isApproved: (plan) => !fingerprint || getPlanFingerprint(plan) === fingerprint,
-    });
-    if (fingerprint && result.isAccepted) return { status: 'success', message: text.published };
+    const result = await runImport(
+      (planChanges) => publishAsStaff(staff, planChanges, { dryRun: !fingerprint }),
+      {
+        files,
+        options,
+        isApproved: (plan) => !fingerprint || getPlanFingerprint(plan) === fingerprint,
+      },
+    );
+    if (fingerprint && result.isAccepted) return { status: 'success', message: messages.published };
     return { status: 'success', data: buildReport(result, scopeContent(staff, result.current), language) };
   });
 }

@@ -1,4 +1,4 @@
-/** Puts an import's plan into the user's words. */
+/** Builds the localized report of an import's plan. */
 import type { Language } from '@lajur/core/formats';
 import { buildTollNetwork } from '@lajur/core/network';
 import type { Content } from '@lajur/core/schemas';
@@ -31,7 +31,7 @@ function reportProblem(problem: Problem, language: Language): ReportedProblem {
 }
 
 function toNameQuestion(unknownName: UnknownName, visibleContent: Content, language: Language): NameQuestion {
-  const text = importMessages[language];
+  const messages = importMessages[language];
   const { kind, name, roadId = '', useCount, suggestions } = unknownName;
   const records = roadId
     ? visibleContent.gates.filter((gate) => gate.roadId === roadId)
@@ -40,10 +40,10 @@ function toNameQuestion(unknownName: UnknownName, visibleContent: Content, langu
     key: `${kind} ${roadId} ${name}`,
     name,
     roadId,
-    hint: text.firstUse(formatLocation(unknownName, language), useCount),
+    hint: messages.firstUse(formatLocation(unknownName, language), useCount),
     options: [
-      ...suggestions.map(({ id, label }) => ({ value: id, label: text.suggestion(label) })),
-      { value: SKIP_CHOICE, label: text.skipName },
+      ...suggestions.map(({ id, label }) => ({ value: id, label: messages.suggestion(label) })),
+      { value: SKIP_CHOICE, label: messages.skipName },
       ...toNameOptions(records).filter(({ value }) => !suggestions.some(({ id }) => id === value)),
     ],
   };

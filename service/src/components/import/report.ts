@@ -1,8 +1,8 @@
-/** What the import action sends to the page: a plan in the user's words. */
+/** What the import action sends to the page: a localized plan. */
 import type { SelectOption } from '@/components/ui/Input';
 import type { TariffPreview } from '@/lib/import/preview';
 
-/** The choice that leaves out a name's rows. No id can start with a dash. */
+/** The choice that omits a name's rows. No id can start with a dash. */
 export const SKIP_CHOICE = '-';
 
 export interface ReportedProblem {

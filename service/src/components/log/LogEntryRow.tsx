@@ -15,7 +15,7 @@ import { formatTimestamp } from '@/lib/i18n/dates';
 import { logMessages } from './messages';
 
 const MAX_SHOWN_CHANGE_COUNT = 10;
-const ACTION_TONES = { added: 'good', changed: 'info', removed: 'bad' } as const;
+const ACTION_TONES = { added: 'success', changed: 'info', removed: 'danger' } as const;
 
 interface ChangeProps {
   subject: ChangeLogEntry['subject'];
@@ -34,13 +34,13 @@ function getChangeTitle({ subject, change, context }: ChangeProps): string {
 }
 
 function ChangedFields({ subject, change: { before, after }, context }: ChangeProps): ReactNode {
-  const text = logMessages[context.language];
-  const labels: Record<string, string> = { ...fieldMessages[context.language].labels, ...text.labels };
+  const messages = logMessages[context.language];
+  const labels: Record<string, string> = { ...fieldMessages[context.language].labels, ...messages.labels };
 
   function describeField(record: object, name: string): string {
     const value = describeValue(record, name, context) || '–';
     const codeLabels: Record<string, string> = {
-      ...text.roles,
+      ...messages.roles,
       ...complaintMessages[context.language].views,
     };
     return subject === 'complaints' || name === 'role' ? (codeLabels[value] ?? value) : value;
@@ -71,7 +71,7 @@ export function LogEntryRow({
 }): ReactNode {
   const { language } = context;
   const { subject, action, recordCount } = entry;
-  const text = editorMessages[language];
+  const messages = editorMessages[language];
   const changes = entry.changes
     .slice(0, MAX_SHOWN_CHANGE_COUNT)
     .map((change) => ({ subject, change, context }));
@@ -83,8 +83,8 @@ export function LogEntryRow({
         <span className="flex min-w-0 flex-1 flex-wrap items-center gap-x-3 gap-y-1">
           <span className="min-w-0 flex-1 basis-56">
             <span className="block font-semibold">
-              {text.subjects[subject]}:{' '}
-              {recordCount === 1 ? changes.map(getChangeTitle) : text.recordCount(recordCount)}
+              {messages.subjects[subject]}:{' '}
+              {recordCount === 1 ? changes.map(getChangeTitle) : messages.recordCount(recordCount)}
             </span>
             <span className="text-sm text-muted-foreground">
               {entry.actor} · {formatTimestamp(entry.at, language)}

@@ -19,7 +19,7 @@ import { TariffAttention } from './TariffAttention';
 
 export async function AttentionCard({ staff }: { staff: Staff }): Promise<ReactNode> {
   const { network, language, nowMs } = await getDisplayContext();
-  const text = overviewMessages[language];
+  const messages = overviewMessages[language];
   const { roads, forecasts } = scopeContent(staff, await getContent());
   const [counts, complaints] = await Promise.all([
     countComplaints(getPool(), staff),
@@ -28,12 +28,12 @@ export async function AttentionCard({ staff }: { staff: Staff }): Promise<ReactN
 
   return (
     <Card>
-      <CardHeader icon={BellRing} title={text.attention} />
+      <CardHeader icon={BellRing} title={messages.attention} />
       <div className="divide-y">
         <AttentionGroup
           icon={MessageSquareText}
-          title={text.waitingComplaints}
-          tone="bad"
+          title={messages.waitingComplaints}
+          tone="danger"
           listHref={INBOX_PATH}
           rowCount={WAITING_STATUSES.reduce((sum, status) => sum + counts[status], 0)}
           rows={complaints.map((complaint) => (
@@ -43,29 +43,29 @@ export async function AttentionCard({ staff }: { staff: Staff }): Promise<ReactN
         <TariffAttention roads={roads} />
         <AttentionGroup
           icon={PhoneOff}
-          title={text.roadsWithoutPhone}
-          tone="bad"
+          title={messages.roadsWithoutPhone}
+          tone="danger"
           listHref="/call-centres"
           rows={listRoadsWithoutPhone(network, roads).map(({ id, name }) => (
             <LinkRow
               key={id}
               href={buildHref('/call-centres/new', { road: id })}
               title={name}
-              description={text.addNumber}
+              description={messages.addNumber}
             />
           ))}
         />
         <AttentionGroup
           icon={CloudOff}
-          title={text.endingForecasts}
-          tone="caution"
+          title={messages.endingForecasts}
+          tone="warning"
           listHref="/forecasts"
           rows={listEndingForecasts(roads, forecasts, nowMs).map(({ road, segment, endMs }) => (
             <LinkRow
               key={`${road.id} ${segment}`}
               href={buildHref('/import', { road: road.id, segment })}
               title={`${road.name} · ${segment}`}
-              description={text.until(formatTimestamp(endMs, language, road.timeZone))}
+              description={messages.until(formatTimestamp(endMs, language, road.timeZone))}
             />
           ))}
         />

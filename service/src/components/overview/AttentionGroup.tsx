@@ -1,4 +1,4 @@
-/** One kind of thing that needs attention: its count, which opens to the list. */
+/** One category of items that need attention: its count, which expands to the list. */
 import { ChevronDown } from 'lucide-react';
 import type { LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -34,14 +34,14 @@ export async function AttentionGroup({
   count = rowCount,
   listHref,
 }: AttentionGroupProps): Promise<ReactNode> {
-  const text = await getMessages(overviewMessages);
+  const messages = await getMessages(overviewMessages);
   const { andMore } = await getMessages(commonMessages);
   const heading = (
     <>
       <Icon className="size-9 shrink-0 rounded-lg bg-muted p-2 text-accent" />
       <span className="min-w-0 flex-1 basis-32 font-semibold">{title}</span>
-      <Badge tone={count ? tone : 'good'} className="text-sm tabular-nums">
-        {count || text.none}
+      <Badge tone={count ? tone : 'success'} className="text-sm tabular-nums">
+        {count || messages.none}
       </Badge>
     </>
   );

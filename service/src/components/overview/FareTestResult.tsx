@@ -20,7 +20,7 @@ function SectionRow({
   section: FareSection;
   language: Language;
 }): ReactNode {
-  const text = overviewMessages[language];
+  const messages = overviewMessages[language];
   const price = Object.values(prices).find(Boolean);
   const version = price?.effectiveFrom ?? undefined;
   return (
@@ -34,9 +34,9 @@ function SectionRow({
       </Link>
       <p className="text-muted-foreground">
         {leg.fromGate.name} → {leg.toGate.name} ·{' '}
-        {version && text.tariffOf(formatCalendarDate(version, language))}
-        {price && !version && text.included}
-        {!price && <span className="font-semibold text-bad">{text.noFare}</span>}
+        {version && messages.tariffOf(formatCalendarDate(version, language))}
+        {price && !version && messages.included}
+        {!price && <span className="font-semibold text-danger">{messages.noFare}</span>}
       </p>
       {version && (
         <dl className="mt-1 flex flex-wrap gap-x-4 tabular-nums">
@@ -53,7 +53,7 @@ function SectionRow({
 }
 
 export function FareTestResult({ quote, language }: { quote: FareQuote; language: Language }): ReactNode {
-  const text = overviewMessages[language];
+  const messages = overviewMessages[language];
   const { status, route, totals, sections } = quote;
   return (
     <>
@@ -66,7 +66,7 @@ export function FareTestResult({ quote, language }: { quote: FareQuote; language
         </h3>
       )}
       {status === 'priced' ? (
-        <ul aria-label={text.total} className="flex flex-wrap gap-2">
+        <ul aria-label={messages.total} className="flex flex-wrap gap-2">
           {VEHICLE_CLASSES.map((vehicleClass) => {
             const amountIdr = totals[vehicleClass];
             const approximate = sections.some(({ prices }) => prices[vehicleClass]?.approximate);
@@ -79,17 +79,17 @@ export function FareTestResult({ quote, language }: { quote: FareQuote; language
                   {tariffMessages[language].vehicleClass(vehicleClass)}{' '}
                 </span>
                 <span className="font-bold tabular-nums">
-                  {amountIdr === null ? text.noFare : formatPrice({ amountIdr, approximate })}
+                  {amountIdr === null ? messages.noFare : formatPrice({ amountIdr, approximate })}
                 </span>
               </li>
             );
           })}
         </ul>
       ) : (
-        <Alert tone="bad" title={text.failures[status]} />
+        <Alert tone="danger" title={messages.failures[status]} />
       )}
       {route && (
-        <ol aria-label={text.sections} className="divide-y border-t">
+        <ol aria-label={messages.sections} className="divide-y border-t">
           {sections.map((section, index) => (
             <SectionRow key={index} section={section} language={language} />
           ))}

@@ -31,18 +31,18 @@ function findGateId(network: TollNetwork, options: SelectOption[], text: string)
 
 export async function FareTester({ query }: { query: Query }): Promise<ReactNode> {
   const { language, nowMs } = await getDisplayContext();
-  const text = overviewMessages[language];
+  const messages = overviewMessages[language];
   const network = getTollNetwork(await getContent());
   const options = listGateOptions({ ...network, gates: [...listSelectableGates(network)] });
   const { entry = '', exit = '' } = query;
   const date = dateSchema.safeParse(query.date).data ?? toZonedDate(nowMs);
 
   function renderResult(): ReactNode {
-    if (!entry || !exit) return <Alert tone="bad" title={text.failures.unknown_gate} />;
+    if (!entry || !exit) return <Alert tone="danger" title={messages.failures.unknown_gate} />;
     const entryGateId = findGateId(network, options, entry);
     const exitGateId = findGateId(network, options, exit);
     if (!entryGateId || !exitGateId)
-      return <Alert tone="bad" title={text.unknownGate(entryGateId ? exit : entry)} />;
+      return <Alert tone="danger" title={messages.unknownGate(entryGateId ? exit : entry)} />;
     return (
       <FareTestResult
         quote={quoteFare(network, { entryGateId, exitGateId, nowMs: toMiddayMs(date) })}
@@ -53,21 +53,21 @@ export async function FareTester({ query }: { query: Query }): Promise<ReactNode
 
   return (
     <Card>
-      <CardHeader icon={Calculator} title={text.tester} description={text.testerHelp} />
+      <CardHeader icon={Calculator} title={messages.tester} description={messages.testerHelp} />
       <CardContent className="flex flex-col gap-4">
         <Form action="/" scroll={false} prefetch={false} className="grid-fit-44 items-end gap-3">
           {(['entry', 'exit'] as const).map((name) => (
             <TextField
               key={`${name} ${query[name]}`}
               name={name}
-              label={text[name]}
+              label={messages[name]}
               defaultValue={query[name]}
               list={GATE_LIST_ID}
               autoComplete="off"
             />
           ))}
-          <TextField key={date} type="date" name="date" label={text.date} defaultValue={date} />
-          <Button type="submit">{text.calculate}</Button>
+          <TextField key={date} type="date" name="date" label={messages.date} defaultValue={date} />
+          <Button type="submit">{messages.calculate}</Button>
           <datalist id={GATE_LIST_ID}>
             {options.map(({ value, label }) => (
               <option key={value} value={label} />

@@ -17,20 +17,20 @@ function renderRoad(road: Road, description: string): ReactNode {
 
 export async function TariffAttention({ roads }: { roads: Road[] }): Promise<ReactNode> {
   const { language, nowMs } = await getDisplayContext();
-  const text = overviewMessages[language];
+  const messages = overviewMessages[language];
   const tariffText = tariffMessages[language];
   const statuses = await listTariffStatuses(await getContent(), roads, nowMs);
 
   function summarizePairs(
     field: 'unpricedPairCount' | 'approximatePairCount',
-    describe: (count: number) => string,
+    describeCount: (count: number) => string,
   ): { count: number; rows: ReactNode[] } {
     const affected = statuses
       .filter((status) => status[field] > 0)
       .sort((left, right) => right[field] - left[field]);
     return {
       count: affected.reduce((sum, status) => sum + status[field], 0),
-      rows: affected.map((status) => renderRoad(status.road, describe(status[field]))),
+      rows: affected.map((status) => renderRoad(status.road, describeCount(status[field]))),
     };
   }
 
@@ -44,22 +44,22 @@ export async function TariffAttention({ roads }: { roads: Road[] }): Promise<Rea
     <>
       <AttentionGroup
         icon={RouteOff}
-        title={text.unpricedPairs}
-        tone="bad"
+        title={messages.unpricedPairs}
+        tone="danger"
         listHref="/tariffs"
         {...summarizePairs('unpricedPairCount', tariffText.unpricedPairs)}
       />
       <AttentionGroup
         icon={EqualApproximately}
-        title={text.approximatePairs}
-        tone="caution"
+        title={messages.approximatePairs}
+        tone="warning"
         listHref="/tariffs"
         {...summarizePairs('approximatePairCount', tariffText.approximatePairs)}
       />
       <AttentionGroup
         icon={CalendarClock}
-        title={text.outdatedRoads}
-        tone="caution"
+        title={messages.outdatedRoads}
+        tone="warning"
         listHref="/tariffs"
         rows={outdatedRows}
       />

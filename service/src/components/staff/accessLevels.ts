@@ -9,18 +9,18 @@ type Access = Pick<Staff, 'role' | 'operatorId'>;
 type AccessLevel = SelectOption & { access: Access };
 
 export async function listAccessLevels(): Promise<AccessLevel[]> {
-  const text = await getMessages(staffMessages);
+  const messages = await getMessages(staffMessages);
   const { operators } = await getContent();
   return [
     {
       value: 'administrator',
-      label: text.administrator,
+      label: messages.administrator,
       access: { role: 'administrator', operatorId: null },
     },
-    { value: 'national', label: text.national, access: { role: 'staff', operatorId: null } },
+    { value: 'national', label: messages.national, access: { role: 'staff', operatorId: null } },
     ...operators.map(({ id, name }): AccessLevel => ({
       value: `operator:${id}`,
-      label: text.operatorStaff(name),
+      label: messages.operatorStaff(name),
       access: { role: 'staff', operatorId: id },
     })),
   ];

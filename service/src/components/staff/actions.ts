@@ -15,17 +15,17 @@ import { listAccessLevels } from './accessLevels';
 import { staffMessages } from './messages';
 
 async function reportOutcome(outcome: StaffOutcome): Promise<ActionResult> {
-  const text = await getMessages(staffMessages);
-  if (outcome === 'saved') return { status: 'success', message: text.saved, redirectTo: '/staff' };
-  if (outcome === 'email_taken') return rejectFields({ email: text.refusals[outcome] });
-  return { status: 'invalid', message: text.refusals[outcome] };
+  const messages = await getMessages(staffMessages);
+  if (outcome === 'saved') return { status: 'success', message: messages.saved, redirectTo: '/staff' };
+  if (outcome === 'email_taken') return rejectFields({ email: messages.refusals[outcome] });
+  return { status: 'invalid', message: messages.refusals[outcome] };
 }
 
-/** Validates the fields that `schema` names, and passes them to `save`. */
+/** Validates the fields that `schema` names, and passes them to `saveValues`. */
 async function submitStaffForm<Values>(
   formData: FormData,
   schema: ZodType<Values>,
-  save: (values: Values) => Promise<StaffOutcome>,
+  saveValues: (values: Values) => Promise<StaffOutcome>,
 ): Promise<ActionResult> {
   const accessLevel = (await listAccessLevels()).find(({ value }) => value === readText(formData, 'access'));
   const result = schema.safeParse({
@@ -34,7 +34,7 @@ async function submitStaffForm<Values>(
     password: readText(formData, 'password'),
     ...accessLevel?.access,
   });
-  if (result.success) return reportOutcome(await save(result.data));
+  if (result.success) return reportOutcome(await saveValues(result.data));
 
   const { fieldErrors } = await getMessages(staffMessages);
   const password = (await getMessages(passwordMessages)).invalidLength(

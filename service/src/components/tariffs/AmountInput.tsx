@@ -45,7 +45,7 @@ export function AmountInput({
       onKeyDown={(event) => event.key === 'Enter' && event.preventDefault()}
       className={mergeClasses(
         'min-w-24 rounded-lg px-2 text-right font-semibold tabular-nums placeholder:font-normal sm:min-w-21',
-        text.startsWith(APPROXIMATE_MARK) && 'text-caution',
+        text.startsWith(APPROXIMATE_MARK) && 'text-warning',
         text !== storedText && 'border-accent bg-primary/15',
       )}
     />

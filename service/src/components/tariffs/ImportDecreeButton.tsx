@@ -8,12 +8,12 @@ import { buildHref } from '@/lib/searchParams';
 import { tariffMessages } from './messages';
 
 export async function ImportDecreeButton({ roadId }: { roadId?: string }): Promise<ReactNode> {
-  const text = await getMessages(tariffMessages);
+  const messages = await getMessages(tariffMessages);
   return (
     <Button asChild variant="outline">
       <Link href={buildHref('/import', { road: roadId })}>
         <Upload />
-        {text.importDecree}
+        {messages.importDecree}
       </Link>
     </Button>
   );

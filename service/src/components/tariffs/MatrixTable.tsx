@@ -1,7 +1,7 @@
 /** The amounts of one class, with a row per entry gate and a column per exit gate. */
 import type { VehicleClass } from '@lajur/core/schemas';
 import type { ReactNode } from 'react';
-import { useMessages } from '@/components/frame/LanguageProvider';
+import { useMessages } from '@/components/layout/LanguageProvider';
 import { Table, TableCell, TableHead } from '@/components/ui/Table';
 import { mergeClasses } from '@/lib/classNames';
 import { AmountInput } from './AmountInput';
@@ -17,14 +17,14 @@ export function MatrixTable({
   editor: MatrixEditor;
   vehicleClass: VehicleClass;
 }): ReactNode {
-  const text = useMessages(tariffMessages);
+  const messages = useMessages(tariffMessages);
   const { gates } = editor.matrix;
   return (
     <div className="border-t *:scroll-pl-40">
-      <Table label={text.vehicleClass(vehicleClass)}>
+      <Table label={messages.vehicleClass(vehicleClass)}>
         <thead>
           <tr>
-            <TableHead className={ROW_HEAD_CLASSES}>{text.axes}</TableHead>
+            <TableHead className={ROW_HEAD_CLASSES}>{messages.axes}</TableHead>
             {gates.map((to) => (
               <TableHead key={to.id} className="px-2 text-right text-foreground">
                 {to.name}
@@ -44,7 +44,7 @@ export function MatrixTable({
                     <AmountInput
                       editor={editor}
                       address={{ fromGateId: from.id, toGateId: to.id, class: vehicleClass }}
-                      label={from === to ? text.gateFlat(from.name) : `${from.name} → ${to.name}`}
+                      label={from === to ? messages.gateFlat(from.name) : `${from.name} → ${to.name}`}
                     />
                   )}
                 </TableCell>
@@ -54,7 +54,7 @@ export function MatrixTable({
         </tbody>
       </Table>
       {gates.some(({ hasFlatCell }) => hasFlatCell) && (
-        <p className="border-t px-4 py-3 text-xs text-muted-foreground">{text.diagonalHelp}</p>
+        <p className="border-t px-4 py-3 text-xs text-muted-foreground">{messages.diagonalHelp}</p>
       )}
     </div>
   );

@@ -8,21 +8,23 @@ import type { TariffStatus } from '@/lib/tariffs/tariffStatus';
 import { tariffMessages } from './messages';
 
 export function RoadTariffRow({ status, language }: { status: TariffStatus; language: Language }): ReactNode {
-  const text = tariffMessages[language];
+  const messages = tariffMessages[language];
   const { road, currentDate, nextDate, outdatedDate, approximatePairCount, unpricedPairCount } = status;
-  const summary = currentDate ? text.inForceSince(formatCalendarDate(currentDate, language)) : text.noTariff;
+  const summary = currentDate
+    ? messages.inForceSince(formatCalendarDate(currentDate, language))
+    : messages.noTariff;
   return (
     <LinkRow
       href={`/tariffs/${road.id}`}
       title={road.name}
-      description={road.fareGroup ? `${text.flatFare} · ${summary}` : summary}
+      description={road.fareGroup ? `${messages.flatFare} · ${summary}` : summary}
     >
-      {nextDate && <Badge tone="info">{text.nextVersion(formatCalendarDate(nextDate, language))}</Badge>}
-      {unpricedPairCount > 0 && <Badge tone="bad">{text.unpricedPairs(unpricedPairCount)}</Badge>}
+      {nextDate && <Badge tone="info">{messages.nextVersion(formatCalendarDate(nextDate, language))}</Badge>}
+      {unpricedPairCount > 0 && <Badge tone="danger">{messages.unpricedPairs(unpricedPairCount)}</Badge>}
       {approximatePairCount > 0 && (
-        <Badge tone="caution">{text.approximatePairs(approximatePairCount)}</Badge>
+        <Badge tone="warning">{messages.approximatePairs(approximatePairCount)}</Badge>
       )}
-      {outdatedDate && <Badge>{text.outdated}</Badge>}
+      {outdatedDate && <Badge>{messages.outdated}</Badge>}
     </LinkRow>
   );
 }

@@ -14,12 +14,12 @@ export async function UnpricedPairsAlert({
   pairs: { from: Gate; to: Gate }[];
 }): Promise<ReactNode> {
   if (pairs.length === 0) return null;
-  const text = await getMessages(tariffMessages);
+  const messages = await getMessages(tariffMessages);
   const { andMore } = await getMessages(commonMessages);
   const trips = pairs.slice(0, MAX_NAMED_PAIR_COUNT).map(({ from, to }) => `${from.name} → ${to.name}`);
   if (pairs.length > trips.length) trips.push(andMore(pairs.length - trips.length));
   return (
-    <Alert tone="caution" title={text.unpricedPairs(pairs.length)}>
+    <Alert tone="warning" title={messages.unpricedPairs(pairs.length)}>
       {trips.join(', ')}
     </Alert>
   );

@@ -13,8 +13,8 @@ import { getVersionHref, NEW_VERSION } from './versionLinks';
 
 const STATUS_TONES: Record<VersionStatus, Tone> = {
   future: 'info',
-  current: 'good',
-  partial: 'good',
+  current: 'success',
+  partial: 'success',
   past: 'neutral',
 };
 
@@ -26,7 +26,7 @@ interface VersionBarProps {
 
 export async function VersionBar({ roadId, versions, selectedVersion }: VersionBarProps): Promise<ReactNode> {
   const language = await getLanguage();
-  const text = tariffMessages[language];
+  const messages = tariffMessages[language];
 
   function renderLink(version: string, content: ReactNode): ReactNode {
     return (
@@ -48,12 +48,12 @@ export async function VersionBar({ roadId, versions, selectedVersion }: VersionB
   }
 
   return (
-    <nav aria-label={text.versions} className="flex flex-wrap gap-2">
+    <nav aria-label={messages.versions} className="flex flex-wrap gap-2">
       {renderLink(
         NEW_VERSION,
         <>
           <Plus />
-          {text.newVersion}
+          {messages.newVersion}
         </>,
       )}
       {versions.map(({ effectiveFrom, status }) =>
@@ -61,7 +61,7 @@ export async function VersionBar({ roadId, versions, selectedVersion }: VersionB
           effectiveFrom,
           <>
             {formatCalendarDate(effectiveFrom, language)}
-            <Badge tone={STATUS_TONES[status]}>{text.statuses[status]}</Badge>
+            <Badge tone={STATUS_TONES[status]}>{messages.statuses[status]}</Badge>
           </>,
         ),
       )}

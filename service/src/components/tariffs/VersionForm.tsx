@@ -10,7 +10,7 @@ import { CheckboxField, ChipsField } from '@/components/forms/ChoiceFields';
 import { TextField } from '@/components/forms/Fields';
 import { HiddenFields } from '@/components/forms/HiddenFields';
 import { SubmitButton } from '@/components/forms/SubmitButton';
-import { useLanguage, useMessages } from '@/components/frame/LanguageProvider';
+import { useLanguage, useMessages } from '@/components/layout/LanguageProvider';
 import { Card, CardContent, CardHeader } from '@/components/ui/Card';
 import { formatCalendarDate } from '@/lib/i18n/dates';
 import type { CellAddress } from '@/lib/tariffs/matrixCells';
@@ -31,7 +31,7 @@ interface VersionFormProps {
 }
 
 export function VersionForm({ roadId, isFlat, effectiveFrom, matrix }: VersionFormProps): ReactNode {
-  const text = useMessages(tariffMessages);
+  const messages = useMessages(tariffMessages);
   const language = useLanguage();
   const [vehicleClass, setVehicleClass] = useState<VehicleClass>('I');
   const [fillsBothWays, setFillsBothWays] = useState(false);
@@ -58,15 +58,17 @@ export function VersionForm({ roadId, isFlat, effectiveFrom, matrix }: VersionFo
       <Card>
         <CardHeader
           title={
-            effectiveFrom ? text.versionTitle(formatCalendarDate(effectiveFrom, language)) : text.newVersion
+            effectiveFrom
+              ? messages.versionTitle(formatCalendarDate(effectiveFrom, language))
+              : messages.newVersion
           }
-          description={text.matrixHelp}
+          description={messages.matrixHelp}
         />
         <CardContent className="flex flex-wrap items-start gap-x-6 gap-y-3">
           <TextField
             type="date"
             name="effectiveFrom"
-            label={text.effectiveFrom}
+            label={messages.effectiveFrom}
             defaultValue={effectiveFrom ?? ''}
             className="w-48"
           />
@@ -75,14 +77,14 @@ export function VersionForm({ roadId, isFlat, effectiveFrom, matrix }: VersionFo
               <ChipsField
                 type="radio"
                 name="vehicleClass"
-                label={text.vehicleClasses}
+                label={messages.vehicleClasses}
                 options={VEHICLE_CLASSES.map((value) => ({ value, label: value }))}
                 defaultValues={[vehicleClass]}
                 onChoose={(value) => setVehicleClass(vehicleClassSchema.parse(value))}
               />
               <CheckboxField
                 name="fillsBothWays"
-                label={text.sameBothWays}
+                label={messages.sameBothWays}
                 checked={fillsBothWays}
                 onChange={(event) => setFillsBothWays(event.currentTarget.checked)}
                 className="self-end"
@@ -99,10 +101,10 @@ export function VersionForm({ roadId, isFlat, effectiveFrom, matrix }: VersionFo
       <div className="flex flex-wrap items-center gap-3">
         <SubmitButton>
           <Send />
-          {text.publish}
+          {messages.publish}
         </SubmitButton>
         <span className="flex-1 text-sm text-muted-foreground">
-          {editCount > 0 && text.editCount(editCount)}
+          {editCount > 0 && messages.editCount(editCount)}
         </span>
         {effectiveFrom && <WithdrawButton roadId={roadId} effectiveFrom={effectiveFrom} matrix={matrix} />}
       </div>

@@ -2,7 +2,7 @@
 import { Undo2 } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { ConfirmAction } from '@/components/forms/ConfirmAction';
-import { useLanguage, useMessages } from '@/components/frame/LanguageProvider';
+import { useLanguage, useMessages } from '@/components/layout/LanguageProvider';
 import { formatCalendarDate } from '@/lib/i18n/dates';
 import type { TariffMatrix } from '@/lib/tariffs/tariffMatrix';
 import { withdrawTariffVersion } from './actions';
@@ -15,18 +15,18 @@ interface WithdrawButtonProps {
 }
 
 export function WithdrawButton({ roadId, effectiveFrom, matrix }: WithdrawButtonProps): ReactNode {
-  const text = useMessages(tariffMessages);
+  const messages = useMessages(tariffMessages);
   const language = useLanguage();
   const hasEarlierAmounts = Object.keys(matrix.cells).every((key) => key in matrix.inheritedCells);
   return (
     <ConfirmAction
       action={withdrawTariffVersion}
       values={{ roadId, originalDate: effectiveFrom, hash: matrix.hash }}
-      title={text.withdrawQuestion(formatCalendarDate(effectiveFrom, language))}
-      description={hasEarlierAmounts ? text.withdrawHelp : text.withdrawLeavesGaps}
+      title={messages.withdrawQuestion(formatCalendarDate(effectiveFrom, language))}
+      description={hasEarlierAmounts ? messages.withdrawHelp : messages.withdrawLeavesGaps}
     >
       <Undo2 />
-      {text.withdraw}
+      {messages.withdraw}
     </ConfirmAction>
   );
 }

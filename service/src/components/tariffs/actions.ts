@@ -27,10 +27,10 @@ function requireRoad(staff: Staff, content: Content, formData: FormData): Road {
 
 export async function saveTariffVersion(formData: FormData): Promise<ActionResult> {
   return runStaffAction(async (staff) => {
-    const text = await getMessages(tariffMessages);
+    const messages = await getMessages(tariffMessages);
     const road = requireRoad(staff, await getContent(), formData);
     const effectiveFrom = parseDate(readText(formData, 'effectiveFrom'));
-    if (!effectiveFrom) return rejectFields({ effectiveFrom: text.invalidDate });
+    if (!effectiveFrom) return rejectFields({ effectiveFrom: messages.invalidDate });
 
     const confirmedHash = readText(formData, 'confirmedHash');
     const submission = {
@@ -51,7 +51,7 @@ export async function saveTariffVersion(formData: FormData): Promise<ActionResul
     return (
       failure ?? {
         status: 'success',
-        message: text.published,
+        message: messages.published,
         redirectTo: getVersionHref(road.id, effectiveFrom),
       }
     );
@@ -60,14 +60,15 @@ export async function saveTariffVersion(formData: FormData): Promise<ActionResul
 
 export async function withdrawTariffVersion(formData: FormData): Promise<ActionResult> {
   return runStaffAction(async (staff) => {
-    const text = await getMessages(tariffMessages);
+    const messages = await getMessages(tariffMessages);
     const road = requireRoad(staff, await getContent(), formData);
     const result = await publishAsStaff(staff, (current) => {
       const tariffs = listVersionTariffs(current, road, readText(formData, 'originalDate'));
       if (getTariffsHash(tariffs) !== readText(formData, 'hash')) return {};
       return { tariffs: { deletes: tariffs.map((tariff) => getRecordKey('tariffs', tariff)) } };
     });
-    if (!result.ok || !result.changes.length) return { status: 'conflict', message: text.withdrawOutdated };
-    return { status: 'success', message: text.withdrawn, redirectTo: `/tariffs/${road.id}` };
+    if (!result.ok || !result.changes.length)
+      return { status: 'conflict', message: messages.withdrawOutdated };
+    return { status: 'success', message: messages.withdrawn, redirectTo: `/tariffs/${road.id}` };
   });
 }

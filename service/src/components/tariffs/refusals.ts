@@ -1,4 +1,4 @@
-/** Puts the reason for not saving a tariff version into the user's words. */
+/** Localizes the reason for not saving a tariff version. */
 import type { ActionFailure } from '@/lib/actions/actionResult';
 import { rejectFields } from '@/lib/actions/rejectFields';
 import { getLanguage } from '@/lib/i18n/server';
@@ -13,40 +13,40 @@ export async function explainUnsavedVersion(
   submission: VersionSubmission,
 ): Promise<ActionFailure> {
   const language = await getLanguage();
-  const text = tariffMessages[language];
+  const messages = tariffMessages[language];
   switch (plan.status) {
     case 'date_taken':
-      return rejectFields({ effectiveFrom: text.dateTaken });
+      return rejectFields({ effectiveFrom: messages.dateTaken });
     case 'empty':
-      return { status: 'invalid', message: text.empty };
+      return { status: 'invalid', message: messages.empty };
     case 'invalid_cells':
       return {
         status: 'invalid',
-        message: text.invalidCells,
-        fieldErrors: Object.fromEntries(plan.cells.map((cell) => [getCellKey(cell), text.invalidCells])),
+        message: messages.invalidCells,
+        fieldErrors: Object.fromEntries(plan.cells.map((cell) => [getCellKey(cell), messages.invalidCells])),
         details: plan.cells.map((cell) => {
-          const trip = submission.road.fareGroup ? text.flatFare : `${cell.from.name} → ${cell.to.name}`;
-          return { label: `${trip}, ${text.vehicleClass(cell.class)}: ${cell.text}` };
+          const trip = submission.road.fareGroup ? messages.flatFare : `${cell.from.name} → ${cell.to.name}`;
+          return { label: `${trip}, ${messages.vehicleClass(cell.class)}: ${cell.text}` };
         }),
       };
     case 'changed':
       return {
         status: 'conflict',
-        message: text.changedMeanwhile,
+        message: messages.changedMeanwhile,
         details: [
           {
-            label: text.viewLatest,
+            label: messages.viewLatest,
             href: getVersionHref(submission.road.id, submission.originalDate ?? NEW_VERSION),
           },
         ],
-        override: { label: text.overwrite, name: 'latestHash', value: plan.hash },
+        override: { label: messages.overwrite, name: 'latestHash', value: plan.hash },
       };
     case 'ready':
       return {
         status: 'invalid',
-        message: text.implausible,
+        message: messages.implausible,
         details: plan.warnings.map((warning) => ({ label: formatProblem(warning, language) })),
-        override: { label: text.publishAnyway, name: 'confirmedHash', value: submission.hash },
+        override: { label: messages.publishAnyway, name: 'confirmedHash', value: submission.hash },
       };
   }
 }

@@ -1,11 +1,17 @@
-/** A message in the page. Screen readers announce a `bad` one at once. */
+/** A message in the page. Screen readers announce a `danger` one at once. */
 import { CircleAlert, CircleCheck, Info, TriangleAlert } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { mergeClasses } from '@/lib/classNames';
 import { TONE_CLASSES } from './tones';
 import type { Tone } from './tones';
 
-const TONE_ICONS = { neutral: Info, info: Info, good: CircleCheck, caution: TriangleAlert, bad: CircleAlert };
+const TONE_ICONS = {
+  neutral: Info,
+  info: Info,
+  success: CircleCheck,
+  warning: TriangleAlert,
+  danger: CircleAlert,
+};
 
 export function Alert({
   tone,
@@ -19,7 +25,7 @@ export function Alert({
   const Icon = TONE_ICONS[tone];
   return (
     <div
-      role={tone === 'bad' ? 'alert' : 'status'}
+      role={tone === 'danger' ? 'alert' : 'status'}
       className={mergeClasses('flex gap-3 rounded-xl p-3 text-sm', TONE_CLASSES[tone])}
     >
       <Icon className="mt-0.5 size-4 shrink-0" />

@@ -13,7 +13,7 @@ const getButtonClasses = cva(
         primary: 'bg-primary text-primary-foreground hover:bg-primary/90',
         outline: 'border bg-card hover:bg-muted',
         ghost: 'hover:bg-muted',
-        destructive: 'border border-bad/40 text-bad hover:bg-bad/10',
+        destructive: 'border border-danger/40 text-danger hover:bg-danger/10',
       },
       size: { default: 'px-4 py-2', icon: 'min-w-11' },
     },

@@ -4,7 +4,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { mergeClasses } from '@/lib/classNames';
 
 const CONTROL_CLASSES =
-  'min-h-11 w-full min-w-0 rounded-xl border border-input bg-card px-3 py-2 text-base placeholder:text-muted-foreground disabled:opacity-60 aria-invalid:border-bad sm:text-sm';
+  'min-h-11 w-full min-w-0 rounded-xl border border-input bg-card px-3 py-2 text-base placeholder:text-muted-foreground disabled:opacity-60 aria-invalid:border-danger sm:text-sm';
 
 export function Input({ className, ...props }: ComponentProps<'input'>): ReactNode {
   return (

@@ -22,7 +22,7 @@ export async function Pagination({
   pageCount,
 }: PaginationProps): Promise<ReactNode> {
   if (pageCount <= 1) return null;
-  const text = await getMessages(commonMessages);
+  const messages = await getMessages(commonMessages);
 
   function renderLink(targetPage: number, label: string, icon: ReactNode): ReactNode {
     if (targetPage < 1 || targetPage > pageCount) return <span className="w-11" />;
@@ -36,10 +36,12 @@ export async function Pagination({
   }
 
   return (
-    <nav aria-label={text.pages} className="flex items-center justify-center gap-4">
-      {renderLink(pageNumber - 1, text.previousPage, <ChevronLeft />)}
-      <span className="text-center text-sm text-muted-foreground">{text.pageOf(pageNumber, pageCount)}</span>
-      {renderLink(pageNumber + 1, text.nextPage, <ChevronRight />)}
+    <nav aria-label={messages.pages} className="flex items-center justify-center gap-4">
+      {renderLink(pageNumber - 1, messages.previousPage, <ChevronLeft />)}
+      <span className="text-center text-sm text-muted-foreground">
+        {messages.pageOf(pageNumber, pageCount)}
+      </span>
+      {renderLink(pageNumber + 1, messages.nextPage, <ChevronRight />)}
     </nav>
   );
 }

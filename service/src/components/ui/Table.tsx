@@ -1,4 +1,4 @@
-/** A data table that scrolls sideways inside its card, also by keyboard. */
+/** A data table that scrolls horizontally inside its card, also by keyboard. */
 import type { ComponentProps, ReactNode } from 'react';
 import { mergeClasses } from '@/lib/classNames';
 

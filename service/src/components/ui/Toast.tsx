@@ -4,7 +4,7 @@ import { CircleCheck } from 'lucide-react';
 import { Toast } from 'radix-ui';
 import { createContext, use, useCallback, useState } from 'react';
 import type { ReactNode } from 'react';
-import { useMessages } from '@/components/frame/LanguageProvider';
+import { useMessages } from '@/components/layout/LanguageProvider';
 import { commonMessages } from '@/lib/i18n/commonMessages';
 
 type ShowToast = (message: string) => void;
@@ -12,12 +12,12 @@ type ShowToast = (message: string) => void;
 const ToastContext = createContext<ShowToast | null>(null);
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
-  const text = useMessages(commonMessages);
+  const messages = useMessages(commonMessages);
   const [toast, setToast] = useState<{ key: number; message: string } | null>(null);
   const showToast = useCallback((message: string) => setToast({ key: Date.now(), message }), []);
 
   return (
-    <Toast.Provider label={text.notification}>
+    <Toast.Provider label={messages.notification}>
       <ToastContext value={showToast}>{children}</ToastContext>
       {toast && (
         <Toast.Root
@@ -29,7 +29,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
         </Toast.Root>
       )}
       <Toast.Viewport
-        label={text.notification}
+        label={messages.notification}
         className="pointer-events-none fixed inset-x-4 bottom-6 z-50 mx-auto w-fit"
       />
     </Toast.Provider>

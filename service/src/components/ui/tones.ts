@@ -1,9 +1,9 @@
 /** The status colours that badges and alerts share. */
 export const TONE_CLASSES = {
   neutral: 'bg-muted text-muted-foreground',
-  good: 'bg-good/10 text-good',
-  caution: 'bg-caution/10 text-caution',
-  bad: 'bg-bad/10 text-bad',
+  success: 'bg-success/10 text-success',
+  warning: 'bg-warning/10 text-warning',
+  danger: 'bg-danger/10 text-danger',
   info: 'bg-info/10 text-info',
 };
 

@@ -52,30 +52,32 @@ export async function requireAdministrator(): Promise<Staff> {
 
 /** For server actions. A refusal is returned and not redirected, so the form keeps what was typed. */
 export async function runStaffAction<Data = undefined>(
-  run: (staff: Staff) => Promise<ActionResult<Data>>,
+  runAction: (staff: Staff) => Promise<ActionResult<Data>>,
 ): Promise<ActionResult<Data>> {
-  const text = await getMessages(commonMessages);
+  const messages = await getMessages(commonMessages);
   const staff = await findSignedInStaff();
   if (!staff) {
     return {
       status: 'signed_out',
-      message: text.signedOut,
-      details: [{ label: text.signInAgain, href: SIGN_IN_PATH }],
+      message: messages.signedOut,
+      details: [{ label: messages.signInAgain, href: SIGN_IN_PATH }],
     };
   }
   try {
-    return await run(staff);
+    return await runAction(staff);
   } catch (error) {
     if (error instanceof AccessDeniedError)
-      return { status: 'forbidden', message: error.message || text.forbidden };
+      return { status: 'forbidden', message: error.message || messages.forbidden };
     throw error;
   }
 }
 
-export function runAdministratorAction(run: (staff: Staff) => Promise<ActionResult>): Promise<ActionResult> {
+export function runAdministratorAction(
+  runAction: (staff: Staff) => Promise<ActionResult>,
+): Promise<ActionResult> {
   return runStaffAction((staff) => {
     if (staff.role !== 'administrator') throw new AccessDeniedError();
-    return run(staff);
+    return runAction(staff);
   });
 }
 
@@ -86,14 +88,14 @@ export async function assertRecordVisible(staff: Staff, address: RecordAddress):
 /** The back office's only way to publish. The scope is checked under the publish lock. */
 export async function publishAsStaff(
   staff: Staff,
-  plan: Parameters<typeof publishContent>[2],
+  planChanges: Parameters<typeof publishContent>[2],
   options: { dryRun?: boolean } = {},
 ): Promise<PublishResult> {
-  const text = await getMessages(commonMessages);
+  const messages = await getMessages(commonMessages);
   return publishContent(getPool(), { ...options, actor: staff.email }, async (current) => {
-    const changes = await plan(current);
+    const changes = await planChanges(current);
     if (findForbiddenChanges(staff, current, changes).length > 0)
-      throw new AccessDeniedError(text.outsideScope);
+      throw new AccessDeniedError(messages.outsideScope);
     return changes;
   });
 }

@@ -36,11 +36,11 @@ async function isOverLimit(pool: Pool, emailHash: string, ipAddress: string): Pr
   return rows.some((row) => row.isOverLimit);
 }
 
-/** `verify` is a better-auth call that throws a 4xx `APIError` for wrong credentials. */
+/** `verifyPassword` is a better-auth call that throws a 4xx `APIError` for wrong credentials. */
 export async function runPasswordAttempt(
   pool: Pool,
   { email, ipAddress }: { email: string; ipAddress: string },
-  verify: () => Promise<unknown>,
+  verifyPassword: () => Promise<unknown>,
 ): Promise<AttemptOutcome> {
   const emailHash = hashEmail(email);
   await deleteExpiredPasswordAttempts(pool);
@@ -55,7 +55,7 @@ export async function runPasswordAttempt(
   }
 
   try {
-    await verify();
+    await verifyPassword();
   } catch (error) {
     if (isAPIError(error) && error.statusCode < 500) return 'rejected';
     throw error;

@@ -43,6 +43,7 @@ describe.each(OWNED_KINDS)('a record of %s', (kind) => {
   });
 
   test('can be changed by its operator', () => {
+    // The stored call centre also lists beta's road, which alpha may not change.
     const ownRecord = kind === 'callCentres' ? { ...record, roadIds: ['north'] } : record;
     expect(isAllowed(ALPHA, { [kind]: [ownRecord] }, { ...MINIMAL_CONTENT, callCentres: [] })).toBe(true);
   });

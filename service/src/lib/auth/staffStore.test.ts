@@ -74,7 +74,7 @@ describe('addStaff', () => {
     expect(await addStaff(pool, 'test', buildStaff('ayu'))).toBe('email_taken');
   });
 
-  test('is left out of the log that other staff read', async () => {
+  test('is omitted of the log that other staff read', async () => {
     await createAccount('ayu');
     expect(await listChangeLog(pool, { omitsStaff: true, limit: 10 })).toEqual([]);
   });

@@ -2,7 +2,7 @@
 import { hashPassword } from 'better-auth/crypto';
 import type { Pool, PoolClient } from 'pg';
 import { appendChangeLog } from '../db/changeLog';
-import { acquireTransactionLock, withTransaction } from '../db/pool';
+import { acquireTransactionLock, runInTransaction } from '../db/pool';
 import type { Queryable } from '../db/pool';
 import { clearPasswordAttempts } from './passwordAttempts';
 import type { NewStaff, Staff } from './staff';
@@ -50,7 +50,7 @@ export async function addStaff(
   { password, ...profile }: NewStaff,
 ): Promise<StaffOutcome> {
   const passwordHash = await hashPassword(password);
-  return withTransaction(pool, async (client) => {
+  return runInTransaction(pool, async (client) => {
     if (await isUnknownOperator(client, profile.operatorId)) return 'unknown_operator';
     const { rowCount } = await client.query(
       `WITH added AS (
@@ -78,7 +78,7 @@ export function updateStaff(
   staffId: string,
   changes: StaffChanges,
 ): Promise<StaffOutcome> {
-  return withTransaction(pool, async (client) => {
+  return runInTransaction(pool, async (client) => {
     // Without the lock, two administrators could disable each other at the same moment.
     await acquireTransactionLock(client, 'staff');
     const allStaff = await listStaff(client);
@@ -101,7 +101,7 @@ export function updateStaff(
   });
 }
 
-/** Also ends the account's sessions and lifts its sign-in limit. */
+/** Also ends the account's sessions and resets its sign-in limit. */
 export async function resetStaffPassword(
   pool: Pool,
   actor: string,
@@ -109,7 +109,7 @@ export async function resetStaffPassword(
   password: string,
 ): Promise<StaffOutcome> {
   const passwordHash = await hashPassword(password);
-  return withTransaction(pool, async (client) => {
+  return runInTransaction(pool, async (client) => {
     const staff = await findStaff(client, staffId);
     if (!staff) return 'unknown_staff';
     await client.query('UPDATE staff_accounts SET password = $2, "updatedAt" = now() WHERE "userId" = $1', [

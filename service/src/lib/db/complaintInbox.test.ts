@@ -5,7 +5,7 @@ import { MINIMAL_CONTENT } from '../../../../dev/testing/minimalContent';
 import { createTestDatabase, publishTestChanges } from '../../../../dev/testing/testDatabase';
 import { listChangeLog } from './changeLog';
 import { countComplaints, findComplaint, findComplaintPhoto, listComplaints } from './complaintInbox';
-import { moveComplaint } from './complaintMoves';
+import { transitionComplaint } from './complaintTransitions';
 import { storeComplaint } from './complaints';
 import { toUpserts } from './publish';
 
@@ -18,8 +18,8 @@ let reference;
 
 const addComplaint = async (overrides) =>
   (await storeComplaint(pool, buildSubmission(overrides), [PHOTO])).receipt.reference;
-const applyMove = (status, options = {}) =>
-  moveComplaint(pool, { reference, status, reply: 'Sudah ditambal.', actor: 'sari', ...options });
+const applyTransition = (status, options = {}) =>
+  transitionComplaint(pool, { reference, status, reply: 'Sudah ditambal.', actor: 'sari', ...options });
 
 async function listReferences(filter = {}, scope = NATIONAL) {
   const complaints = await listComplaints(pool, scope, {
@@ -39,14 +39,14 @@ afterAll(drop);
 describe('listing', () => {
   test('waiting complaints come oldest first, before answered ones', async () => {
     const waiting = [await addComplaint(), await addComplaint()];
-    await applyMove('in_review', { reference: waiting[1] });
-    await applyMove('answered');
+    await applyTransition('in_review', { reference: waiting[1] });
+    await applyTransition('answered');
     expect(await listReferences()).toEqual([...waiting, reference]);
   });
 
   test('counts are by status', async () => {
     await addComplaint();
-    await applyMove('closed');
+    await applyTransition('closed');
     expect(await countComplaints(pool, NATIONAL)).toEqual({ sent: 1, in_review: 0, answered: 0, closed: 1 });
   });
 
@@ -86,25 +86,25 @@ describe.each([
     ['count', async () => (await countComplaints(pool, scope)).sent],
     ['detail', () => findComplaint(pool, scope, reference)],
     ['photo', () => findComplaintPhoto(pool, scope, { reference, photoIndex: '0' })],
-    ['move', async () => (await applyMove('answered', scope)) === 'moved'],
+    ['transition', async () => (await applyTransition('answered', scope)) === 'applied'],
   ])(`%s is ${isAllowed ? 'allowed' : 'refused'}`, async (_operation, runOperation) => {
     expect(Boolean(await runOperation())).toBe(isAllowed);
   });
 });
 
-describe('moves', () => {
+describe('transitions', () => {
   test('closing a new complaint records every status in order', async () => {
-    await applyMove('closed');
+    await applyTransition('closed');
     const { history } = await findComplaint(pool, NATIONAL, reference);
     expect(history.map(({ status }) => status)).toEqual(remoteStatusSchema.options);
   });
 
   test.each(['answered', 'closed'])('%s needs a reply', async (status) => {
-    expect(await applyMove(status, { reply: ' \n' })).toBe('reply_required');
+    expect(await applyTransition(status, { reply: ' \n' })).toBe('reply_required');
   });
 
   test('in_review does not publish a half-written reply', async () => {
-    await applyMove('in_review');
+    await applyTransition('in_review');
     expect(await findComplaint(pool, NATIONAL, reference)).toMatchObject({
       status: 'in_review',
       reply: null,
@@ -116,23 +116,23 @@ describe('moves', () => {
     ['closed', 'answered'],
     ['closed', 'closed'],
   ])('%s to %s is refused', async (from, to) => {
-    await applyMove(from);
-    expect(await applyMove(to)).toBe('invalid_move');
+    await applyTransition(from);
+    expect(await applyTransition(to)).toBe('invalid_transition');
   });
 
   test('a reply can be corrected until the complaint is closed', async () => {
-    await applyMove('answered');
-    await applyMove('answered', { reply: 'Ditambal besok.' });
+    await applyTransition('answered');
+    await applyTransition('answered', { reply: 'Ditambal besok.' });
     expect(await findComplaint(pool, NATIONAL, reference)).toMatchObject({ reply: 'Ditambal besok.' });
   });
 
   test("a reply over a colleague's newer one is refused", async () => {
-    await applyMove('answered', { expectedVersion: 1 });
-    expect(await applyMove('answered', { expectedVersion: 1 })).toBe('version_conflict');
+    await applyTransition('answered', { expectedVersion: 1 });
+    expect(await applyTransition('answered', { expectedVersion: 1 })).toBe('version_conflict');
   });
 
-  test('the change log has the move and none of the text', async () => {
-    await applyMove('answered');
+  test('the change log has the transition and none of the text', async () => {
+    await applyTransition('answered');
     const [{ actor, changes }] = await listChangeLog(pool, { limit: 1 });
     expect([actor, changes]).toEqual([
       'sari',

@@ -3,7 +3,7 @@ import type { ComplaintCategory, ComplaintProgress, RemoteStatus } from '@lajur/
 import type { TimeZone } from '@lajur/core/schemas';
 import type { Pool } from 'pg';
 import { formatTimestampSql, HISTORY_SQL } from './complaints';
-import { toStorableText } from './text';
+import { toStorableText } from './storableText';
 
 export const WAITING_STATUSES: readonly RemoteStatus[] = ['sent', 'in_review'];
 
@@ -16,7 +16,7 @@ const FILTER_SQL = `($2::text IS NULL OR road_id = $2) AND ($3::text IS NULL OR 
   AND ($4::text IS NULL OR strpos(lower(description), lower($4)) > 0
     OR strpos(concat_ws(' ', replace(reference, '-', ''), contact_phone), nullif(upper(translate($4, ' -–()', '')), '')) > 0)`;
 
-// The remoteId and localId are left out: holding one is the right to withdraw the complaint.
+// The remoteId and localId are omitted: holding one is the right to withdraw the complaint.
 const SELECT_SQL = `
   SELECT reference, version, complaints.status, category, km_marker AS "kmMarker", description, reply,
     contact_phone AS "contactPhone", roads.name AS "roadName", coalesce(time_zone, 'WIB') AS "timeZone",
@@ -26,7 +26,7 @@ const SELECT_SQL = `
     extract(day FROM now() - created_at)::integer AS "ageDays", ${HISTORY_SQL} AS history
   FROM ${SCOPED_COMPLAINTS_SQL}`;
 
-export interface InboxScope {
+interface InboxScope {
   /** Null for staff who may see every operator's complaints. */
   operatorId: string | null;
 }

@@ -2,8 +2,8 @@
 import { randomInt } from 'node:crypto';
 import type { ComplaintProgress, ComplaintReceipt, ComplaintSubmission } from '@lajur/core/complaints';
 import type { Pool, PoolClient } from 'pg';
-import { acquireTransactionLock, withTransaction } from './pool';
-import { toStorableText } from './text';
+import { acquireTransactionLock, runInTransaction } from './pool';
+import { toStorableText } from './storableText';
 
 /** Without 0, 1, I, L, O and U, which are easy to confuse when read out or typed. */
 const REFERENCE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTVWXYZ';
@@ -19,7 +19,7 @@ export const HISTORY_SQL = `(
   SELECT json_agg(json_build_object('status', status, 'at', ${formatTimestampSql('at')}) ORDER BY at)
   FROM complaint_history WHERE local_id = complaints.local_id)`;
 
-export type StoreResult =
+type StoreResult =
   | { outcome: 'created' | 'amended' | 'repeated'; receipt: ComplaintReceipt }
   | { outcome: 'withdrawn' | 'unknown_road' | 'complaints_disabled' };
 
@@ -80,14 +80,14 @@ async function replacePhotos(client: PoolClient, localId: string, photos: readon
   }
 }
 
-/** Stores a complaint and its JPEG `photos` in one transaction. For one `localId`, the highest revision stands. */
+/** Stores a complaint and its JPEG `photos` in one transaction. For one `localId`, the highest revision is kept. */
 export function storeComplaint(
   pool: Pool,
   submission: ComplaintSubmission,
   photos: readonly Buffer[],
 ): Promise<StoreResult> {
   const { localId, revision, roadId } = submission;
-  return withTransaction(pool, async (client): Promise<StoreResult> => {
+  return runInTransaction(pool, async (client): Promise<StoreResult> => {
     await lockComplaint(client, localId);
     const tombstone = await client.query('SELECT FROM complaint_tombstones WHERE id = $1', [localId]);
     if (tombstone.rowCount) return { outcome: 'withdrawn' };
@@ -128,9 +128,9 @@ export async function findComplaintProgress(
   return rows[0];
 }
 
-/** Erases the complaint whose remoteId or localId is `id`. An unknown `id` may be a POST that is still on its way. */
+/** Erases the complaint whose remoteId or localId is `id`. An unknown `id` may be a POST that is still in flight. */
 export function withdrawComplaint(pool: Pool, id: string): Promise<void> {
-  return withTransaction(pool, async (client) => {
+  return runInTransaction(pool, async (client) => {
     const { rows } = await client.query<{ localId: string }>(
       'SELECT local_id AS "localId" FROM complaints WHERE remote_id = $1',
       [id],

@@ -4,7 +4,7 @@ import { CONTENT_KINDS } from '@lajur/core/schemas';
 import type { Content, ContentKind, ContentRecord } from '@lajur/core/schemas';
 import type { Pool, PoolClient } from 'pg';
 import { selectRecords } from './contentQueries';
-import { withTransaction } from './pool';
+import { runInTransaction } from './pool';
 import type { Queryable } from './pool';
 
 /** Every publish that changes something sends a notification on this channel. */
@@ -12,7 +12,7 @@ export const PUBLISH_CHANNEL = 'content_published';
 
 export type ContentRevisions = Record<ContentKind, string>;
 
-export interface ContentSnapshot<Kind extends ContentKind = ContentKind> {
+interface ContentSnapshot<Kind extends ContentKind = ContentKind> {
   content: Pick<Content, Kind>;
   revisions: ContentRevisions;
 }
@@ -56,7 +56,7 @@ export function loadSnapshot<Kind extends ContentKind>(
   pool: Pool,
   kinds: readonly Kind[],
 ): Promise<ContentSnapshot<Kind>> {
-  return withTransaction(pool, (client) => readSnapshot(pool, client, kinds), 'REPEATABLE READ');
+  return runInTransaction(pool, (client) => readSnapshot(pool, client, kinds), 'REPEATABLE READ');
 }
 
 /** Returns all content as of one moment, each kind sorted by key. */

@@ -2,12 +2,8 @@
 import type { Content, ContentKind, ContentRecord } from '@lajur/core/schemas';
 import type { PoolClient } from 'pg';
 import { forEachInBatches, splitIntoBatches } from '../batches';
-import { DATE_FIELDS, getFieldValue, listFields, TABLES } from './tables';
+import { DATE_FIELDS, getFieldValue, listFields, TABLES, toSnakeCase } from './tables';
 import type { FieldDefinition } from './tables';
-
-function toSnakeCase(name: string): string {
-  return name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
-}
 
 function toIdentifier(name: string): string {
   return `"${toSnakeCase(name)}"`;

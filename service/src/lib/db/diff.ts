@@ -4,9 +4,9 @@ import type { Content, ContentKind, ContentRecord } from '@lajur/core/schemas';
 import { forEachInBatches } from '../batches';
 import type { ContentChanges, KindChanges, PublishError, RecordChange } from './publishTypes';
 import { getRecordKey, getRecordVersion, isSameRecord, normalizeRecord } from './records';
-import { toStorableText } from './text';
+import { toStorableText } from './storableText';
 
-export interface ContentDiff {
+interface ContentDiff {
   changes: RecordChange[];
   errors: PublishError[];
 }

@@ -5,7 +5,7 @@ import type { Content, ContentKind, ContentRecord } from '@lajur/core/schemas';
 import type { PoolClient } from 'pg';
 import { forEachInBatches } from '../batches';
 import type { Dependants, PublishError, RecordChange } from './publishTypes';
-import { getRecordKey } from './records';
+import { getRecordKey, getRecordLabel } from './records';
 import { getFieldValue, TABLES } from './tables';
 import type { ReferencedKind } from './tables';
 
@@ -42,13 +42,6 @@ function listReferences(kind: ContentKind, record: ContentRecord): Reference[] {
       ? { field, target, id: value }
       : value.map((id) => ({ field, target, id }));
   });
-}
-
-function getRecordLabel(kind: ContentKind, record: ContentRecord): string {
-  if ('name' in record) return record.name;
-  if ('label' in record) return record.label;
-  if ('text' in record) return record.text;
-  return getRecordKey(kind, record).replaceAll('|', ' ');
 }
 
 function listRecordsAfterPublish(

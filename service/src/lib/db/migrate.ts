@@ -8,7 +8,7 @@ import type { Pool, PoolClient } from 'pg';
 const MIGRATIONS_DIRECTORY = path.join(import.meta.dirname, 'migrations');
 const MIGRATIONS_TABLE = 'migrations';
 
-async function connect(pool: Pool): Promise<PoolClient> {
+async function acquireClient(pool: Pool): Promise<PoolClient> {
   try {
     return await pool.connect();
   } catch (error) {
@@ -22,7 +22,7 @@ async function connect(pool: Pool): Promise<PoolClient> {
 
 /** Applies up to `count` pending migrations in one transaction and returns their names. */
 export async function migrateDatabase(pool: Pool, count = Infinity): Promise<string[]> {
-  const client = await connect(pool);
+  const client = await acquireClient(pool);
   try {
     const migrations = await runner({
       dbClient: client,
@@ -40,7 +40,7 @@ export async function migrateDatabase(pool: Pool, count = Infinity): Promise<str
 }
 
 async function listAppliedMigrations(pool: Pool): Promise<string[]> {
-  const client = await connect(pool);
+  const client = await acquireClient(pool);
   try {
     const table = await client.query('SELECT WHERE to_regclass($1) IS NOT NULL', [MIGRATIONS_TABLE]);
     if (table.rowCount === 0) return [];

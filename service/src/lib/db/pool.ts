@@ -24,16 +24,16 @@ export function createPool(databaseUrl: string, queryTimeoutMs?: number): Pool {
   return pool;
 }
 
-/** Commits if `run` resolves and rolls back if it rejects. */
-export async function withTransaction<Result>(
+/** Commits if `runQueries` resolves and rolls back if it rejects. */
+export async function runInTransaction<Result>(
   pool: Pool,
-  run: (client: PoolClient) => Promise<Result>,
+  runQueries: (client: PoolClient) => Promise<Result>,
   isolationLevel: 'READ COMMITTED' | 'REPEATABLE READ' = 'READ COMMITTED',
 ): Promise<Result> {
   const client = await pool.connect();
   try {
     await client.query(`BEGIN ISOLATION LEVEL ${isolationLevel}`);
-    const result = await run(client);
+    const result = await runQueries(client);
     await client.query('COMMIT');
     client.release();
     return result;

@@ -13,7 +13,8 @@ const [road] = MINIMAL_CONTENT.roads;
 const [gate, linkedGate] = MINIMAL_CONTENT.gates;
 const [tariff] = MINIMAL_CONTENT.tariffs;
 
-const publish = (changes, options = {}) => publishContent(pool, { actor: 'sari', ...options }, () => changes);
+const publishChanges = (changes, options = {}) =>
+  publishContent(pool, { actor: 'sari', ...options }, () => changes);
 const removeAllContent = () =>
   publishContent(pool, { actor: 'test' }, (current) =>
     Object.fromEntries(
@@ -26,7 +27,7 @@ const removeAllContent = () =>
 
 beforeEach(async () => {
   await removeAllContent();
-  await publish(toUpserts(MINIMAL_CONTENT));
+  await publishChanges(toUpserts(MINIMAL_CONTENT));
 });
 afterAll(drop);
 
@@ -37,7 +38,7 @@ describe('storing', () => {
 
   test('publishing the same content again changes nothing', async () => {
     const revisions = await loadRevisions(pool);
-    expect(await publish(toUpserts(MINIMAL_CONTENT))).toEqual({ ok: true, changes: [] });
+    expect(await publishChanges(toUpserts(MINIMAL_CONTENT))).toEqual({ ok: true, changes: [] });
     expect(await loadRevisions(pool)).toEqual(revisions);
   });
 
@@ -51,25 +52,25 @@ describe('storing', () => {
     ],
     ['a new updatedAt', { roads: [{ ...road, updatedAt: '2026-06-01T00:00:00Z' }] }],
   ])('%s alone is no change', async (_name, content) => {
-    expect((await publish(toUpserts(content))).changes).toEqual([]);
+    expect((await publishChanges(toUpserts(content))).changes).toEqual([]);
   });
 
   test('a changed road gets a new updatedAt', async () => {
-    await publish(toUpserts({ roads: [{ ...road, lengthKm: 21 }] }));
+    await publishChanges(toUpserts({ roads: [{ ...road, lengthKm: 21 }] }));
     const [stored] = await loadRecords(pool, 'roads');
     expect(Date.parse(stored.updatedAt)).toBeGreaterThan(Date.parse(road.updatedAt));
   });
 
   test('only the changed kind gets a new revision', async () => {
     const before = await loadRevisions(pool);
-    await publish(toUpserts({ liveItems: [buildLiveItem({ id: 'second' })] }));
+    await publishChanges(toUpserts({ liveItems: [buildLiveItem({ id: 'second' })] }));
     const after = await loadRevisions(pool);
     expect(CONTENT_KINDS.filter((kind) => before[kind] !== after[kind])).toEqual(['liveItems']);
   });
 
   test('a dry run reports the change and writes nothing', async () => {
     const raised = { ...tariff, amountIdr: 14_000 };
-    const { changes } = await publish(toUpserts({ tariffs: [raised] }), { dryRun: true });
+    const { changes } = await publishChanges(toUpserts({ tariffs: [raised] }), { dryRun: true });
     expect(changes).toMatchObject([{ action: 'changed', before: tariff, after: raised }]);
     expect(await loadRecords(pool, 'tariffs')).toEqual([tariff]);
   });
@@ -80,7 +81,7 @@ describe('storing', () => {
       id: `g${index}`,
       links: [`g${1499 - index}`],
     }));
-    await publish(toUpserts({ gates }));
+    await publishChanges(toUpserts({ gates }));
     expect(await loadRecords(pool, 'gates')).toContainEqual(gates[0]);
   });
 
@@ -96,7 +97,7 @@ describe('storing', () => {
 
 describe('refusals', () => {
   test('one bad record leaves the valid ones unwritten', async () => {
-    await publish(
+    await publishChanges(
       toUpserts({ operators: [{ ...operator, name: 'Renamed' }], gates: [{ ...gate, roadId: 'west' }] }),
     );
     expect(await loadContent(pool)).toEqual(MINIMAL_CONTENT);
@@ -112,18 +113,19 @@ describe('refusals', () => {
       { code: 'missing_reference', field: 'links', value: 'west-a' },
     ],
   ])('bad input %# names its cause', async (content, expected) => {
-    expect(await publish(toUpserts(content))).toMatchObject({ ok: false, errors: [expected] });
+    expect(await publishChanges(toUpserts(content))).toMatchObject({ ok: false, errors: [expected] });
   });
 
   test('the second of two saves from one version is refused', async () => {
     const expectedVersions = { [operator.id]: getRecordVersion('operators', operator) };
-    const rename = (name) => publish({ operators: { upserts: [{ ...operator, name }], expectedVersions } });
-    expect(await rename('First')).toMatchObject({ ok: true });
-    expect(await rename('Second')).toMatchObject({ errors: [{ code: 'version_conflict' }] });
+    const renameOperator = (name) =>
+      publishChanges({ operators: { upserts: [{ ...operator, name }], expectedVersions } });
+    expect(await renameOperator('First')).toMatchObject({ ok: true });
+    expect(await renameOperator('Second')).toMatchObject({ errors: [{ code: 'version_conflict' }] });
   });
 
   test('a new record cannot replace one with the same key', async () => {
-    const result = await publish({
+    const result = await publishChanges({
       operators: { upserts: [operator], expectedVersions: { [operator.id]: null } },
     });
     expect(result).toMatchObject({ errors: [{ code: 'already_exists' }] });
@@ -132,12 +134,12 @@ describe('refusals', () => {
 
 describe('removals', () => {
   test('removing a linked gate names the gate that links to it', async () => {
-    const { errors } = await publish({ gates: { deletes: ['south-a'] } });
+    const { errors } = await publishChanges({ gates: { deletes: ['south-a'] } });
     expect(errors).toMatchObject([{ dependants: [{ kind: 'gates', count: 1, labels: ['Utara B'] }] }]);
   });
 
   test('removing a road names its gates and the call centres that list it', async () => {
-    const { errors } = await publish({ roads: { deletes: ['south'] } });
+    const { errors } = await publishChanges({ roads: { deletes: ['south'] } });
     expect(errors[0].dependants).toEqual([
       { kind: 'gates', count: 1, labels: ['Selatan A'] },
       { kind: 'callCentres', count: 1, labels: ['Sentral Alpha'] },
@@ -145,17 +147,17 @@ describe('removals', () => {
   });
 
   test('removing an operator names its staff', async () => {
-    await publish(toUpserts({ operators: [{ ...operator, id: 'gamma' }] }));
+    await publishChanges(toUpserts({ operators: [{ ...operator, id: 'gamma' }] }));
     await pool.query(
       "INSERT INTO staff (name, email, operator_id) VALUES ('Sari', 'sari@lajur.test', 'gamma')",
     );
     onTestFinished(() => pool.query('DELETE FROM staff'));
-    const { errors } = await publish({ operators: { deletes: ['gamma'] } });
+    const { errors } = await publishChanges({ operators: { deletes: ['gamma'] } });
     expect(errors[0].dependants).toEqual([{ kind: 'staff', count: 1, labels: ['Sari'] }]);
   });
 
   test('a gate and the link to it can be removed together', async () => {
-    const result = await publish({
+    const result = await publishChanges({
       gates: { upserts: [{ ...linkedGate, links: [] }], deletes: ['south-a'] },
     });
     expect(result.changes.map(({ action }) => action)).toEqual(['changed', 'removed']);
@@ -170,7 +172,7 @@ describe('removals', () => {
 describe('the change log', () => {
   test('says who changed what', async () => {
     const raised = { ...tariff, amountIdr: 14_000 };
-    await publish(toUpserts({ tariffs: [raised] }));
+    await publishChanges(toUpserts({ tariffs: [raised] }));
     expect(await listChangeLog(pool, { limit: 1 })).toMatchObject([
       {
         actor: 'sari',

@@ -9,7 +9,7 @@ import { PUBLISH_CHANNEL, readSnapshot } from './content';
 import { deleteRecords, upsertRecords } from './contentQueries';
 import { diffContent } from './diff';
 import { findBlockedRemovals, findMissingReferences } from './integrity';
-import { acquireTransactionLock, withTransaction } from './pool';
+import { acquireTransactionLock, runInTransaction } from './pool';
 import type { ContentChanges, PublishError, PublishResult, RecordChange } from './publishTypes';
 
 export interface PublishOptions {
@@ -73,19 +73,19 @@ function toChangeLogEntries(
 }
 
 /**
- * Applies the changes that `plan` derives from the current content, all or nothing. Publishes run one
+ * Applies the changes that `planChanges` derives from the current content, all or nothing. Publishes run one
  * at a time across all instances, so `current` cannot change before the changes are written.
  */
 export function publishContent(
   pool: Pool,
   options: PublishOptions,
-  plan: (current: Content) => ContentChanges | Promise<ContentChanges>,
+  planChanges: (current: Content) => ContentChanges | Promise<ContentChanges>,
 ): Promise<PublishResult> {
-  return withTransaction(pool, async (client): Promise<PublishResult> => {
+  return runInTransaction(pool, async (client): Promise<PublishResult> => {
     await acquireTransactionLock(client, 'publish');
     const { content: current } = await readSnapshot(pool, client, CONTENT_KINDS);
 
-    const { changes, errors } = await diffContent(current, await plan(current));
+    const { changes, errors } = await diffContent(current, await planChanges(current));
     if (errors.length > 0) return { ok: false, errors };
 
     const referenceErrors = [

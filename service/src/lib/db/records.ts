@@ -42,7 +42,7 @@ export function getRecordKey<Kind extends ContentKind>(kind: Kind, record: Conte
   return TABLES[kind].keyFields.map((field) => normalizeValue(field, getFieldValue(record, field))).join('|');
 }
 
-/** `updatedAt` is left out because it is the result of a change and never a change itself. */
+/** `updatedAt` is omitted because it is the result of a change and never a change itself. */
 function serializeRecord(kind: ContentKind, record: ContentRecord): string {
   return JSON.stringify({ ...normalizeRecord(kind, record), updatedAt: undefined });
 }
@@ -58,4 +58,13 @@ export function isSameRecord<Kind extends ContentKind>(
 /** Returns a hash of the record's content, for optimistic locking through `expectedVersions`. */
 export function getRecordVersion<Kind extends ContentKind>(kind: Kind, record: ContentRecord<Kind>): string {
   return createHash('sha256').update(serializeRecord(kind, record)).digest('hex').slice(0, 20);
+}
+
+/** Returns the record's display name or, for tariffs and forecasts, its key fields. */
+export function getRecordLabel(kind: ContentKind, record: ContentRecord): string {
+  if ('name' in record) return record.name;
+  if ('label' in record) return record.label;
+  if ('title' in record) return record.title;
+  if ('text' in record) return record.text;
+  return getRecordKey(kind, record).replaceAll('|', ' ');
 }

@@ -10,7 +10,7 @@ const POLL_INTERVAL_MS = 1000;
 
 interface RevisionListener {
   onRevisions: (revisions: ContentRevisions) => void;
-  /** Called once when the database becomes unreachable, and once without `error` when it is back. */
+  /** Called once when the database becomes unreachable, and once without `error` when it recovers. */
   onConnectionChange: (error?: unknown) => void;
 }
 
@@ -36,7 +36,7 @@ export class RevisionWatcher {
     await this.client?.end();
   }
 
-  private async connect(): Promise<pg.Client> {
+  private async openConnection(): Promise<pg.Client> {
     const client = new pg.Client({
       connectionString: this.databaseUrl,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
@@ -52,7 +52,7 @@ export class RevisionWatcher {
 
   private async checkRevisions(): Promise<void> {
     try {
-      const revisions = await loadRevisions(this.client ?? (await this.connect()));
+      const revisions = await loadRevisions(this.client ?? (await this.openConnection()));
       if (!this.isConnected) this.listener.onConnectionChange();
       this.isConnected = true;
       this.listener.onRevisions(revisions);

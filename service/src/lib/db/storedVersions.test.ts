@@ -25,7 +25,7 @@ afterAll(async () => {
 });
 
 describe('a database that version 1 wrote', () => {
-  test.each(Object.entries(expectedResponses))('still answers %s', async (path, expected) => {
+  test.each(Object.entries(expectedResponses))('still serves %s', async (path, expected) => {
     expect(await (await fetch(service.url + path)).json()).toMatchObject(expected);
   });
 

@@ -88,3 +88,8 @@ export function listFields(kind: ContentKind): FieldDefinition[] {
 export function getFieldValue(record: ContentRecord, field: string): unknown {
   return Reflect.get(record, field);
 }
+
+/** Returns `name` in snake case, as the database and the exported tables spell it. */
+export function toSnakeCase(name: string): string {
+  return name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+}

@@ -52,7 +52,7 @@ export interface EditorField<Name extends string = FieldName> {
 
 const OPTIONAL = { getBlankValue: (): undefined => undefined };
 const NULLABLE = { getBlankValue: (): null => null };
-const MAY_BE_EMPTY = { getBlankValue: (): string => '' };
+const EMPTY_STRING_DEFAULT = { getBlankValue: (): string => '' };
 
 const NAME = { name: 'name', type: 'text' } as const;
 const OPERATOR = { name: 'operatorId', type: 'reference' } as const;
@@ -64,7 +64,7 @@ const DIRECTION = { name: 'direction', type: 'radio', choices: directionSchema.o
 export const EDITOR_FIELDS: Record<EditorKind, EditorField[]> = {
   operators: [
     NAME,
-    { name: 'callCentre', type: 'phone', ...MAY_BE_EMPTY },
+    { name: 'callCentre', type: 'phone', ...EMPTY_STRING_DEFAULT },
     { name: 'complaintsEnabled', type: 'boolean', initial: true },
   ],
   roads: [
@@ -116,8 +116,8 @@ export const EDITOR_FIELDS: Record<EditorKind, EditorField[]> = {
     NAME,
     OPERATOR,
     { name: 'description', type: 'longText' },
-    { name: 'storeUrlAndroid', type: 'url', ...MAY_BE_EMPTY },
-    { name: 'storeUrlIos', type: 'url', ...MAY_BE_EMPTY },
+    { name: 'storeUrlAndroid', type: 'url', ...EMPTY_STRING_DEFAULT },
+    { name: 'storeUrlIos', type: 'url', ...EMPTY_STRING_DEFAULT },
   ],
   liveItems: [
     ROAD,
@@ -137,9 +137,9 @@ export const EDITOR_FIELDS: Record<EditorKind, EditorField[]> = {
   news: [
     { name: 'title', type: 'text' },
     { name: 'publishedAt', type: 'dateTime' },
-    { name: 'summary', type: 'longText', ...MAY_BE_EMPTY },
+    { name: 'summary', type: 'longText', ...EMPTY_STRING_DEFAULT },
     { name: 'url', type: 'url' },
-    { name: 'imageUrl', type: 'url', ...MAY_BE_EMPTY },
+    { name: 'imageUrl', type: 'url', ...EMPTY_STRING_DEFAULT },
   ],
   forecasts: [
     ROAD,

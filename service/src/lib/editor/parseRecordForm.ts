@@ -1,4 +1,4 @@
-/** Turns a submitted form into a record, or into an error for each field at fault. */
+/** Turns a submitted form into a record, or into an error for each invalid field. */
 import { isDeepStrictEqual } from 'node:util';
 import { RECORD_SCHEMAS } from '@lajur/core/schemas';
 import type { z } from 'zod';

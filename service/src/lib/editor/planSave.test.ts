@@ -10,7 +10,7 @@ import { EDITOR_KINDS } from './sections';
 
 const NOW_MS = Date.parse('2027-03-01T03:00:00Z');
 // The south road is in WITA, and its markers run from KM 0 to 60.
-const QUICK_POST = { roadId: ['south'], kind: ['closure'], kmFrom: ['KM 57+200'] };
+const REQUIRED_LIVE_VALUES = { roadId: ['south'], kind: ['closure'], kmFrom: ['KM 57+200'] };
 
 function planNew(kind, typedValues, content = MINIMAL_CONTENT) {
   const formValues = { ...getNewFormValues(kind, content, undefined, NOW_MS), ...typedValues };
@@ -53,7 +53,7 @@ describe('an untouched form', async () => {
 
 describe('a new live item', () => {
   test('needs only a road, a kind and a km marker', () => {
-    expect(getSavedRecord(planNew('liveItems', QUICK_POST))).toMatchObject({
+    expect(getSavedRecord(planNew('liveItems', REQUIRED_LIVE_VALUES))).toMatchObject({
       kmFrom: 57.2,
       kmTo: 57.2,
       direction: 'both',
@@ -65,37 +65,44 @@ describe('a new live item', () => {
   });
 
   test('accepts km 0 as the end of a range that runs downwards', () => {
-    expect(getSavedRecord(planNew('liveItems', { ...QUICK_POST, kmTo: ['0'] })).kmTo).toBe(0);
+    expect(getSavedRecord(planNew('liveItems', { ...REQUIRED_LIVE_VALUES, kmTo: ['0'] })).kmTo).toBe(0);
   });
 
   test("reads a chosen expiry in the road's time zone", () => {
-    const plan = planNew('liveItems', { ...QUICK_POST, expiresAt: ['custom', '2027-03-01T18:00'] });
+    const plan = planNew('liveItems', { ...REQUIRED_LIVE_VALUES, expiresAt: ['custom', '2027-03-01T18:00'] });
     expect(getSavedRecord(plan).expiresAt).toBe('2027-03-01T10:00:00.000Z');
   });
 
   test('can have no expiry', () => {
     expect(
-      getSavedRecord(planNew('liveItems', { ...QUICK_POST, expiresAt: ['never'] })).expiresAt,
+      getSavedRecord(planNew('liveItems', { ...REQUIRED_LIVE_VALUES, expiresAt: ['never'] })).expiresAt,
     ).toBeNull();
   });
 
   test('is refused far outside the road', () => {
-    expect(planNew('liveItems', { ...QUICK_POST, kmFrom: ['572'] }).errors).toEqual({
+    expect(planNew('liveItems', { ...REQUIRED_LIVE_VALUES, kmFrom: ['572'] }).errors).toEqual({
       kmFrom: { code: 'kmOffRoad' },
     });
   });
 
   test('is not posted twice when the form is submitted again', () => {
-    const content = { ...MINIMAL_CONTENT, liveItems: [getSavedRecord(planNew('liveItems', QUICK_POST))] };
-    expect(planNew('liveItems', QUICK_POST, content).errors).toEqual({ kmFrom: { code: 'duplicate' } });
+    const content = {
+      ...MINIMAL_CONTENT,
+      liveItems: [getSavedRecord(planNew('liveItems', REQUIRED_LIVE_VALUES))],
+    };
+    expect(planNew('liveItems', REQUIRED_LIVE_VALUES, content).errors).toEqual({
+      kmFrom: { code: 'duplicate' },
+    });
   });
 
   test('can repeat one that has ended', () => {
     const ended = {
-      ...getSavedRecord(planNew('liveItems', QUICK_POST)),
+      ...getSavedRecord(planNew('liveItems', REQUIRED_LIVE_VALUES)),
       expiresAt: '2027-03-01T02:00:00.000Z',
     };
-    expect(planNew('liveItems', QUICK_POST, { ...MINIMAL_CONTENT, liveItems: [ended] }).status).toBe('ready');
+    expect(
+      planNew('liveItems', REQUIRED_LIVE_VALUES, { ...MINIMAL_CONTENT, liveItems: [ended] }).status,
+    ).toBe('ready');
   });
 
   test('reports every missing field at once, and no optional one', () => {

@@ -12,8 +12,6 @@ import { parseRecordForm } from './parseRecordForm';
 import { checkRecordRules } from './recordRules';
 import type { EditorKind, EditorRecord } from './sections';
 
-const MAX_SLUG_LENGTH = 80;
-
 interface RecordSubmission {
   kind: EditorKind;
   formValues: FormValues;
@@ -34,7 +32,7 @@ export function findRecord(content: Content, kind: EditorKind, key: string): Edi
 /** Named records get a readable id, because ids appear in exported tables. */
 function generateId({ kind, formValues }: RecordSubmission, content: Content): string {
   const { name, roadId = [] } = formValues;
-  const slug = name ? toSlug([...roadId, ...name].join(' ')).slice(0, MAX_SLUG_LENGTH) : '';
+  const slug = name ? toSlug([...roadId, ...name].join(' ')) : '';
   return slug && !findRecord(content, kind, slug) ? slug : randomUUID();
 }
 

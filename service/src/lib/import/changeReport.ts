@@ -2,10 +2,11 @@
 import { formatRupiah } from '@lajur/core/formats';
 import { CONTENT_PATHS, VEHICLE_CLASSES } from '@lajur/core/schemas';
 import type { ContentKind, ContentRecord } from '@lajur/core/schemas';
+import { toSnakeCase } from '../db/tables';
 import { formatCell } from './exportContent';
 import { countChanges } from './preview';
 import type { ImportPreview, RecordPreview, TariffPreview } from './preview';
-import { COLUMNS, toHeading } from './tables/columns';
+import { COLUMNS } from './tables/columns';
 
 function getKindName(kind: ContentKind): string {
   return CONTENT_PATHS[kind].slice(1);
@@ -16,7 +17,7 @@ function formatCells(kind: ContentKind, record: ContentRecord): Map<string, stri
   const cells = new Map(
     COLUMNS[kind]
       .filter(({ field }) => field !== 'updatedAt')
-      .map((column) => [toHeading(column.field), String(formatCell(record, column) ?? '')]),
+      .map((column) => [toSnakeCase(column.field), String(formatCell(record, column) ?? '')]),
   );
   if ('geometry' in record)
     cells.set('line', record.surveyed ? `${record.geometry.coordinates.length} points` : '');

@@ -1,4 +1,4 @@
-/** The current content with an import's records laid over it. */
+/** The current content with an import's records applied. */
 import { CONTENT_KINDS } from '@lajur/core/schemas';
 import type { Content, ContentKind, ContentRecord } from '@lajur/core/schemas';
 import { getRecordKey, isSameRecord, normalizeRecord } from '../db/records';
@@ -18,7 +18,7 @@ export function toChangedContent(changes: readonly PlannedChange[]): Content {
   return buildContent((kind) => changes.filter((change) => change.kind === kind).map(({ after }) => after));
 }
 
-export class Draft {
+export class ContentDraft {
   private readonly draftsByKind = new Map<ContentKind, KindDraft<ContentKind>>();
 
   constructor(readonly current: Content) {}
@@ -54,7 +54,8 @@ export class Draft {
   ): void {
     const { recordsByKey, stagedByKey } = this.getKindDraft(kind);
     const key = getRecordKey(kind, record);
-    const { before } = stagedByKey.get(key) ?? { before: recordsByKey.get(key) ?? null };
+    const staged = stagedByKey.get(key);
+    const before = staged ? staged.before : (recordsByKey.get(key) ?? null);
     const after = normalizeRecord(kind, record);
     stagedByKey.set(key, { kind, before, after, location });
     recordsByKey.set(key, after);

@@ -13,12 +13,12 @@ import { buildLiveItem, MINIMAL_CONTENT } from '../../../../dev/testing/minimalC
 import { toChangedContent } from './draft';
 import { exportContent } from './exportContent';
 
-const awkwardTexts = fc
+const specialCharacterTexts = fc
   .array(fc.constantFrom(...'=+-@\'",;|\\\t\r\n a1–é🚗'), { minLength: 1, maxLength: 12 })
   .map((characters) => characters.join('').trim())
   .filter(Boolean);
 
-function withText(text: string): Content {
+function buildContentWithText(text: string): Content {
   return {
     ...MINIMAL_CONTENT,
     gates: MINIMAL_CONTENT.gates.map((gate) => ({ ...gate, name: text, aliases: [text, `${text}x`] })),
@@ -33,8 +33,8 @@ async function reimportContent(content: Content) {
 
 test('every kind survives an export and import, whatever its text holds', async () => {
   await fc.assert(
-    fc.asyncProperty(awkwardTexts, async (text) => {
-      expect(await reimportContent(withText(text))).toEqual(withText(text));
+    fc.asyncProperty(specialCharacterTexts, async (text) => {
+      expect(await reimportContent(buildContentWithText(text))).toEqual(buildContentWithText(text));
     }),
     { examples: [['-'], ['–'], ["'=1"]] },
   );
@@ -47,8 +47,8 @@ test('a pair keeps which of its classes are approximate', async () => {
 
 test('no exported text starts like a formula', () => {
   fc.assert(
-    fc.property(awkwardTexts, (text) => {
-      const cells = exportContent(withText(text))
+    fc.property(specialCharacterTexts, (text) => {
+      const cells = exportContent(buildContentWithText(text))
         .filter(({ name }) => name.endsWith('.csv'))
         .flatMap((file) => Papa.parse<string[]>(file.text, { delimiter: ',', newline: '\n' }).data.flat());
       expect(cells.filter((cell) => /^[=+\-@]/.test(cell) && Number.isNaN(Number(cell)))).toEqual([]);

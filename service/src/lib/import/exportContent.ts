@@ -2,8 +2,8 @@
 import { packTariffs } from '@lajur/core/network';
 import { CONTENT_KINDS, CONTENT_PATHS, VEHICLE_CLASSES } from '@lajur/core/schemas';
 import type { Content, ContentKind, ContentRecord, Road, Tariff } from '@lajur/core/schemas';
-import { getFieldValue } from '../db/tables';
-import { COLUMNS, toHeading } from './tables/columns';
+import { getFieldValue, toSnakeCase } from '../db/tables';
+import { COLUMNS } from './tables/columns';
 import type { Column } from './tables/columns';
 import { formatCsv } from './tables/csv';
 import type { CsvValue } from './tables/csv';
@@ -11,7 +11,7 @@ import { toClassField } from './tables/header';
 
 const TARIFF_KEY_FIELDS = ['roadId', 'fromGateId', 'toGateId', 'effectiveFrom'] as const;
 
-export interface ExportFile {
+interface ExportFile {
   name: string;
   text: string;
 }
@@ -30,14 +30,18 @@ function formatTariffTable(tariffs: Tariff[]): string {
       approximate,
     ]),
   );
-  const headings = [...TARIFF_KEY_FIELDS.map(toHeading), ...VEHICLE_CLASSES.map(toClassField), 'approximate'];
+  const headings = [
+    ...TARIFF_KEY_FIELDS.map(toSnakeCase),
+    ...VEHICLE_CLASSES.map(toClassField),
+    'approximate',
+  ];
   return formatCsv(headings, rows.sort());
 }
 
 function formatTable(kind: ContentKind, content: Content): string {
   if (kind === 'tariffs') return formatTariffTable(content.tariffs);
   return formatCsv(
-    COLUMNS[kind].map(({ field }) => toHeading(field)),
+    COLUMNS[kind].map(({ field }) => toSnakeCase(field)),
     content[kind].map((record) => COLUMNS[kind].map((column) => formatCell(record, column))),
   );
 }

@@ -13,5 +13,5 @@ export async function importPath(
   options: PublishOptions & ImportOptions,
 ): Promise<ImportResult> {
   const files = await readImportFiles(path);
-  return runImport((plan) => publishContent(pool, options, plan), { files, options });
+  return runImport((planChanges) => publishContent(pool, options, planChanges), { files, options });
 }

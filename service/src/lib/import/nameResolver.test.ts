@@ -53,7 +53,7 @@ test('refuses a choice of a gate that does not exist', async () => {
 });
 
 test.each([{ skipUnknown: true }, { nameChoices: [{ name: 'Ujung', id: null }] }])(
-  'leaves out an unknown name given %j',
+  'omits an unknown name given %j',
   async (options) => {
     const plan = await planTrip('Ujung', options);
     expect(isPublishable(plan)).toBe(true);
@@ -61,7 +61,7 @@ test.each([{ skipUnknown: true }, { nameChoices: [{ name: 'Ujung', id: null }] }
   },
 );
 
-test('points out a gate that it found on an adjoining road', async () => {
+test('warns about a gate that it found on an adjoining road', async () => {
   const plan = await planTrip('Elang');
   expect(plan.warnings).toMatchObject([{ code: 'gate_on_other_road', values: { road: 'Lingkar Timur' } }]);
 });

@@ -3,7 +3,7 @@ import { groupBy, memoizeByObject } from '@lajur/core/network';
 import type { ContentRecord, Gate } from '@lajur/core/schemas';
 import { aliasesSchema } from '@lajur/core/schemas';
 import { findSimilar, listNames, normalizeName } from './names';
-import type { Named } from './names';
+import type { NamedRecord } from './names';
 import type { ImportContext } from './staging';
 import type { NamedKind, NameSuggestion, SourceLocation } from './types';
 
@@ -20,7 +20,7 @@ interface NameUse {
   roadId?: string;
 }
 
-const indexByName = memoizeByObject((records: readonly Named[]) =>
+const indexByName = memoizeByObject((records: readonly NamedRecord[]) =>
   groupBy(
     records.flatMap((record) =>
       [...new Set([record.id, ...listNames(record)].map(normalizeName))].map((key) => ({ key, record })),
@@ -29,8 +29,8 @@ const indexByName = memoizeByObject((records: readonly Named[]) =>
   ),
 );
 
-/** A record's own name outranks another record's alias. */
-export function listMatches(name: string, records: readonly Named[]): Named[] {
+/** A record's own name takes precedence over another record's alias. */
+export function listMatches(name: string, records: readonly NamedRecord[]): NamedRecord[] {
   const key = normalizeName(name);
   const matches = (indexByName(records).get(key) ?? []).map(({ record }) => record);
   const nameMatches =
@@ -38,15 +38,15 @@ export function listMatches(name: string, records: readonly Named[]): Named[] {
   return nameMatches.length ? nameMatches : matches;
 }
 
-/** Sees the names that the draft has at first use, so each table or file gets its own instance. */
+/** Caches the draft's names at first use, so each table or file gets its own instance. */
 export class NameResolver {
-  private readonly recordsByKind = new Map<NamedKind, Named[]>();
+  private readonly recordsByKind = new Map<NamedKind, NamedRecord[]>();
   private readonly adjoiningGatesByRoadId = new Map<string, Gate[]>();
   private gatesByRoadId?: Map<string, Gate[]>;
 
   constructor(private readonly context: ImportContext) {}
 
-  /** Returns null after logging why: the name is unknown, or its rows are to be left out. */
+  /** Returns null after logging why: the name is unknown, or its rows are to be omitted. */
   resolveName<Kind extends NamedKind>(use: NameUse & { kind: Kind }): ContentRecord<Kind> | null {
     const { draft } = this.context;
     const record = draft.getRecord(use.kind, use.name);
@@ -58,7 +58,7 @@ export class NameResolver {
     return this.gatesByRoadId.get(roadId) ?? [];
   }
 
-  private listCandidates({ kind, roadId }: NameUse): Named[] {
+  private listCandidates({ kind, roadId }: NameUse): NamedRecord[] {
     if (roadId) return this.listRoadGates(roadId);
     const records = this.recordsByKind.get(kind) ?? this.context.draft.listRecords(kind);
     this.recordsByKind.set(kind, records);

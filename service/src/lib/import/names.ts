@@ -4,8 +4,10 @@ import { distance } from 'fastest-levenshtein';
 const GENERIC_PREFIX = /^(?:gerbang tol|pintu tol|gt|ruas jalan tol|ruas tol|jalan tol|ruas|tol|pt) /;
 const COMPANY_SUFFIX = /(?: persero)?(?: tbk)?$/;
 const MAX_COMPARED_LENGTH = 200;
+/** An id has at most 100 characters, and a slug may get a numeric suffix. */
+const MAX_SLUG_LENGTH = 80;
 
-export interface Named {
+export interface NamedRecord {
   id: string;
   name: string;
   aliases?: string[];
@@ -28,10 +30,11 @@ export function normalizeName(name: string): string {
 export function toSlug(text: string): string {
   return splitWords(text)
     .filter((word) => /^[a-z0-9]+$/.test(word))
-    .join('-');
+    .join('-')
+    .slice(0, MAX_SLUG_LENGTH);
 }
 
-export function listNames(record: Named): string[] {
+export function listNames(record: NamedRecord): string[] {
   return [record.name, ...(record.aliases ?? [])];
 }
 
@@ -45,7 +48,7 @@ function getSimilarity(left: string, right: string): number {
 }
 
 /** Returns the `candidates` with a name or alias at least `minSimilarity` like `name`, most similar first. */
-export function findSimilar<Candidate extends Named>(
+export function findSimilar<Candidate extends NamedRecord>(
   name: string,
   candidates: readonly Candidate[],
   minSimilarity: number,

@@ -1,7 +1,7 @@
-/** Works out what importing some files would change. It has no side effects. */
+/** Computes what importing some files would change. It has no side effects. */
 import { CONTENT_KINDS } from '@lajur/core/schemas';
 import type { Content } from '@lajur/core/schemas';
-import { Draft } from './draft';
+import { ContentDraft } from './draft';
 import { ProblemLog } from './problemLog';
 import { readJsonSource } from './readJsonSource';
 import { readSources } from './readSources';
@@ -19,9 +19,8 @@ async function readTables(tables: Table[], context: ImportContext): Promise<void
   const declaredIds = new Set(
     tables.flatMap(({ kind, rows }) => rows.map((row) => `${kind} ${row.getText('id')}`)),
   );
-  for (const table of CONTENT_KINDS.flatMap((kind) =>
-    tables.filter((candidate) => candidate.kind === kind),
-  )) {
+  const orderedTables = CONTENT_KINDS.flatMap((kind) => tables.filter((table) => table.kind === kind));
+  for (const table of orderedTables) {
     if (table.kind === 'tariffs') await readTariffTable(table, context);
     else await readRecordTable(table, context, declaredIds);
   }
@@ -33,7 +32,7 @@ export async function planImport(
   options: ImportOptions,
   nowMs: number,
 ): Promise<ImportPlan> {
-  const draft = new Draft(current);
+  const draft = new ContentDraft(current);
   const log = new ProblemLog();
   const context = { draft, log, options, nowMs };
   const sources = await readSources(files, log);

@@ -1,7 +1,8 @@
 /** Presents a plan's changes with the old value beside the new, for the command line and the back office. */
 import { groupBy, indexById } from '@lajur/core/network';
 import { VEHICLE_CLASSES } from '@lajur/core/schemas';
-import type { Content, ContentKind, ContentRecord } from '@lajur/core/schemas';
+import type { Content, ContentKind } from '@lajur/core/schemas';
+import { getRecordLabel } from '../db/records';
 import { toChangedContent } from './draft';
 import { buildTariffHistory } from './tariffs/tariffHistory';
 import type { PlannedChange } from './types';
@@ -33,22 +34,14 @@ export interface ImportPreview {
   tariffs: TariffPreview[];
 }
 
-export interface ChangeCount {
+interface ChangeCount {
   kind: ContentKind;
   addedCount: number;
   changedCount: number;
 }
 
-function getLabel(record: ContentRecord): string {
-  if ('name' in record) return record.name;
-  if ('label' in record) return record.label;
-  if ('title' in record) return record.title;
-  if ('text' in record) return record.text;
-  return 'segment' in record ? `${record.segment} ${record.time}` : record.roadId;
-}
-
 function previewRecord(change: PlannedChange): RecordPreview {
-  return { ...change, isAdded: !change.before, label: getLabel(change.after) };
+  return { ...change, isAdded: !change.before, label: getRecordLabel(change.kind, change.after) };
 }
 
 function isTariffChange(change: PlannedChange): change is PlannedChange<'tariffs'> {

@@ -60,17 +60,19 @@ export class ProblemLog {
     this.addProblem(this.warnings, { ...location, code, values });
   }
 
-  /** Calls `describe` only for the first use of `key`, because finding suggestions is slow. */
-  addUnknownName(key: string, describe: () => Omit<UnknownName, 'useCount'>): void {
+  /** Calls `describeName` only for the first use of `key`, because finding suggestions is slow. */
+  addUnknownName(key: string, describeName: () => Omit<UnknownName, 'useCount'>): void {
     const unknownName = this.unknownNamesByKey.get(key);
     if (unknownName) unknownName.useCount += 1;
     else if (this.unknownNamesByKey.size >= IMPORT_LIMITS.maxProblemCount) this.omittedCount += 1;
-    else this.unknownNamesByKey.set(key, { ...describe(), useCount: 1 });
+    else this.unknownNamesByKey.set(key, { ...describeName(), useCount: 1 });
   }
 
   private addProblem(problems: Problem[], problem: Problem): void {
     // The classes of one tariff row would otherwise repeat that row's problem.
-    const key = JSON.stringify(ONCE_PER_TABLE.has(problem.code) ? { ...problem, line: 0, item: 0 } : problem);
+    const key = JSON.stringify(
+      ONCE_PER_TABLE.has(problem.code) ? { ...problem, line: 0, itemNumber: 0 } : problem,
+    );
     if (this.reportedKeys.has(key)) return;
     this.reportedKeys.add(key);
     if (problems.length >= IMPORT_LIMITS.maxProblemCount) this.omittedCount += 1;

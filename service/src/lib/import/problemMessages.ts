@@ -27,9 +27,12 @@ export function formatProblem(
   return PROBLEM_MESSAGES[code][language].replace(/\{(\w+)\}/g, (_, name: string) => String(values[name]));
 }
 
-export function formatLocation({ file, sheet, line, item }: SourceLocation, language: Language): string {
+export function formatLocation(
+  { file, sheet, line, itemNumber }: SourceLocation,
+  language: Language,
+): string {
   const words = LOCATION_WORDS[language];
-  return [file, sheet, line && `${words.line} ${line}`, item && `${words.item} ${item}`]
+  return [file, sheet, line && `${words.line} ${line}`, itemNumber && `${words.item} ${itemNumber}`]
     .filter(Boolean)
     .join(', ');
 }

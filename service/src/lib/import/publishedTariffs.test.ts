@@ -4,17 +4,14 @@ import Papa from 'papaparse';
 import { beforeAll, expect, test } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
 import { planFiles, toImportFile } from '../../../../dev/testing/importFixtures';
-import { describeWithPublicData, readPublicFile } from '../../../../dev/testing/publicData';
+import { describeWithPublicData, readPublicCsv, readPublicFile } from '../../../../dev/testing/publicData';
 import { loadStarterContent } from '../../../../dev/testing/starterContent';
 import { toChangedContent } from './draft';
 
 const JAVA_TABLE = 'tariffs-java-2025.csv';
 
 function readRoadRows(roadName: string) {
-  const { data } = Papa.parse<Record<string, string>>(readPublicFile(JAVA_TABLE).bytes.toString(), {
-    header: true,
-  });
-  return data.filter((row) => row.ruas === roadName);
+  return readPublicCsv(JAVA_TABLE).filter((row) => row.ruas === roadName);
 }
 
 function buildCipaliSheet(formatAmount: (amount: number) => string | number) {
@@ -50,7 +47,7 @@ describeWithPublicData("importing the regulator's Java tariffs", () => {
     );
   });
 
-  test('the scrambled Semarang–Solo rows are pointed out, even with no earlier tariff', async () => {
+  test('the scrambled Semarang–Solo rows get warnings, even with no earlier tariff', async () => {
     const plan = await planFirstImport('semarang-solo.csv', Papa.unparse(readRoadRows('Semarang-Solo')));
     expect(plan.warnings.map(({ code }) => code)).toEqual(
       expect.arrayContaining(['longer_costs_less', 'directions_differ']),

@@ -12,9 +12,10 @@ export function readJsonSource({ file, document }: JsonSource, context: ImportCo
   readJsonDocument(document, {
     content: buildContent((kind) => draft.listRecords(kind)),
     options,
-    resolveRoad: (name, item) => resolver.resolveName({ kind: 'roads', name, location: { file, item } }),
-    stageRecord: (kind, record, item) => stageFields(context, kind, record, { file, item }),
-    addError: (code, values, item) => log.addError({ file, item }, code, values),
-    addWarning: (code, values, item) => log.addWarning({ file, item }, code, values),
+    resolveRoad: (name, itemNumber) =>
+      resolver.resolveName({ kind: 'roads', name, location: { file, itemNumber } }),
+    stageRecord: (kind, record, itemNumber) => stageFields(context, kind, record, { file, itemNumber }),
+    addError: (code, values, itemNumber) => log.addError({ file, itemNumber }, code, values),
+    addWarning: (code, values, itemNumber) => log.addWarning({ file, itemNumber }, code, values),
   });
 }

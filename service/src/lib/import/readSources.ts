@@ -17,7 +17,7 @@ export interface JsonSource {
   document: unknown;
 }
 
-export interface Sources {
+interface Sources {
   tables: Table[];
   jsonSources: JsonSource[];
 }

@@ -19,7 +19,7 @@ afterEach(() => database.drop());
 
 function importTexts(texts: string[], request: Partial<ImportRequest> = {}) {
   const files = texts.map((text, index) => toImportFile(`${index}.csv`, text));
-  return runImport((plan) => publishContent(database.pool, { actor: 'test' }, plan), {
+  return runImport((planChanges) => publishContent(database.pool, { actor: 'test' }, planChanges), {
     files,
     options: {},
     ...request,

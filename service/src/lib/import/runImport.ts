@@ -4,14 +4,13 @@ import type { Content } from '@lajur/core/schemas';
 import { toUpserts } from '../db/publish';
 import type { ContentChanges, PublishError, PublishResult } from '../db/publishTypes';
 import { getRecordKey, getRecordVersion } from '../db/records';
-import { getFieldValue } from '../db/tables';
+import { getFieldValue, toSnakeCase } from '../db/tables';
 import { toChangedContent } from './draft';
 import { isPublishable, planImport } from './planImport';
-import { toHeading } from './tables/columns';
 import type { ImportFile, ImportOptions, ImportPlan, Problem } from './types';
 
-/** `publishContent` or `publishAsStaff`, with every argument but the plan bound. */
-export type Publisher = (plan: (current: Content) => Promise<ContentChanges>) => Promise<PublishResult>;
+/** `publishContent` or `publishAsStaff`, with every argument but `planChanges` bound. */
+type Publisher = (planChanges: (current: Content) => Promise<ContentChanges>) => Promise<PublishResult>;
 
 export interface ImportRequest {
   files: readonly ImportFile[];
@@ -44,23 +43,23 @@ function locatePublishErrors(errors: PublishError[], { changes }: ImportPlan): P
     const error = errorsByKey.get(`${kind} ${getRecordKey(kind, after)}`);
     if (!error) return [];
     const field = 'field' in error ? error.field : 'id';
-    const values = { column: toHeading(field), value: String(getFieldValue(after, field)) };
+    const values = { column: toSnakeCase(field), value: String(getFieldValue(after, field)) };
     return [{ ...location, code: 'invalid_value', values }];
   });
 }
 
-/** Plans under the publish lock, and hands over the changes only if the whole import is free of errors. */
+/** Plans under the publish lock, and publishes the changes only if the whole import is free of errors. */
 export async function runImport(
-  publish: Publisher,
+  publishChanges: Publisher,
   { files, options, isApproved }: ImportRequest,
 ): Promise<ImportResult> {
   let result: ImportResult | undefined;
-  const published = await publish(async (current) => {
+  const published = await publishChanges(async (current) => {
     const plan = await planImport(files, current, options, Date.now());
     result = { plan, current, isAccepted: isPublishable(plan) && (isApproved?.(plan) ?? true) };
     return result.isAccepted ? toUpserts(toChangedContent(plan.changes)) : {};
   });
-  if (!result) throw new Error('The publisher did not call its plan function');
+  if (!result) throw new Error('The publisher did not call planChanges');
   if (published.ok) return result;
   const errors = locatePublishErrors(published.errors, result.plan);
   return { ...result, plan: { ...result.plan, errors }, isAccepted: false };

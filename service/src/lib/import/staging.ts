@@ -3,13 +3,13 @@ import { RECORD_SCHEMAS } from '@lajur/core/schemas';
 import type { ContentKind } from '@lajur/core/schemas';
 import type { z } from 'zod';
 import { isSameRecord } from '../db/records';
-import type { Draft } from './draft';
+import { toSnakeCase } from '../db/tables';
+import type { ContentDraft } from './draft';
 import type { ProblemLog } from './problemLog';
-import { toHeading } from './tables/columns';
 import type { ImportOptions, SourceLocation } from './types';
 
 export interface ImportContext {
-  draft: Draft;
+  draft: ContentDraft;
   log: ProblemLog;
   options: ImportOptions;
   nowMs: number;
@@ -18,7 +18,7 @@ export interface ImportContext {
 function logIssue(log: ProblemLog, issue: z.core.$ZodIssue, fields: object, location: SourceLocation): void {
   const field = String(issue.path[0]);
   const value: unknown = Reflect.get(fields, field);
-  const values = { column: toHeading(field), value: String(value) };
+  const values = { column: toSnakeCase(field), value: String(value) };
   if (!(field in fields)) {
     log.addError(location, 'missing_column', { column: values.column });
   } else if (value === undefined || value === null) {
@@ -45,10 +45,13 @@ export function stageFields(
   }
   const staged = draft.findStaged(kind, result.data);
   if (staged && !isSameRecord(kind, staged.after, result.data)) {
-    const { file, sheet, line, item } = staged.location;
+    const { file, sheet, line, itemNumber } = staged.location;
     // Another file may add columns to a record, as lines.geojson does to a road. A tariff has one source.
     if (kind === 'tariffs' || (file === location.file && sheet === location.sheet)) {
-      log.addError(location, 'conflicting_row', { otherFile: sheet ?? file, otherLine: line ?? item ?? 1 });
+      log.addError(location, 'conflicting_row', {
+        otherFile: sheet ?? file,
+        otherLine: line ?? itemNumber ?? 1,
+      });
       return;
     }
   }

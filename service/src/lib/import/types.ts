@@ -12,7 +12,7 @@ export type NamedKind = 'operators' | 'roads' | 'gates';
 
 export interface NameChoice {
   name: string;
-  /** The record that `name` stands for, or null to leave out the rows that use `name`. */
+  /** The record that `name` stands for, or null to omit the rows that use `name`. */
   id: string | null;
   /** Limits a gate's choice to the rows of one road. */
   roadId?: string;
@@ -28,7 +28,7 @@ export interface ImportOptions {
   /** The segment that a BMKG forecast is for. */
   segment?: string;
   nameChoices?: NameChoice[];
-  /** Leaves out the rows that use an unknown name, where they would otherwise block publishing. */
+  /** Omits the rows that use an unknown name, where they would otherwise block publishing. */
   skipUnknown?: boolean;
 }
 
@@ -38,7 +38,7 @@ export interface SourceLocation {
   /** 1-based line of a CSV file or row of a sheet. */
   line?: number;
   /** 1-based feature or forecast step of a JSON file. */
-  item?: number;
+  itemNumber?: number;
 }
 
 export type ProblemValues = Record<string, string | number>;
@@ -80,15 +80,15 @@ export interface ImportPlan {
   omittedProblemCount: number;
 }
 
-/** What the reader of one JSON file may use. `item` is the 1-based number of a feature or forecast step. */
+/** What the reader of one JSON file may use. `itemNumber` is the 1-based number of a feature or forecast step. */
 export interface JsonReadContext {
   /** The current content with this import's tables and earlier JSON files applied. */
   content: Content;
   options: ImportOptions;
   /** Finds a road by id, name or alias. Otherwise reports an unknown name and returns null. */
-  resolveRoad(name: string, item?: number): Road | null;
+  resolveRoad(name: string, itemNumber?: number): Road | null;
   /** Validates a whole record and adds it, or replaces the record that has the same key. */
-  stageRecord<Kind extends ContentKind>(kind: Kind, record: ContentRecord<Kind>, item?: number): void;
-  addError(code: ProblemCode, values?: ProblemValues, item?: number): void;
-  addWarning(code: ProblemCode, values?: ProblemValues, item?: number): void;
+  stageRecord<Kind extends ContentKind>(kind: Kind, record: ContentRecord<Kind>, itemNumber?: number): void;
+  addError(code: ProblemCode, values?: ProblemValues, itemNumber?: number): void;
+  addWarning(code: ProblemCode, values?: ProblemValues, itemNumber?: number): void;
 }

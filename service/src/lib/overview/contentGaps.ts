@@ -4,7 +4,7 @@ import type { TollNetwork } from '@lajur/core/network';
 import type { Forecast, Road } from '@lajur/core/schemas';
 import { getForecastWindow, listSegments } from '@lajur/core/weather';
 
-export interface EndingForecast {
+interface EndingForecast {
   road: Road;
   segment: string;
   endMs: number;

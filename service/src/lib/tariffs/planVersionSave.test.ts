@@ -85,6 +85,6 @@ test('ignores a cell outside the matrix of the road', async () => {
   expect(changes.tariffs.upserts).toEqual([]);
 });
 
-test('points out an amount with a zero too many', async () => {
+test('warns about an amount with an extra zero', async () => {
   expect(await planEdits({ [CELL]: '210000' })).toMatchObject({ warnings: [{ code: 'large_change' }] });
 });

@@ -3,7 +3,7 @@ import { VEHICLE_CLASSES } from '@lajur/core/schemas';
 import type { Content, Road, Tariff } from '@lajur/core/schemas';
 import type { ContentChanges } from '../db/publishTypes';
 import { getRecordKey } from '../db/records';
-import { Draft } from '../import/draft';
+import { ContentDraft } from '../import/draft';
 import { ProblemLog } from '../import/problemLog';
 import { checkPlausibility } from '../import/tariffs/plausibility';
 import type { Problem } from '../import/types';
@@ -54,7 +54,7 @@ async function planReplacement(
   oldTariffs: Tariff[],
   newTariffs: Tariff[],
 ): Promise<VersionPlan> {
-  const draft = new Draft(content);
+  const draft = new ContentDraft(content);
   const log = new ProblemLog();
   for (const tariff of newTariffs) draft.stageRecord('tariffs', tariff, { file: '' });
   await checkPlausibility({ draft, log });

@@ -33,7 +33,7 @@ const getConnectedGateIds = memoizeByObject(
     ]),
 );
 
-/** Leaves out junctions with no link and no tariff, which only mark a road's end. */
+/** Omits junctions with no link and no tariff, which only mark a road's end. */
 export function listTripGates(network: TollNetwork, road: Road): Gate[] {
   return (network.gatesByRoadId.get(road.id) ?? []).filter(
     ({ id, placement }) => placement !== 'junction' || getConnectedGateIds(network).has(id),

@@ -65,7 +65,7 @@ export async function listTariffStatuses(
       approximatePairCount: groupBy(approximate, getPairKey).size,
       unpricedPairCount: listUnpricedPairs(getTollNetwork(content), road, nowMs).length,
     });
-    // This process also serves the public reads.
+    // Yields to the event loop, so that other requests are not blocked.
     await setImmediate();
   }
   return statuses;

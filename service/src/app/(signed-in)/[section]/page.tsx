@@ -7,8 +7,8 @@ import { getDisplayContext } from '@/components/editor/displayContext';
 import { fieldMessages } from '@/components/editor/fieldMessages';
 import { listRecords } from '@/components/editor/listRecords';
 import { editorMessages } from '@/components/editor/messages';
-import { generateSectionMetadata, openSection } from '@/components/editor/openSection';
-import type { SectionPageProps } from '@/components/editor/openSection';
+import { generateSectionMetadata, loadSection } from '@/components/editor/loadSection';
+import type { SectionPageProps } from '@/components/editor/loadSection';
 import { RecordRow } from '@/components/editor/RecordRow';
 import { toNameOptions } from '@/components/editor/referenceOptions';
 import { SECTION_ICONS } from '@/components/editor/sectionIcons';
@@ -28,9 +28,9 @@ const PAGE_SIZE = 40;
 export const generateMetadata = generateSectionMetadata;
 
 export default async function RecordListPage(props: SectionPageProps): Promise<ReactNode> {
-  const { staff, kind, content, query } = await openSection(props);
+  const { staff, kind, content, query } = await loadSection(props);
   const context = await getDisplayContext();
-  const text = editorMessages[context.language];
+  const messages = editorMessages[context.language];
   const pathname = CONTENT_PATHS[kind];
 
   const records = listRecords(kind, content, query, context);
@@ -38,7 +38,7 @@ export default async function RecordListPage(props: SectionPageProps): Promise<R
   const roadFilter = {
     name: 'road',
     label: fieldMessages[context.language].labels.roadId,
-    placeholder: text.allRoads,
+    placeholder: messages.allRoads,
     options: toNameOptions(content.roads),
   };
   const hasRoad = EDITOR_FIELDS[kind].some(({ name }) => name === 'roadId');
@@ -46,15 +46,15 @@ export default async function RecordListPage(props: SectionPageProps): Promise<R
   return (
     <>
       <PageHeader
-        title={text.subjects[kind]}
-        description={text.sections[kind].description}
-        back={kind === 'liveItems' ? undefined : { href: '/content', label: text.title }}
+        title={messages.subjects[kind]}
+        description={messages.sections[kind].description}
+        back={kind === 'liveItems' ? undefined : { href: '/content', label: messages.title }}
       >
         {canAddAndRemove(staff, kind) && (
           <Button asChild>
             <Link href={buildHref(`${pathname}/new`, { road: query.road })}>
               <Plus />
-              {text.sections[kind].add}
+              {messages.sections[kind].add}
             </Link>
           </Button>
         )}
@@ -62,24 +62,24 @@ export default async function RecordListPage(props: SectionPageProps): Promise<R
       <FilterBar
         pathname={pathname}
         query={query}
-        searchLabel={text.searchLabel}
+        searchLabel={messages.searchLabel}
         filters={hasRoad ? [roadFilter] : []}
       />
       <Card>
         {content[kind].length === 0 && (
-          <EmptyNotice icon={SECTION_ICONS[kind]} title={text.empty} description={text.emptyHelp} />
+          <EmptyNotice icon={SECTION_ICONS[kind]} title={messages.empty} description={messages.emptyHelp} />
         )}
         {content[kind].length > 0 && records.length === 0 && (
-          <EmptyNotice icon={SearchX} title={text.noMatch}>
+          <EmptyNotice icon={SearchX} title={messages.noMatch}>
             <Button asChild variant="outline">
-              <Link href={pathname}>{text.clearSearch}</Link>
+              <Link href={pathname}>{messages.clearSearch}</Link>
             </Button>
           </EmptyNotice>
         )}
         {records.length > 0 && (
           <>
             <p role="status" className="border-b px-4 py-2 text-xs font-semibold text-muted-foreground">
-              {text.recordCount(records.length)}
+              {messages.recordCount(records.length)}
             </p>
             <ul className="divide-y">
               {records.slice(offset, offset + PAGE_SIZE).map((record) => (

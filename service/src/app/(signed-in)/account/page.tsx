@@ -15,10 +15,10 @@ export const generateMetadata = createTitleMetadata(passwordMessages);
 
 export default async function OwnPasswordPage(): Promise<ReactNode> {
   const staff = await requireStaff();
-  const text = await getMessages(passwordMessages);
+  const messages = await getMessages(passwordMessages);
   return (
     <>
-      <PageHeader title={text.title} description={text.description} />
+      <PageHeader title={messages.title} description={messages.description} />
       <Card className="max-w-lg p-4">
         <ActionForm action={changeOwnPassword} resetOnSuccess>
           {/* Tells a password manager which login to update. */}
@@ -26,23 +26,23 @@ export default async function OwnPasswordPage(): Promise<ReactNode> {
           <TextField
             name="currentPassword"
             type="password"
-            label={text.currentPassword}
+            label={messages.currentPassword}
             autoComplete="current-password"
           />
           <TextField
             name="newPassword"
             type="password"
-            label={text.newPassword}
-            hint={text.lengthHint(PASSWORD_LENGTH.min)}
+            label={messages.newPassword}
+            hint={messages.lengthHint(PASSWORD_LENGTH.min)}
             autoComplete="new-password"
           />
           <TextField
             name="confirmation"
             type="password"
-            label={text.confirmation}
+            label={messages.confirmation}
             autoComplete="new-password"
           />
-          <SubmitButton className="self-start">{text.title}</SubmitButton>
+          <SubmitButton className="self-start">{messages.title}</SubmitButton>
         </ActionForm>
       </Card>
     </>

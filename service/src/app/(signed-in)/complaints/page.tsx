@@ -26,7 +26,7 @@ export const generateMetadata = createTitleMetadata(complaintMessages);
 
 export default async function InboxPage({ searchParams }: QueryPageProps): Promise<ReactNode> {
   const staff = await requireStaff();
-  const text = await getMessages(complaintMessages);
+  const messages = await getMessages(complaintMessages);
   const query = await readQuery(searchParams);
   const filter = toInboxFilter(query);
   const counts = await countComplaints(getPool(), staff, filter);
@@ -37,11 +37,11 @@ export default async function InboxPage({ searchParams }: QueryPageProps): Promi
 
   return (
     <>
-      <PageHeader title={text.title} description={text.description}>
+      <PageHeader title={messages.title} description={messages.description}>
         <Button asChild variant="outline">
           <a href={buildHref(`${BASE_PATH}${INBOX_PATH}/export`, query)}>
             <Download />
-            {text.exportCsv}
+            {messages.exportCsv}
           </a>
         </Button>
       </PageHeader>
@@ -55,11 +55,11 @@ export default async function InboxPage({ searchParams }: QueryPageProps): Promi
             ))}
           </ul>
         ) : (
-          <EmptyNotice icon={Inbox} title={text.empty} description={text.emptyHelp}>
+          <EmptyNotice icon={Inbox} title={messages.empty} description={messages.emptyHelp}>
             {totalCount > 0 && (
               <Button asChild variant="outline">
                 <Link href={buildHref(INBOX_PATH, { ...query, status: 'all' })}>
-                  {text.showAll(totalCount)}
+                  {messages.showAll(totalCount)}
                 </Link>
               </Button>
             )}

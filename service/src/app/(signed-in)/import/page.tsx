@@ -15,12 +15,12 @@ export const generateMetadata = createTitleMetadata(importMessages);
 
 export default async function ImportPage({ searchParams }: QueryPageProps): Promise<ReactNode> {
   const staff = await requireStaff();
-  const text = await getMessages(importMessages);
+  const messages = await getMessages(importMessages);
   const { roads } = scopeContent(staff, await getContent());
   const query = await readQuery(searchParams);
   return (
     <>
-      <PageHeader title={text.title} description={text.description} />
+      <PageHeader title={messages.title} description={messages.description} />
       <ImportForm
         roadOptions={toNameOptions(roads)}
         defaultRoadId={query.road}

@@ -23,7 +23,7 @@ export const generateMetadata = createTitleMetadata(logMessages);
 export default async function ChangeLogPage({ searchParams }: QueryPageProps): Promise<ReactNode> {
   const staff = await requireStaff();
   const context = await getDisplayContext();
-  const text = logMessages[context.language];
+  const messages = logMessages[context.language];
   const { before = '' } = await readQuery(searchParams);
   const beforeId = /^\d{1,10}$/.test(before) ? Number(before) : undefined;
 
@@ -38,10 +38,10 @@ export default async function ChangeLogPage({ searchParams }: QueryPageProps): P
 
   return (
     <>
-      <PageHeader title={text.title} description={text.description} />
+      <PageHeader title={messages.title} description={messages.description} />
       <Card className="divide-y">
         {entries.length === 0 && (
-          <EmptyNotice icon={History} title={text.empty} description={text.emptyHelp} />
+          <EmptyNotice icon={History} title={messages.empty} description={messages.emptyHelp} />
         )}
         {shownEntries.map((entry) => (
           <LogEntryRow key={entry.id} entry={entry} context={context} />
@@ -50,12 +50,12 @@ export default async function ChangeLogPage({ searchParams }: QueryPageProps): P
       <div className="flex flex-wrap justify-center gap-2">
         {beforeId !== undefined && (
           <Button asChild variant="outline">
-            <Link href="/log">{text.newest}</Link>
+            <Link href="/log">{messages.newest}</Link>
           </Button>
         )}
         {entries.length > PAGE_SIZE && (
           <Button asChild variant="outline">
-            <Link href={`/log?before=${shownEntries.at(-1)?.id}`}>{text.older}</Link>
+            <Link href={`/log?before=${shownEntries.at(-1)?.id}`}>{messages.older}</Link>
           </Button>
         )}
       </div>

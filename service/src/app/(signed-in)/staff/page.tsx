@@ -18,17 +18,17 @@ export const generateMetadata = createTitleMetadata(staffMessages);
 
 export default async function StaffListPage(): Promise<ReactNode> {
   const administrator = await requireAdministrator();
-  const text = await getMessages(staffMessages);
+  const messages = await getMessages(staffMessages);
   const accessLevels = await listAccessLevels();
   const accounts = await listStaff(getPool());
 
   return (
     <>
-      <PageHeader title={text.title} description={text.description}>
+      <PageHeader title={messages.title} description={messages.description}>
         <Button asChild>
           <Link href="/staff/new">
             <UserPlus />
-            {text.add}
+            {messages.add}
           </Link>
         </Button>
       </PageHeader>
@@ -41,8 +41,8 @@ export default async function StaffListPage(): Promise<ReactNode> {
               title={account.name}
               description={account.email}
             >
-              {account.id === administrator.id && <Badge tone="info">{text.you}</Badge>}
-              {account.isDisabled && <Badge tone="bad">{text.disabled}</Badge>}
+              {account.id === administrator.id && <Badge tone="info">{messages.you}</Badge>}
+              {account.isDisabled && <Badge tone="danger">{messages.disabled}</Badge>}
               <Badge>{findAccessLevel(accessLevels, account)?.label}</Badge>
             </LinkRow>
           ))}

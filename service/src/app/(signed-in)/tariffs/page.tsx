@@ -26,7 +26,7 @@ export const generateMetadata = createTitleMetadata(tariffMessages);
 export default async function TariffListPage({ searchParams }: QueryPageProps): Promise<ReactNode> {
   const staff = await requireStaff();
   const { language, nowMs } = await getDisplayContext();
-  const text = tariffMessages[language];
+  const messages = tariffMessages[language];
   const query = await readQuery(searchParams);
   const content = await getContent();
   const roads = searchRoads(scopeContent(staff, content).roads, query.q ?? '');
@@ -35,10 +35,10 @@ export default async function TariffListPage({ searchParams }: QueryPageProps): 
 
   return (
     <>
-      <PageHeader title={text.title} description={text.description}>
+      <PageHeader title={messages.title} description={messages.description}>
         <ImportDecreeButton />
       </PageHeader>
-      <FilterBar pathname="/tariffs" query={query} searchLabel={text.searchLabel} />
+      <FilterBar pathname="/tariffs" query={query} searchLabel={messages.searchLabel} />
       <Card>
         {statuses.length > 0 ? (
           <ul className="divide-y">
@@ -47,7 +47,7 @@ export default async function TariffListPage({ searchParams }: QueryPageProps): 
             ))}
           </ul>
         ) : (
-          <EmptyNotice icon={SearchX} title={text.noMatch} description={text.noMatchHelp} />
+          <EmptyNotice icon={SearchX} title={messages.noMatch} description={messages.noMatchHelp} />
         )}
       </Card>
       <Pagination pathname="/tariffs" query={query} pageNumber={pageNumber} pageCount={pageCount} />

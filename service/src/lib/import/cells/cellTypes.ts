@@ -67,11 +67,10 @@ function parsePhone(text: string): string | null {
 }
 
 function parseCoordinate(text: string): number | null {
-  const degrees = parseDecimal(text.replace(/°$/, ''));
-  return degrees && Number(degrees.toFixed(5));
+  return parseDecimal(text.replace(/°$/, ''));
 }
 
-const TRUTH = defineChoice({ true: 'ya, y, yes, benar, 1', false: 'tidak, n, no, salah, 0' });
+const BOOLEAN_CHOICE = defineChoice({ true: 'ya, y, yes, benar, 1', false: 'tidak, n, no, salah, 0' });
 
 export const TEXT = defineType('invalid_value', (text) => text);
 export const TEXT_LIST: CellType<string[]> = {
@@ -93,10 +92,10 @@ export const DATE_TIME = defineType('invalid_date_time', parseDateTime);
 export const CLASSES = { ...defineType('invalid_choice', parseVehicleClasses), choices: 'I, II, III, IV, V' };
 
 export const BOOLEAN: CellType<boolean> = {
-  errorCode: TRUTH.errorCode,
-  choices: TRUTH.choices,
+  errorCode: BOOLEAN_CHOICE.errorCode,
+  choices: BOOLEAN_CHOICE.choices,
   parse(text) {
-    const value = TRUTH.parse(text);
+    const value = BOOLEAN_CHOICE.parse(text);
     return value === null ? null : value === 'true';
   },
 };

@@ -37,7 +37,11 @@ describe('parseAmount', () => {
       amount.toLocaleString('en-US', { minimumFractionDigits: 2 }),
     );
     fc.assert(
-      fc.property(fc.nat(100_000_000), formats, (amount, format) => parseAmount(format(amount)) === amount),
+      fc.property(
+        fc.nat(100_000_000),
+        formats,
+        (amount, formatAmount) => parseAmount(formatAmount(amount)) === amount,
+      ),
     );
   });
 });

@@ -3,7 +3,7 @@ import { VEHICLE_CLASSES } from '@lajur/core/schemas';
 import type { VehicleClass } from '@lajur/core/schemas';
 import { splitWords } from '../names';
 
-const FILLER_WORDS = new Set(['tarif', 'tariff', 'fare', 'tol', 'kendaraan', 'rp', 'idr', 'dan', 'and']);
+const STOP_WORDS = new Set(['tarif', 'tariff', 'fare', 'tol', 'kendaraan', 'rp', 'idr', 'dan', 'and']);
 const CLASS_PREFIX = /(?:golongan|gol|classes|class|kelas)/gi;
 /** A dash, `s.d.`, `s/d`, `sampai` or `to` between two classes makes them a range. */
 const RANGE_PATTERN = /[iv\d][\s_.]*(?:[-–]|s[./]?d\.?|sampai|to)[\s_.]*[iv\d]/i;
@@ -19,7 +19,7 @@ function toClassIndex(word: string): number {
 export function parseVehicleClasses(text: string): VehicleClass[] | null {
   const classText = text.replace(CLASS_PREFIX, '');
   const indexes = splitWords(classText)
-    .filter((word) => !FILLER_WORDS.has(word) && !RANGE_WORDS.has(word))
+    .filter((word) => !STOP_WORDS.has(word) && !RANGE_WORDS.has(word))
     .map(toClassIndex);
   const [first, last] = indexes;
   if (first === undefined || indexes.includes(-1)) return null;

@@ -22,7 +22,7 @@ const partsSchema = z.array(z.array(positionSchema));
 
 interface Feature {
   /** 1-based index in the file. */
-  item: number;
+  itemNumber: number;
   properties: Record<string, unknown>;
 }
 
@@ -47,18 +47,18 @@ export function readFeatures(
   const lines: LineFeature[] = [];
   const points: PointFeature[] = [];
   collection.features.forEach(({ properties, geometry }, index) => {
-    const feature = { item: index + 1, properties: properties ?? {} };
+    const feature = { itemNumber: index + 1, properties: properties ?? {} };
     if (geometry?.type === 'Point') {
       const point = positionSchema.safeParse(geometry.coordinates).data;
       if (point) points.push({ ...feature, point });
-      else context.addError('invalid_coordinates', {}, feature.item);
+      else context.addError('invalid_coordinates', {}, feature.itemNumber);
     } else if (geometry?.type === 'LineString' || geometry?.type === 'MultiLineString') {
       const { type, coordinates } = geometry;
       const parts = partsSchema.safeParse(type === 'LineString' ? [coordinates] : coordinates).data;
       if (parts) lines.push({ ...feature, parts });
-      else context.addError('invalid_coordinates', {}, feature.item);
+      else context.addError('invalid_coordinates', {}, feature.itemNumber);
     } else {
-      context.addWarning('ignored_feature', {}, feature.item);
+      context.addWarning('ignored_feature', {}, feature.itemNumber);
     }
   });
   return { lines, points };

@@ -47,7 +47,9 @@ describe('readJsonDocument', () => {
     ['with latitude first', { type: 'Point', coordinates: [-6, 107] }],
     ['that are missing', { type: 'MultiLineString' }],
   ])('refuses coordinates %s', async (_, geometry) => {
-    expect((await planGeometry(geometry)).errors).toMatchObject([{ code: 'invalid_coordinates', item: 1 }]);
+    expect((await planGeometry(geometry)).errors).toMatchObject([
+      { code: 'invalid_coordinates', itemNumber: 1 },
+    ]);
   });
 
   it.each([null, { type: 'Polygon', coordinates: [] }])('warns of the geometry %j', async (geometry) => {

@@ -30,8 +30,8 @@ export const JSON_PROBLEM_MESSAGES = {
   },
   line_too_short: { en: 'A line needs at least two points.', id: 'Garis memerlukan setidaknya dua titik.' },
   line_too_complex: {
-    en: 'The line of {road} has more than {maxPartCount} parts, {maxPointCount} points, or {maxThinnedCount} points after thinning.',
-    id: 'Garis {road} memiliki lebih dari {maxPartCount} bagian, {maxPointCount} titik, atau {maxThinnedCount} titik setelah disederhanakan.',
+    en: 'The line of {road} has more than {maxPartCount} parts, {maxPointCount} points, or {maxSimplifiedCount} points after simplification.',
+    id: 'Garis {road} memiliki lebih dari {maxPartCount} bagian, {maxPointCount} titik, atau {maxSimplifiedCount} titik setelah disederhanakan.',
   },
   line_direction_unknown: {
     en: 'The line of {road} is left out: the road needs two gates or rest areas with a position to show which way its km rise.',

@@ -43,7 +43,7 @@ describe('a BMKG forecast', () => {
     expect((await planStep({ weather_desc: description })).changes[0].after.condition).toBe(condition);
   });
 
-  it('leaves out a step with an unknown description', async () => {
+  it('omits a step with an unknown description', async () => {
     expect(await planStep({ weather_desc: 'Angin Kencang' })).toMatchObject({
       changes: [],
       warnings: [{ code: 'unknown_weather' }],
@@ -62,7 +62,7 @@ describe('a BMKG forecast', () => {
 
   it('refuses a time without a zone', async () => {
     expect((await planStep({ datetime: '2026-06-01T01:00:00' })).errors).toMatchObject([
-      { code: 'invalid_property', item: 1, values: { property: 'datetime' } },
+      { code: 'invalid_property', itemNumber: 1, values: { property: 'datetime' } },
     ]);
   });
 

@@ -1,4 +1,4 @@
-/** Reads one answer of BMKG's `prakiraan-cuaca` service as the forecast of a road's segment. */
+/** Reads one response of BMKG's `prakiraan-cuaca` service as the forecast of a road's segment. */
 import { dateTimeSchema } from '@lajur/core/schemas';
 import type { WeatherCondition } from '@lajur/core/schemas';
 import { z } from 'zod';
@@ -13,7 +13,7 @@ export const bmkgDocumentSchema = z.object({
 /** Of BMKG's three times, only `datetime` carries a zone. */
 const stepSchema = z.object({ datetime: dateTimeSchema, t: z.number(), weather_desc: z.string() });
 
-/** The first word found wins, so "Hujan Petir" is a storm. BMKG's numeric codes are not reliably documented. */
+/** The first matching word applies, so "Hujan Petir" is a storm. BMKG's numeric codes are not reliably documented. */
 const CONDITIONS_BY_WORD: [word: string, condition: WeatherCondition][] = [
   ['petir', 'storm'],
   ['lebat', 'heavy_rain'],
@@ -52,19 +52,23 @@ export function readForecast({ data }: z.infer<typeof bmkgDocumentSchema>, conte
     kmMarker: knownSegment?.kmMarker,
   };
   stepsByLocation.flat().forEach((value, index) => {
-    const item = index + 1;
+    const itemNumber = index + 1;
     const { data: step, error } = stepSchema.safeParse(value);
     if (!step) {
-      context.addError('invalid_property', { property: String(error.issues[0]?.path[0] ?? 'cuaca') }, item);
+      context.addError(
+        'invalid_property',
+        { property: String(error.issues[0]?.path[0] ?? 'cuaca') },
+        itemNumber,
+      );
       return;
     }
     const condition = findCondition(step.weather_desc);
     if (!condition) {
-      context.addWarning('unknown_weather', { description: step.weather_desc }, item);
+      context.addWarning('unknown_weather', { description: step.weather_desc }, itemNumber);
       return;
     }
     // BMKG's `tp` is an amount of rain, not a probability.
     const weather = { time: step.datetime, condition, tempC: step.t, rainProb: null, source: 'BMKG' };
-    context.stageRecord('forecasts', { ...segmentFields, ...weather }, item);
+    context.stageRecord('forecasts', { ...segmentFields, ...weather }, itemNumber);
   });
 }

@@ -36,10 +36,10 @@ function formatLine(road) {
 
 describe("the ministry's lines", () => {
   it.each([
-    ['turns a line to rising km', ['30,0 15,1 0,0'], '0,0 15,1 30,0'],
+    ['reverses a line into ascending km order', ['30,0 15,1 0,0'], '0,0 15,1 30,0'],
     ['joins unordered parts', ['30,0 20,2 15,1', '0,0 5,2', '15,1 5,2'], '0,0 5,2 15,1 20,2 30,0'],
     [
-      'leaves out a spur that is longer than the rest of the road',
+      'omits a spur that is longer than the rest of the road',
       ['0,0 25,1 30,0', '25,1 27,15'],
       '0,0 25,1 30,0',
     ],
@@ -104,7 +104,11 @@ describe("the ministry's lines", () => {
       unknownNames: [],
       changes: [{ after: { id: 'plain' } }],
       warnings: [
-        { code: 'unmatched_line', item: 2, values: { name: 'Barat - Timor', suggestions: 'Barat–Timur' } },
+        {
+          code: 'unmatched_line',
+          itemNumber: 2,
+          values: { name: 'Barat - Timor', suggestions: 'Barat–Timur' },
+        },
       ],
     });
   });
@@ -123,14 +127,14 @@ describe("the ministry's lines", () => {
     expect(road).toMatchObject({ aliases: ['Bartim', 'Lintas'], surveyed: true });
   });
 
-  it('leaves out a line that lies far from the road of its name', async () => {
+  it('omits a line that lies far from the road of its name', async () => {
     expect(await planFeatures([buildFeature(['0,50 30,50'])])).toMatchObject({
       changes: [],
       warnings: [{ code: 'line_far_from_road', values: { distanceKm: 50 } }],
     });
   });
 
-  it('leaves out a line whose direction no gates show', async () => {
+  it('omits a line whose direction no gates show', async () => {
     expect(await planFeatures([buildFeature(['0,0 30,0'])], { gates: [] })).toMatchObject({
       changes: [],
       warnings: [{ code: 'line_direction_unknown' }],
@@ -140,7 +144,7 @@ describe("the ministry's lines", () => {
   it.each([
     ['more than 100 parts', Array(101).fill('0,0 30,0')],
     [
-      'a zigzag that thinning cannot reduce',
+      'a zigzag that simplification cannot reduce',
       [Array.from({ length: 20_000 }, (_, index) => [index / 1000, (index % 2) / 10]).join(' ')],
     ],
   ])('refuses a road of %s', async (_, parts) => {

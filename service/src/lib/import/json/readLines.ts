@@ -19,56 +19,56 @@ const MAX_ROAD_OFFSET_KM = 10;
 const MIN_SUGGESTION_SIMILARITY = 0.5;
 /** Per file. Each unmatched name is compared with every road while the publish lock is held. */
 const MAX_ROAD_NAME_COUNT = 1000;
-/** Per road. Tracing is quadratic in the parts, and comparing two lines is quadratic in their thinned points. */
-const SURVEY_LIMITS = { maxPartCount: 100, maxPointCount: 100_000, maxThinnedCount: 5_000 };
+/** Per road. Tracing is quadratic in the parts, and comparing two lines is quadratic in their simplified points. */
+const SURVEY_LIMITS = { maxPartCount: 100, maxPointCount: 100_000, maxSimplifiedCount: 5_000 };
 /** Douglas-Peucker is quadratic on a zigzag, so it runs on batches of this many segments. */
-const THINNING_BATCH_SIZE = 500;
+const SIMPLIFICATION_BATCH_SIZE = 500;
 
-function thinLine(points: LngLat[]): LngLat[] {
-  const thinnedPoints = points.slice(0, 1);
-  for (let index = 0; index < points.length - 1; index += THINNING_BATCH_SIZE) {
-    const batch = points.slice(index, index + THINNING_BATCH_SIZE + 1);
-    thinnedPoints.push(...simplifyLine(batch, TOLERANCE_KM).slice(1));
+function simplifyInBatches(points: LngLat[]): LngLat[] {
+  const simplifiedPoints = points.slice(0, 1);
+  for (let index = 0; index < points.length - 1; index += SIMPLIFICATION_BATCH_SIZE) {
+    const batch = points.slice(index, index + SIMPLIFICATION_BATCH_SIZE + 1);
+    simplifiedPoints.push(...simplifyLine(batch, TOLERANCE_KM).slice(1));
   }
-  return thinnedPoints;
+  return simplifiedPoints;
 }
 
 /** Returns null when `parts` exceed `SURVEY_LIMITS`. */
-function buildSections(parts: LngLat[][], guideLine: LngLat[]): LngLat[][] | null {
-  const { maxPartCount, maxPointCount, maxThinnedCount } = SURVEY_LIMITS;
+function buildSections(parts: LngLat[][], referenceLine: LngLat[]): LngLat[][] | null {
+  const { maxPartCount, maxPointCount, maxSimplifiedCount } = SURVEY_LIMITS;
   if (parts.length > maxPartCount || parts.flat().length > maxPointCount) return null;
-  const sections = traceSections(parts, guideLine).map(thinLine);
-  return sections.flat().length > maxThinnedCount ? null : sections;
+  const sections = traceSections(parts, referenceLine).map(simplifyInBatches);
+  return sections.flat().length > maxSimplifiedCount ? null : sections;
 }
 
 function stageLine(
   road: Road,
   coordinates: LngLat[],
-  item: number | undefined,
+  itemNumber: number | undefined,
   context: JsonReadContext,
 ): void {
   context.stageRecord(
     'roads',
     { ...road, geometry: { type: 'LineString', coordinates }, surveyed: true },
-    item,
+    itemNumber,
   );
 }
 
 /** An unmatched name is only a warning: the ministry's file covers the country, and a service may hold fewer roads. */
-function matchRoad(name: string, item: number | undefined, context: JsonReadContext): Road | null {
+function matchRoad(name: string, itemNumber: number | undefined, context: JsonReadContext): Road | null {
   if (!name) {
-    context.addWarning('feature_without_road', { property: 'ruas' }, item);
+    context.addWarning('feature_without_road', { property: 'ruas' }, itemNumber);
     return null;
   }
   const { roads } = context.content;
   const hasChoice = context.options.nameChoices?.some(
     (choice) => normalizeName(choice.name) === normalizeName(name),
   );
-  if (hasChoice || listMatches(name, roads).length === 1) return context.resolveRoad(name, item);
+  if (hasChoice || listMatches(name, roads).length === 1) return context.resolveRoad(name, itemNumber);
   const similarNames = findSimilar(name, roads, MIN_SUGGESTION_SIMILARITY)
     .slice(0, 3)
     .map((road) => road.name);
-  context.addWarning('unmatched_line', { name, suggestions: similarNames.join(', ') || '–' }, item);
+  context.addWarning('unmatched_line', { name, suggestions: similarNames.join(', ') || '–' }, itemNumber);
   return null;
 }
 
@@ -79,21 +79,21 @@ function getStarterLine(road: Road, { content }: JsonReadContext): LngLat[] {
 }
 
 function readSurvey(road: Road, features: LineFeature[], context: JsonReadContext): void {
-  const item = features[0]?.item;
+  const itemNumber = features[0]?.itemNumber;
   const starterLine = getStarterLine(road, context);
   if (getLineLengthKm(starterLine) === 0) {
-    context.addWarning('line_direction_unknown', { road: road.name }, item);
+    context.addWarning('line_direction_unknown', { road: road.name }, itemNumber);
     return;
   }
 
   // The extension gives a direction to the stretches beyond the first and the last gate.
-  const guideLine = extendLine(starterLine, road.lengthKm - getLineLengthKm(starterLine));
+  const referenceLine = extendLine(starterLine, road.lengthKm - getLineLengthKm(starterLine));
   const sections = buildSections(
     features.flatMap(({ parts }) => parts),
-    guideLine,
+    referenceLine,
   );
   if (!sections) {
-    context.addError('line_too_complex', { road: road.name, ...SURVEY_LIMITS }, item);
+    context.addError('line_too_complex', { road: road.name, ...SURVEY_LIMITS }, itemNumber);
     return;
   }
 
@@ -103,22 +103,26 @@ function readSurvey(road: Road, features: LineFeature[], context: JsonReadContex
     const offsetsKm = listOffsetsKm(section, line);
     const distanceKm = offsetsKm.reduce((left, right) => Math.min(left, right));
     if (distanceKm > MAX_ROAD_OFFSET_KM) {
-      context.addWarning('line_far_from_road', { road: road.name, distanceKm: Math.round(distanceKm) }, item);
+      context.addWarning(
+        'line_far_from_road',
+        { road: road.name, distanceKm: Math.round(distanceKm) },
+        itemNumber,
+      );
     } else if (!road.surveyed || offsetsKm.some((offsetKm) => offsetKm > MAX_UNCHANGED_OFFSET_KM)) {
       newSections.push(section);
     }
   }
-  if (newSections.length > 0) stageLine(road, spliceSections(line, newSections), item, context);
-  else context.stageRecord('roads', road, item);
+  if (newSections.length > 0) stageLine(road, spliceSections(line, newSections), itemNumber, context);
+  else context.stageRecord('roads', road, itemNumber);
 }
 
 export function readLines(features: LineFeature[], context: JsonReadContext): void {
   const isExported = (feature: LineFeature): boolean => getText(feature, 'road_id') !== '';
   for (const feature of features.filter(isExported)) {
-    const road = context.resolveRoad(getText(feature, 'road_id'), feature.item);
+    const road = context.resolveRoad(getText(feature, 'road_id'), feature.itemNumber);
     const coordinates = feature.parts.flat();
-    if (coordinates.length < 2) context.addError('line_too_short', {}, feature.item);
-    else if (road) stageLine(road, coordinates, feature.item, context);
+    if (coordinates.length < 2) context.addError('line_too_short', {}, feature.itemNumber);
+    else if (road) stageLine(road, coordinates, feature.itemNumber, context);
   }
 
   const featuresByName = groupBy(
@@ -132,7 +136,7 @@ export function readLines(features: LineFeature[], context: JsonReadContext): vo
   // One road can appear under several spellings.
   const entriesByRoad = groupBy(
     [...featuresByName],
-    ([name, [first]]) => matchRoad(name, first?.item, context)?.id,
+    ([name, [first]]) => matchRoad(name, first?.itemNumber, context)?.id,
   );
   for (const [roadId, entries] of entriesByRoad) {
     const road = roadId && context.resolveRoad(roadId);

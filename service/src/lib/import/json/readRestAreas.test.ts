@@ -76,11 +76,11 @@ describe("the ministry's rest areas", () => {
   it.each([
     [{ nm_ruas: ' ' }, 'feature_without_road'],
     [{ nama: 'Rest area heritage' }, 'rest_area_without_km'],
-  ])('leaves out a feature with %j', async (properties, code) => {
+  ])('omits a feature with %j', async (properties, code) => {
     expect(await planSite(properties)).toMatchObject({
       changes: [],
       errors: [],
-      warnings: [{ code, item: 1 }],
+      warnings: [{ code, itemNumber: 1 }],
     });
   });
 

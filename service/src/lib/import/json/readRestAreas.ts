@@ -30,7 +30,7 @@ type Site = Pick<RestArea, 'roadId' | 'kmMarker' | 'direction' | 'lat' | 'lng'> 
 function readSite(feature: PointFeature, context: JsonReadContext): Site | null {
   const roadName = getText(feature, 'nm_ruas');
   if (!roadName) {
-    context.addWarning('feature_without_road', { property: 'nm_ruas' }, feature.item);
+    context.addWarning('feature_without_road', { property: 'nm_ruas' }, feature.itemNumber);
     return null;
   }
   const name = getText(feature, 'nama');
@@ -39,11 +39,11 @@ function readSite(feature: PointFeature, context: JsonReadContext): Site | null 
   const kmMarker = parseKmMarker(kmText);
   const direction = carriagewaySchema.safeParse(side).data;
   if (kmMarker === null || !direction) {
-    context.addWarning('rest_area_without_km', { name }, feature.item);
+    context.addWarning('rest_area_without_km', { name }, feature.itemNumber);
     return null;
   }
   const type = restAreaTypeSchema.safeParse(/TIPE([ABC])/.exec(compactName)?.[1]).data;
-  const road = context.resolveRoad(roadName, feature.item);
+  const road = context.resolveRoad(roadName, feature.itemNumber);
   return road && { roadId: road.id, kmMarker, direction, type, ...toPosition(feature.point) };
 }
 
@@ -100,14 +100,14 @@ export function readRestAreas(features: PointFeature[], context: JsonReadContext
       context.addWarning(
         'rest_area_side_kept',
         { name, direction, fileDirection: site.direction },
-        feature.item,
+        feature.itemNumber,
       );
     }
     const type = site.type ?? record.type;
     context.stageRecord(
       'restAreas',
       { ...record, ...site, direction, type, ...readFacilities(feature, record) },
-      feature.item,
+      feature.itemNumber,
     );
   }
 }

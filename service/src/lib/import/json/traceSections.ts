@@ -67,12 +67,12 @@ function connectParts(parts: LngLat[][], ends: PartEnd[]): void {
   }
 }
 
-/** Returns the end that lies farthest along `guideLine`: forwards when `sign` is 1, backwards when it is -1. */
-function findOutermostNode(ends: PartEnd[], guideLine: LngLat[], sign: 1 | -1): PartNode | undefined {
+/** Returns the end that lies farthest along `referenceLine`: forwards when `sign` is 1, backwards when it is -1. */
+function findOutermostNode(ends: PartEnd[], referenceLine: LngLat[], sign: 1 | -1): PartNode | undefined {
   const getScore = (projection: LineProjection | null): number =>
     projection ? sign * projection.alongKm - OFFSET_WEIGHT * projection.offsetKm : 0;
   return ends
-    .map(({ node, point }) => ({ node, score: getScore(projectOnLine(guideLine, toPosition(point))) }))
+    .map(({ node, point }) => ({ node, score: getScore(projectOnLine(referenceLine, toPosition(point))) }))
     .sort((left, right) => right.score - left.score)[0]?.node;
 }
 
@@ -94,13 +94,13 @@ function findCheapestPath(origin: PartNode, destination: PartNode): PathStep[] {
   return path.reverse();
 }
 
-/** Returns the unbroken sections of the main line, in the order and the direction of `guideLine`. */
-export function traceSections(parts: LngLat[][], guideLine: LngLat[]): LngLat[][] {
+/** Returns the unbroken sections of the main line, in the order and the direction of `referenceLine`. */
+export function traceSections(parts: LngLat[][], referenceLine: LngLat[]): LngLat[][] {
   const ends = parts.flatMap(listEnds);
-  const origin = findOutermostNode(ends, guideLine, -1);
+  const origin = findOutermostNode(ends, referenceLine, -1);
   const destination = findOutermostNode(
     ends.filter(({ node }) => node !== origin),
-    guideLine,
+    referenceLine,
     1,
   );
   if (!origin || !destination) return [];

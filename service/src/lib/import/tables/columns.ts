@@ -160,7 +160,3 @@ export const COLUMNS: Record<ContentKind, Column[]> = {
     defineColumn('source', cells.TEXT, 'sumber'),
   ],
 };
-
-export function toHeading(field: string): string {
-  return field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
-}

@@ -30,12 +30,12 @@ describe('layouts', () => {
     expect(listPlannedAmounts(plan)).toEqual(['coast-0>coast-60 I 12500']);
   });
 
-  test('points out a footnote that it skips', async () => {
+  test('warns about a footnote that it skips', async () => {
     const plan = await planCsv(['Asal,Tujuan,Gol I', 'Anyer,Dadap,12500', 'Sumber: BPJT'], OPTIONS);
     expect(plan.warnings).toMatchObject([{ code: 'ignored_note', line: 3 }]);
   });
 
-  test('points out a column that it does not read', async () => {
+  test('warns about a column that it does not read', async () => {
     const plan = await planCsv(['Asal,Tujuan,Gol I,Gol VI', 'Anyer,Dadap,12500,5000'], OPTIONS);
     expect(plan.warnings).toMatchObject([{ code: 'ignored_columns', values: { columns: 'Gol VI' } }]);
   });

@@ -1,4 +1,4 @@
-/** Reads delimited text into rows that know their line numbers. */
+/** Reads delimited text into rows with their line numbers. */
 import Papa from 'papaparse';
 import { IMPORT_LIMITS } from '../limits';
 import { FileError } from '../problemLog';
@@ -10,7 +10,7 @@ const SAMPLE_LENGTH = 64 * 1024;
 /** Excel's row count: it saves every formatted row, even an empty one. */
 const MAX_LINE_COUNT = 2 ** 20;
 
-/** Title rows and decimal commas mislead a count of delimiters, so the one that reveals the headings wins. */
+/** Title rows and decimal commas skew a count of delimiters, so this selects the one that yields the most known headings. */
 function chooseDelimiter(text: string): string | undefined {
   const knownCounts = DELIMITERS.map((delimiter) => {
     const { data } = Papa.parse<string[]>(text.slice(0, SAMPLE_LENGTH), {

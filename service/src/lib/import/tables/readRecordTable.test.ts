@@ -56,7 +56,7 @@ test('adds a record from Indonesian values, with a generated id', async () => {
   ]);
 });
 
-test('points out a new record whose name is nearly an existing one', async () => {
+test('warns about a new record whose name is nearly an existing one', async () => {
   const plan = await planCsv(['ruas,gerbang,km,sistem', 'coast,Bojong Barta,20,tertutup']);
   expect(plan.warnings).toMatchObject([{ code: 'similar_name', values: { otherName: 'Bojong Barat' } }]);
 });

@@ -53,8 +53,8 @@ export async function readRecordTable(
   function readValue(row: TableRow, { field, type, references }: Column, timeZone?: TimeZone): unknown {
     const value = row.parseCell(field, type, timeZone);
     if (!references) return value;
-    const resolve = (name: string): string | null => resolveId(references, name, row);
-    return Array.isArray(value) ? parseEach(value, resolve) : resolve(String(value));
+    const resolveReference = (name: string): string | null => resolveId(references, name, row);
+    return Array.isArray(value) ? parseEach(value, resolveReference) : resolveReference(String(value));
   }
 
   function readFields(row: TableRow): Fields | null {

@@ -15,9 +15,9 @@ function planWorkbook(bytes: Uint8Array) {
   return planFiles([toImportFile('decree.xlsx', bytes)], { road: 'coast', sameBothWays: false });
 }
 
-async function editSheet(edit: (xml: string) => string) {
+async function editSheet(editXml: (xml: string) => string) {
   const entries = unzipSync(await writeXlsxFile(buildRows(12_500)).toBuffer());
-  return zipSync({ ...entries, [SHEET_PATH]: strToU8(edit(strFromU8(entries[SHEET_PATH]))) });
+  return zipSync({ ...entries, [SHEET_PATH]: strToU8(editXml(strFromU8(entries[SHEET_PATH]))) });
 }
 
 test('reads number and date cells under a title', async () => {
@@ -34,7 +34,7 @@ test.each([
   expect(plan.errors).toMatchObject([{ code, line: 4 }]);
 });
 
-test('reads the sheet with a table and points out the other', async () => {
+test('reads the sheet with a table and warns about the other', async () => {
   const sheets = [
     { sheet: 'Sampul', data: [['Keputusan Menteri']] },
     { sheet: 'Tarif', data: buildRows('Rp 12.500') },
@@ -57,8 +57,8 @@ test.each([
   ['workbook_too_large', (xml: string) => xml + ' '.repeat(IMPORT_LIMITS.maxUnpackedBytes)],
   ['too_many_columns', (xml: string) => xml.replace('r="D4"', 'r="XFD4"')],
   ['too_many_rows', (xml: string) => xml.replace('r="D4"', 'r="D1048576"')],
-])('refuses a small file that expands, with %s', async (code, edit) => {
-  expect((await planWorkbook(await editSheet(edit))).errors).toMatchObject([{ code }]);
+])('refuses a small file that expands, with %s', async (code, editXml) => {
+  expect((await planWorkbook(await editSheet(editXml))).errors).toMatchObject([{ code }]);
 });
 
 test('refuses a truncated workbook', async () => {

@@ -48,7 +48,10 @@ function unpackXmlEntries({ name: file, bytes }: ImportFile): Record<string, Buf
 }
 
 function toColumnNumber(letters: string): number {
-  return [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
+  return [...letters].reduce(
+    (number, letter) => number * 26 + letter.charCodeAt(0) - 'A'.charCodeAt(0) + 1,
+    0,
+  );
 }
 
 /** The reader allocates every cell up to the farthest one, so one cell at XFD1048576 would exhaust memory. */

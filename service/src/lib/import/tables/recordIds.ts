@@ -3,14 +3,13 @@ import { groupBy } from '@lajur/core/network';
 import type { ContentKind } from '@lajur/core/schemas';
 import { listMatches } from '../nameResolver';
 import { findSimilar, normalizeName, toSlug } from '../names';
-import type { Named } from '../names';
+import type { NamedRecord } from '../names';
 import type { ImportContext } from '../staging';
 import type { TableRow } from './tableRow';
 
 const MIN_DUPLICATE_SIMILARITY = 0.8;
 /** Comparing names is slow, and more new records than this are a bulk load and not typos. */
 const MAX_COMPARED_ROW_COUNT = 200;
-const MAX_SLUG_LENGTH = 80;
 
 /** A record is identified by `nameField` among the records that share its `scopeFields`. */
 const IDENTITIES: Partial<Record<ContentKind, { nameField: string; scopeFields: string[] }>> = {
@@ -33,13 +32,13 @@ export function createIdentityFinder(
   const recordsByScope = groupBy(
     draft
       .listRecords(kind)
-      .flatMap((record): Named[] => ('id' in record ? [{ ...record, name: getName(record) }] : [])),
+      .flatMap((record): NamedRecord[] => ('id' in record ? [{ ...record, name: getName(record) }] : [])),
     getScope,
   );
   const newIdsByName = new Map<string, string>();
 
   function generateId(text: string): string {
-    const slug = toSlug(text).slice(0, MAX_SLUG_LENGTH) || kind;
+    const slug = toSlug(text) || kind;
     let id = slug;
     for (let suffix = newIdsByName.size + 2; draft.getRecord(kind, id); suffix += 1) id = `${slug}-${suffix}`;
     return id;

@@ -1,12 +1,12 @@
 /** One data row, which parses its cells by field and logs those that it cannot read. */
 import type { TimeZone } from '@lajur/core/schemas';
+import { toSnakeCase } from '../../db/tables';
 import { DATE, DATE_TIME } from '../cells/cellTypes';
 import type { CellType } from '../cells/cellTypes';
 import { isAmbiguousDate } from '../cells/dates';
 import type { ProblemLog } from '../problemLog';
 import type { ProblemCode } from '../problemMessages';
 import type { ProblemValues, SourceLocation } from '../types';
-import { toHeading } from './columns';
 import { unescapeFormula } from './csv';
 
 export interface TableColumn {
@@ -23,7 +23,7 @@ export class TableRow {
   ) {}
 
   getHeading(field: string): string {
-    return this.columns.get(field)?.heading ?? toHeading(field);
+    return this.columns.get(field)?.heading ?? toSnakeCase(field);
   }
 
   /** Returns an empty string for a missing column, an empty cell or a lone dash. */

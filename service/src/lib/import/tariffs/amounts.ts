@@ -7,7 +7,7 @@ import { toClassField } from '../tables/header';
 import type { Table } from '../tables/table';
 import type { TableRow } from '../tables/tableRow';
 
-export type ClassAmount = Pick<Tariff, 'class' | 'amountIdr'>;
+type ClassAmount = Pick<Tariff, 'class' | 'amountIdr'>;
 
 const AMOUNT_FIELDS = ['amountIdr', ...VEHICLE_CLASSES.map(toClassField)];
 
@@ -27,7 +27,7 @@ function readAmount(row: TableRow, field: string): number | null {
 }
 
 export function readAmounts(row: TableRow): ClassAmount[] {
-  const listedClasses = (row.getText('amountIdr') && row.parseCell('class', CLASSES)) || [];
+  const listedClasses = row.getText('amountIdr') ? (row.parseCell('class', CLASSES) ?? []) : [];
   return [
     ...listedClasses.map((vehicleClass) => ({
       class: vehicleClass,

@@ -1,4 +1,4 @@
-/** Points out a new version that prices only some of its road's pairs, as a truncated file would. */
+/** Warns about a new version that prices only some of its road's pairs, as a truncated file would. */
 import { groupBy } from '@lajur/core/network';
 import type { ImportContext } from '../staging';
 import { getPairKey } from './tariffHistory';
@@ -17,12 +17,12 @@ export function checkCoverage({ draft, log }: ImportContext): void {
     const { effectiveFrom } = first.after;
     const stored = storedByRoadId.get(road.id) ?? [];
     const isCorrection = stored.some((tariff) => tariff.effectiveFrom === effectiveFrom);
-    const leftOutPairs = new Set(
+    const omittedPairs = new Set(
       stored.filter((tariff) => tariff.effectiveFrom < effectiveFrom).map(getPairKey),
     );
-    for (const { after } of staged) leftOutPairs.delete(getPairKey(after));
-    if (!isCorrection && leftOutPairs.size > 0) {
-      log.addWarning(first.location, 'pairs_left_out', { road: road.name, count: leftOutPairs.size });
+    for (const { after } of staged) omittedPairs.delete(getPairKey(after));
+    if (!isCorrection && omittedPairs.size > 0) {
+      log.addWarning(first.location, 'pairs_omitted', { road: road.name, count: omittedPairs.size });
     }
   }
 }

@@ -9,7 +9,7 @@ import type { GatePair } from './flatTariffs';
 
 const ANY_GATE_PATTERN = /^(?:|any|all|any gate|all gates|semua|semua gerbang)$/i;
 
-export interface PairRequest {
+interface PairRequest {
   row: TableRow;
   road: Road;
   fromName: string;

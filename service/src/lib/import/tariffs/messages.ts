@@ -60,11 +60,11 @@ export const TARIFF_PROBLEM_MESSAGES = {
     en: '{trip} costs less in class {class} ({amount}) than in class {lighterClass} ({lighterAmount}).',
     id: '{trip} lebih murah untuk Gol. {class} ({amount}) daripada Gol. {lighterClass} ({lighterAmount}).',
   },
-  class_left_out: {
+  class_omitted: {
     en: '{trip} has no new amount for class {class}, so the earlier amount still applies there.',
     id: '{trip} tidak memiliki tarif baru untuk Gol. {class}, jadi tarif sebelumnya tetap berlaku.',
   },
-  pairs_left_out: {
+  pairs_omitted: {
     en: '{road}: gate pairs that are not in this version and keep their earlier tariff: {count}.',
     id: '{road}: {count} pasangan gerbang tidak ada dalam versi ini dan tetap memakai tarif sebelumnya.',
   },

@@ -1,4 +1,4 @@
-/** Points out changed tariffs that look wrong. These warnings never block publishing. */
+/** Warns about changed tariffs that are implausible. These warnings never block publishing. */
 import { formatRupiah } from '@lajur/core/formats';
 import { buildTollNetwork } from '@lajur/core/network';
 import type { TollNetwork } from '@lajur/core/network';
@@ -22,34 +22,36 @@ interface Lookups {
 }
 
 /** Returns the warning's values, or null when the change is plausible. */
-type Check = (change: PlannedChange<'tariffs'>, lookups: Lookups) => ProblemValues | null;
+type PlausibilityCheck = (change: PlannedChange<'tariffs'>, lookups: Lookups) => ProblemValues | null;
 
 function formatTrip({ roadId, fromGateId, toGateId }: Tariff, network: TollNetwork): string {
   if (fromGateId === toGateId) return network.roadsById.get(roadId)?.name ?? roadId;
   return [fromGateId, toGateId].map((id) => network.gatesById.get(id)?.name).join(' → ');
 }
 
-/** In driving order. Gates that share a km are left out: one of them is on a spur of unknown length. */
+/** In driving order. Gates that share a km are omitted: one of them is on a spur of unknown length. */
 function listGatesBetween({ roadId, fromGateId, toGateId }: Tariff, network: TollNetwork): Gate[] {
   const gates = network.gatesByRoadId.get(roadId) ?? [];
   const fromIndex = gates.findIndex(({ id }) => id === fromGateId);
   const toIndex = gates.findIndex(({ id }) => id === toGateId);
   if (fromIndex < 0 || toIndex < 0) return [];
-  const between = gates.filter(
+  const gatesBetween = gates.filter(
     ({ kmMarker }, index) =>
       index > Math.min(fromIndex, toIndex) &&
       index < Math.max(fromIndex, toIndex) &&
       kmMarker !== gates[index - 1]?.kmMarker &&
       kmMarker !== gates[index + 1]?.kmMarker,
   );
-  return fromIndex < toIndex ? between : between.reverse();
+  return fromIndex < toIndex ? gatesBetween : gatesBetween.reverse();
 }
 
-const checkLength: Check = ({ after }, { network, history }) => {
-  const between = listGatesBetween(after, network);
+const checkLength: PlausibilityCheck = ({ after }, { network, history }) => {
+  const gatesBetween = listGatesBetween(after, network);
   const shorter = [
-    ...between.slice(-COMPARED_GATE_COUNT).map(({ id }) => history.findEffective({ ...after, toGateId: id })),
-    ...between
+    ...gatesBetween
+      .slice(-COMPARED_GATE_COUNT)
+      .map(({ id }) => history.findEffective({ ...after, toGateId: id })),
+    ...gatesBetween
       .slice(0, COMPARED_GATE_COUNT)
       .map(({ id }) => history.findEffective({ ...after, fromGateId: id })),
   ].find((tariff) => tariff && tariff.amountIdr > after.amountIdr);
@@ -58,29 +60,29 @@ const checkLength: Check = ({ after }, { network, history }) => {
     : null;
 };
 
-const checkDirections: Check = ({ after }, { history }) => {
+const checkDirections: PlausibilityCheck = ({ after }, { history }) => {
   const reverse = history.findEffective({ ...after, fromGateId: after.toGateId, toGateId: after.fromGateId });
   if (!reverse) return null;
   const amounts = [after.amountIdr, reverse.amountIdr];
-  const isWide = Math.max(...amounts) > Math.min(...amounts) * MAX_DIRECTION_RATIO;
-  return isWide ? { reverseAmount: formatRupiah(reverse.amountIdr) } : null;
+  const exceedsRatio = Math.max(...amounts) > Math.min(...amounts) * MAX_DIRECTION_RATIO;
+  return exceedsRatio ? { reverseAmount: formatRupiah(reverse.amountIdr) } : null;
 };
 
-const checkChange: Check = ({ before, after }, { history }) => {
+const checkChange: PlausibilityCheck = ({ before, after }, { history }) => {
   const previous = before ?? history.findPrevious(after);
   const isLarge =
     previous && Math.abs(after.amountIdr - previous.amountIdr) > previous.amountIdr * MAX_CHANGE_RATIO;
   return isLarge ? { previousAmount: formatRupiah(previous.amountIdr) } : null;
 };
 
-const checkClassOrder: Check = ({ after }, { history }) => {
+const checkClassOrder: PlausibilityCheck = ({ after }, { history }) => {
   const lighterClass = VEHICLE_CLASSES[VEHICLE_CLASSES.indexOf(after.class) - 1];
   const lighter = lighterClass && history.findEffective({ ...after, class: lighterClass });
   const isCheaper = lighter && after.amountIdr < lighter.amountIdr;
   return isCheaper ? { lighterClass: lighter.class, lighterAmount: formatRupiah(lighter.amountIdr) } : null;
 };
 
-const checkCompleteness: Check = ({ after }, { history }) => {
+const checkCompleteness: PlausibilityCheck = ({ after }, { history }) => {
   const outdatedClasses = VEHICLE_CLASSES.filter((vehicleClass) => {
     const tariff = history.findEffective({ ...after, class: vehicleClass });
     return tariff && tariff.effectiveFrom < after.effectiveFrom;
@@ -89,7 +91,7 @@ const checkCompleteness: Check = ({ after }, { history }) => {
 };
 
 const CHECKS = [
-  ['class_left_out', checkCompleteness],
+  ['class_omitted', checkCompleteness],
   ['longer_costs_less', checkLength],
   ['directions_differ', checkDirections],
   ['large_change', checkChange],
@@ -107,8 +109,8 @@ export async function checkPlausibility({ draft, log }: Pick<ImportContext, 'dra
 
   await forEachInBatches(changes, (change) => {
     const { after, location } = change;
-    for (const [code, check] of CHECKS) {
-      const values = check(change, lookups);
+    for (const [code, runCheck] of CHECKS) {
+      const values = runCheck(change, lookups);
       if (!values) continue;
       const key = `${code} ${getPairKey(after)} ${after.effectiveFrom}`;
       if (reportedKeys.has(key)) continue;

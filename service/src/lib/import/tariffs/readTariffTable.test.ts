@@ -19,7 +19,7 @@ describe('amounts', () => {
     ]);
   });
 
-  test('keeps Rp 0 and leaves out an empty class', async () => {
+  test('keeps Rp 0 and omits an empty class', async () => {
     const plan = await planCsv(['asal,tujuan,gol_I,gol_II', 'Anyer,Dadap,0,'], OPTIONS);
     expect(listPlannedAmounts(plan)).toEqual(['coast-0>coast-60 I 0']);
   });
@@ -62,7 +62,7 @@ describe('road and date', () => {
 });
 
 describe('directions', () => {
-  test('points out a missing direction and does not fill it', async () => {
+  test('warns about a missing direction and does not fill it', async () => {
     const plan = await planCsv(ONE_ROW, { ...OPTIONS, sameBothWays: undefined });
     expect(listPlannedAmounts(plan)).toEqual(['coast-0>coast-60 I 12500']);
     expect(plan.warnings).toMatchObject([{ code: 'one_direction', values: { count: 1 } }]);

@@ -13,7 +13,7 @@ import { createPairResolver } from './gatePairs';
 function readEffectiveDate({ log, options }: ImportContext, row: TableRow, road: Road | null): string | null {
   if (row.getText('effectiveFrom')) {
     const date = row.parseCell('effectiveFrom', DATE, road?.timeZone);
-    if (date && date !== (options.effectiveFrom ?? date))
+    if (date && options.effectiveFrom && date !== options.effectiveFrom)
       log.addWarning(row.location, 'own_date_used', { date });
     return date;
   }
@@ -34,14 +34,14 @@ export async function readTariffTable(table: Table, context: ImportContext): Pro
   }
   const resolver = new NameResolver(context);
   const resolvePair = createPairResolver(context, resolver);
-  const textsAbove = new Map<string, string>();
+  const previousTextsByField = new Map<string, string>();
 
   /** A merged cell holds its value in the first of its rows only. */
   function getMergedText(row: TableRow, field: string): string {
-    const text = row.getText(field) || (textsAbove.get(field) ?? '');
+    const text = row.getText(field) || (previousTextsByField.get(field) ?? '');
     if (text !== row.getText(field))
       log.addWarning(row.location, 'filled_down', { column: row.getHeading(field) });
-    textsAbove.set(field, text);
+    previousTextsByField.set(field, text);
     return text;
   }
 

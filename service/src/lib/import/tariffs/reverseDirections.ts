@@ -8,7 +8,7 @@ function reverseTariff(tariff: Tariff): Tariff {
   return { ...tariff, fromGateId: tariff.toGateId, toGateId: tariff.fromGateId };
 }
 
-/** Copies them to the opposite direction if `sameBothWays` is true, and points them out if it is unset. */
+/** Copies them to the opposite direction if `sameBothWays` is true, and warns about them if it is unset. */
 export function handleReverseDirections({ draft, log, options }: ImportContext): void {
   if (options.sameBothWays === false) return;
   const staged = options.sameBothWays ? draft.listStaged('tariffs') : draft.listChanges('tariffs');

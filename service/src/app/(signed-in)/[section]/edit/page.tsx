@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import { removeRecord } from '@/components/editor/actions';
 import { getDisplayContext } from '@/components/editor/displayContext';
 import { editorMessages } from '@/components/editor/messages';
-import { generateSectionMetadata, openSection } from '@/components/editor/openSection';
-import type { SectionPageProps } from '@/components/editor/openSection';
+import { generateSectionMetadata, loadSection } from '@/components/editor/loadSection';
+import type { SectionPageProps } from '@/components/editor/loadSection';
 import { RecordEditor } from '@/components/editor/RecordEditor';
 import { IncomingLinks, RoadRecordLinks } from '@/components/editor/RelatedRecords';
 import { summarizeRecord } from '@/components/editor/summarizeRecord';
@@ -21,11 +21,11 @@ import { getListHref } from '@/lib/editor/sections';
 export const generateMetadata = generateSectionMetadata;
 
 export default async function EditRecordPage(props: SectionPageProps): Promise<ReactNode> {
-  const { staff, kind, content, query } = await openSection(props);
+  const { staff, kind, content, query } = await loadSection(props);
   const { key: recordKey = '', road: listRoad = '' } = query;
   const record = findRecord(content, kind, recordKey) ?? notFound();
   const context = await getDisplayContext();
-  const text = editorMessages[context.language];
+  const messages = editorMessages[context.language];
 
   const { title } = summarizeRecord(kind, record, context);
   const formValues = toFormValues(
@@ -37,26 +37,26 @@ export default async function EditRecordPage(props: SectionPageProps): Promise<R
 
   return (
     <>
-      <PageHeader title={title} back={{ href: getListHref(kind, listRoad), label: text.subjects[kind] }}>
+      <PageHeader title={title} back={{ href: getListHref(kind, listRoad), label: messages.subjects[kind] }}>
         {'segment' in record && (
           <ConfirmAction
             action={removeRecord}
             values={{ ...hiddenValues, wholeSegment: 'true' }}
-            title={text.removeQuestion(record.segment)}
-            description={text.removeHelp}
+            title={messages.removeQuestion(record.segment)}
+            description={messages.removeHelp}
           >
-            {text.removeSegment}
+            {messages.removeSegment}
           </ConfirmAction>
         )}
         {canAddAndRemove(staff, kind) && (
           <ConfirmAction
             action={removeRecord}
             values={hiddenValues}
-            title={text.removeQuestion(title)}
-            description={text.removeHelp}
+            title={messages.removeQuestion(title)}
+            description={messages.removeHelp}
           >
             <Trash2 />
-            {text.remove}
+            {messages.remove}
           </ConfirmAction>
         )}
       </PageHeader>

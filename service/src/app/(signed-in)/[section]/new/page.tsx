@@ -3,8 +3,8 @@ import { notFound } from 'next/navigation';
 import type { ReactNode } from 'react';
 import { getDisplayContext } from '@/components/editor/displayContext';
 import { editorMessages } from '@/components/editor/messages';
-import { generateSectionMetadata, openSection } from '@/components/editor/openSection';
-import type { SectionPageProps } from '@/components/editor/openSection';
+import { generateSectionMetadata, loadSection } from '@/components/editor/loadSection';
+import type { SectionPageProps } from '@/components/editor/loadSection';
 import { RecordEditor } from '@/components/editor/RecordEditor';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { canAddAndRemove } from '@/lib/auth/scope';
@@ -14,18 +14,18 @@ import { getListHref } from '@/lib/editor/sections';
 export const generateMetadata = generateSectionMetadata;
 
 export default async function NewRecordPage(props: SectionPageProps): Promise<ReactNode> {
-  const { staff, kind, content, query } = await openSection(props);
+  const { staff, kind, content, query } = await loadSection(props);
   if (!canAddAndRemove(staff, kind)) notFound();
   const { language, nowMs } = await getDisplayContext();
-  const text = editorMessages[language];
+  const messages = editorMessages[language];
   const formValues = getNewFormValues(kind, content, query.road, nowMs);
   const hiddenValues = { recordKind: kind, recordKey: '', version: '', listRoad: query.road ?? '' };
 
   return (
     <>
       <PageHeader
-        title={text.sections[kind].add}
-        back={{ href: getListHref(kind, query.road), label: text.subjects[kind] }}
+        title={messages.sections[kind].add}
+        back={{ href: getListHref(kind, query.road), label: messages.subjects[kind] }}
       />
       <RecordEditor record={{ formValues, hiddenValues }} content={content} />
     </>

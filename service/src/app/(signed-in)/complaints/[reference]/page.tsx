@@ -26,19 +26,19 @@ export default async function ComplaintPage({
   const complaint = (await findComplaint(getPool(), staff, (await params).reference)) ?? notFound();
   const { amendedAt, timeZone } = complaint;
   const language = await getLanguage();
-  const text = complaintMessages[language];
+  const messages = complaintMessages[language];
 
   return (
     <>
       <PageHeader
-        title={text.categories[complaint.category]}
+        title={messages.categories[complaint.category]}
         description={`No. ${complaint.reference}`}
-        back={{ href: INBOX_PATH, label: text.title }}
+        back={{ href: INBOX_PATH, label: messages.title }}
       >
         <ComplaintStatusBadge status={complaint.status} />
       </PageHeader>
       {amendedAt && (
-        <Alert tone="info" title={text.amendedNotice(formatTimestamp(amendedAt, language, timeZone))} />
+        <Alert tone="info" title={messages.amendedNotice(formatTimestamp(amendedAt, language, timeZone))} />
       )}
       <div className="grid items-start gap-3 md:grid-cols-[5fr_2fr]">
         <div className="flex min-w-0 flex-col gap-3">

@@ -15,20 +15,20 @@ const MAX_ROW_COUNT = 20_000;
 export async function GET(request: NextRequest): Promise<Response> {
   const staff = await requireStaffForDownload();
   const language = await getLanguage();
-  const text = complaintMessages[language];
+  const messages = complaintMessages[language];
   const query = await readQuery(Promise.resolve(Object.fromEntries(request.nextUrl.searchParams)));
   const filter = toInboxFilter(query);
 
   const counts = await countComplaints(getPool(), staff, filter);
   if (countInView(counts, getInboxView(query)) > MAX_ROW_COUNT) {
-    return new Response(text.exportTooLarge(MAX_ROW_COUNT), { status: 422 });
+    return new Response(messages.exportTooLarge(MAX_ROW_COUNT), { status: 422 });
   }
 
   const complaints = await listComplaints(getPool(), staff, { ...filter, limit: MAX_ROW_COUNT });
   return new Response(formatComplaintCsv(complaints, language), {
     headers: {
       'content-type': 'text/csv; charset=utf-8',
-      'content-disposition': `attachment; filename="${text.title.toLowerCase()}-${toZonedDate(Date.now())}.csv"`,
+      'content-disposition': `attachment; filename="${messages.title.toLowerCase()}-${toZonedDate(Date.now())}.csv"`,
       'cache-control': 'private, no-store',
     },
   });

@@ -30,7 +30,7 @@ export default async function StaffAccountPage({
   const administrator = await requireAdministrator();
   const { staffId } = await params;
   const account = (await findStaff(getPool(), staffId)) ?? notFound();
-  const text = await getMessages(staffMessages);
+  const messages = await getMessages(staffMessages);
   const { save } = await getMessages(commonMessages);
   const { newPassword } = await getMessages(passwordMessages);
   const accessLevels = await listAccessLevels();
@@ -40,35 +40,35 @@ export default async function StaffAccountPage({
       <PageHeader
         title={account.name}
         description={account.email}
-        back={{ href: '/staff', label: text.title }}
+        back={{ href: '/staff', label: messages.title }}
       >
         {account.isDisabled ? (
           <ActionForm action={setAccountDisabled}>
             <HiddenFields values={{ staffId, isDisabled: 'false' }} />
-            <SubmitButton variant="outline">{text.enable}</SubmitButton>
+            <SubmitButton variant="outline">{messages.enable}</SubmitButton>
           </ActionForm>
         ) : (
           <ConfirmAction
             action={setAccountDisabled}
             values={{ staffId, isDisabled: 'true' }}
-            title={text.disableQuestion(account.name)}
-            description={text.disableHelp}
+            title={messages.disableQuestion(account.name)}
+            description={messages.disableHelp}
           >
             <UserX />
-            {text.disable}
+            {messages.disable}
           </ConfirmAction>
         )}
       </PageHeader>
       <div className="grid items-start gap-3 md:grid-cols-2">
         <Card>
-          <CardHeader title={text.profile} icon={UserRound} />
+          <CardHeader title={messages.profile} icon={UserRound} />
           <ActionForm action={updateStaffAccount} autoComplete="off" className="p-4">
             <HiddenFields values={{ staffId }} />
-            <TextField name="name" label={text.name} defaultValue={account.name} />
+            <TextField name="name" label={messages.name} defaultValue={account.name} />
             <SelectField
               name="access"
-              label={text.access}
-              hint={text.accessHint}
+              label={messages.access}
+              hint={messages.accessHint}
               options={accessLevels}
               defaultValue={findAccessLevel(accessLevels, account)?.value}
             />
@@ -77,18 +77,18 @@ export default async function StaffAccountPage({
         </Card>
         {account.id !== administrator.id && (
           <Card>
-            <CardHeader title={text.resetPassword} icon={KeyRound} />
+            <CardHeader title={messages.resetPassword} icon={KeyRound} />
             <ActionForm action={resetAccountPassword} className="p-4">
               <HiddenFields values={{ staffId }} />
               <TextField
                 name="password"
                 type="password"
                 label={newPassword}
-                hint={text.passwordHint(PASSWORD_LENGTH.min)}
+                hint={messages.passwordHint(PASSWORD_LENGTH.min)}
                 autoComplete="new-password"
               />
               <SubmitButton variant="outline" className="self-start">
-                {text.resetPassword}
+                {messages.resetPassword}
               </SubmitButton>
             </ActionForm>
           </Card>

@@ -17,28 +17,28 @@ export const generateMetadata = createTitleMetadata(staffMessages);
 
 export default async function NewStaffPage(): Promise<ReactNode> {
   await requireAdministrator();
-  const text = await getMessages(staffMessages);
+  const messages = await getMessages(staffMessages);
   const common = await getMessages(commonMessages);
 
   return (
     <>
-      <PageHeader title={text.add} back={{ href: '/staff', label: text.title }} />
+      <PageHeader title={messages.add} back={{ href: '/staff', label: messages.title }} />
       <Card className="max-w-lg p-4">
         <ActionForm action={addStaffAccount} autoComplete="off">
-          <TextField name="name" label={text.name} />
-          <TextField name="email" type="email" label={text.email} />
+          <TextField name="name" label={messages.name} />
+          <TextField name="email" type="email" label={messages.email} />
           <SelectField
             name="access"
-            label={text.access}
-            hint={text.accessHint}
+            label={messages.access}
+            hint={messages.accessHint}
             placeholder={common.choose}
             options={await listAccessLevels()}
           />
           <TextField
             name="password"
             type="password"
-            label={text.firstPassword}
-            hint={text.passwordHint(PASSWORD_LENGTH.min)}
+            label={messages.firstPassword}
+            hint={messages.passwordHint(PASSWORD_LENGTH.min)}
             autoComplete="new-password"
           />
           <SubmitButton className="self-start">{common.save}</SubmitButton>

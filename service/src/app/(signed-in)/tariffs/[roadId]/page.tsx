@@ -52,7 +52,7 @@ export default async function RoadTariffPage({
   const road = scopeContent(staff, content).roads.find(({ id }) => id === roadId) ?? notFound();
 
   const { language, nowMs } = await getDisplayContext();
-  const text = tariffMessages[language];
+  const messages = tariffMessages[language];
   const versions = listVersions(road, listRoadTariffs(content, road), nowMs);
   const effectiveFrom = selectVersionDate(versions, (await readQuery(searchParams)).version);
   const matrix = buildTariffMatrix(content, road, effectiveFrom);
@@ -64,8 +64,8 @@ export default async function RoadTariffPage({
     <>
       <PageHeader
         title={road.name}
-        description={otherRoadNames.length > 0 ? text.sharedWith(otherRoadNames.join(', ')) : undefined}
-        back={{ href: '/tariffs', label: text.title }}
+        description={otherRoadNames.length > 0 ? messages.sharedWith(otherRoadNames.join(', ')) : undefined}
+        back={{ href: '/tariffs', label: messages.title }}
       >
         <ImportDecreeButton roadId={roadId} />
       </PageHeader>
@@ -81,9 +81,9 @@ export default async function RoadTariffPage({
         </>
       ) : (
         <Card>
-          <EmptyNotice icon={Fence} title={text.noGates} description={text.noGatesHelp}>
+          <EmptyNotice icon={Fence} title={messages.noGates} description={messages.noGatesHelp}>
             <Button asChild>
-              <Link href={buildHref('/gates/new', { road: roadId })}>{text.addGate}</Link>
+              <Link href={buildHref('/gates/new', { road: roadId })}>{messages.addGate}</Link>
             </Button>
           </EmptyNotice>
         </Card>

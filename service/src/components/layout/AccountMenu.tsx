@@ -5,17 +5,17 @@ import Link from 'next/link';
 import { DropdownMenu } from 'radix-ui';
 import { useTransition } from 'react';
 import type { ReactNode } from 'react';
-import { signOut } from '@/components/account/actions';
+import { signOutStaff } from '@/components/account/actions';
 import { useIsHydrated } from '@/components/forms/useIsHydrated';
 import { Button } from '@/components/ui/Button';
 import { useMessages } from './LanguageProvider';
-import { frameMessages } from './messages';
+import { layoutMessages } from './messages';
 
 const ITEM_CLASSES =
   'flex min-h-11 cursor-pointer items-center gap-2 rounded-lg px-3 text-sm font-medium outline-hidden data-highlighted:bg-muted [&_svg]:size-4 [&_svg]:shrink-0';
 
 export function AccountMenu({ name, email }: { name: string; email: string }): ReactNode {
-  const text = useMessages(frameMessages);
+  const messages = useMessages(layoutMessages);
   const isHydrated = useIsHydrated();
   const [isSigningOut, startSignOut] = useTransition();
   return (
@@ -24,7 +24,7 @@ export function AccountMenu({ name, email }: { name: string; email: string }): R
         <Button
           variant="outline"
           size="icon"
-          aria-label={text.accountMenu}
+          aria-label={messages.accountMenu}
           disabled={!isHydrated || isSigningOut}
           className="rounded-full"
         >
@@ -45,12 +45,12 @@ export function AccountMenu({ name, email }: { name: string; email: string }): R
         <DropdownMenu.Item asChild className={ITEM_CLASSES}>
           <Link href="/account">
             <KeyRound />
-            {text.changePassword}
+            {messages.changePassword}
           </Link>
         </DropdownMenu.Item>
-        <DropdownMenu.Item className={ITEM_CLASSES} onSelect={() => startSignOut(signOut)}>
+        <DropdownMenu.Item className={ITEM_CLASSES} onSelect={() => startSignOut(signOutStaff)}>
           <LogOut />
-          {text.signOut}
+          {messages.signOut}
         </DropdownMenu.Item>
       </DropdownMenu.Content>
     </DropdownMenu.Root>

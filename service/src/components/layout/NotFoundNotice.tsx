@@ -5,14 +5,14 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyNotice } from '@/components/ui/EmptyNotice';
 import { getMessages } from '@/lib/i18n/server';
-import { frameMessages } from './messages';
+import { layoutMessages } from './messages';
 
 export async function NotFoundNotice(): Promise<ReactNode> {
-  const text = await getMessages(frameMessages);
+  const messages = await getMessages(layoutMessages);
   return (
-    <EmptyNotice icon={SearchX} title={text.notFound} titleTag="h1" description={text.notFoundHelp}>
+    <EmptyNotice icon={SearchX} title={messages.notFound} titleTag="h1" description={messages.notFoundHelp}>
       <Button asChild>
-        <Link href="/">{text.toOverview}</Link>
+        <Link href="/">{messages.toOverview}</Link>
       </Button>
     </EmptyNotice>
   );

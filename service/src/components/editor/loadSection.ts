@@ -25,7 +25,7 @@ interface Section {
   query: Query;
 }
 
-export async function openSection({ params, searchParams }: SectionPageProps): Promise<Section> {
+export async function loadSection({ params, searchParams }: SectionPageProps): Promise<Section> {
   const staff = await requireStaff();
   const kind = findSectionKind((await params).section);
   if (!kind || !canEditKind(staff, kind)) notFound();

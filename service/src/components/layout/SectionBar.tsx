@@ -15,7 +15,7 @@ import { useSelectedLayoutSegment } from 'next/navigation';
 import type { ReactNode } from 'react';
 import { findSectionKind } from '@/lib/editor/sections';
 import { useMessages } from './LanguageProvider';
-import { frameMessages } from './messages';
+import { layoutMessages } from './messages';
 
 const SECTIONS = [
   { name: 'overview', href: '/', icon: LayoutDashboard },
@@ -29,13 +29,13 @@ const SECTIONS = [
 ] as const;
 
 export function SectionBar({ isAdministrator }: { isAdministrator: boolean }): ReactNode {
-  const text = useMessages(frameMessages);
+  const messages = useMessages(layoutMessages);
   const segment = useSelectedLayoutSegment() ?? '';
   // Roads, gates and the other kinds without a segment of their own belong to Content.
   const currentHref = findSectionKind(segment) && segment !== 'live' ? '/content' : `/${segment}`;
 
   return (
-    <nav aria-label={text.mainMenu} className="@container grid-fit-18 rounded-xl bg-muted p-1">
+    <nav aria-label={messages.mainMenu} className="@container grid-fit-18 rounded-xl bg-muted p-1">
       {SECTIONS.filter(({ name }) => isAdministrator || name !== 'staff').map(
         ({ name, href, icon: Icon }) => (
           <Link
@@ -45,7 +45,7 @@ export function SectionBar({ isAdministrator }: { isAdministrator: boolean }): R
             className="flex min-h-11 flex-col items-center justify-center gap-x-2 gap-y-0.5 rounded-lg py-1.5 text-xs font-semibold text-muted-foreground transition hover:text-foreground active:opacity-80 aria-[current]:bg-primary aria-[current]:text-primary-foreground @4xl:flex-row @4xl:text-sm"
           >
             <Icon className="size-4 shrink-0" />
-            {text.sections[name]}
+            {messages.sections[name]}
           </Link>
         ),
       )}

@@ -1,7 +1,7 @@
 /** Text of the header, the section bar and the error pages. */
 import { defineMessages } from '@/lib/i18n/defineMessages';
 
-export const frameMessages = defineMessages({
+export const layoutMessages = defineMessages({
   id: {
     backOffice: 'Panel petugas',
     skipToContent: 'Langsung ke isi',
