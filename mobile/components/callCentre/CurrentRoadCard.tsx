@@ -1,12 +1,12 @@
 /** The road that the driver is on, with the position to read out and the numbers to call. */
 import { listRoadContacts } from '@lajur/core/network';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ContactRow } from '@/components/roads/ContactRow';
 import { MatchedPositionRows } from '@/components/roads/MatchedPositionRows';
 import { Card } from '@/components/ui/Card';
 import { GroupLabel } from '@/components/ui/GroupLabel';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import type { MatchedPosition } from '@/lib/location/useMatchedPosition';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 

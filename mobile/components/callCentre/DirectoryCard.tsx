@@ -1,13 +1,13 @@
 /** A road or an operator, with a button for each of its numbers. Its title calls the first. */
 import type { DirectoryEntry } from '@lajur/core/contacts';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { promptCall } from '@/lib/feedback/callPrompt';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
 export function DirectoryCard({ entry }: { entry: DirectoryEntry }): ReactElement {
   const { t } = useTranslation();

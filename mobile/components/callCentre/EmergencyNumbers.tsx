@@ -1,11 +1,11 @@
 /** The national emergency numbers. They ship with the app, so they need no content. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { GroupLabel } from '@/components/ui/GroupLabel';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { promptCall } from '@/lib/feedback/callPrompt';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
 const EMERGENCY_SERVICES = [
   { key: 'police', number: '110', icon: 'police-badge' },

@@ -3,13 +3,13 @@ import { listRoadContacts } from '@lajur/core/network';
 import type { Road } from '@lajur/core/schemas';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { GroupLabel } from '@/components/ui/GroupLabel';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { promptCall } from '@/lib/feedback/callPrompt';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 
 /** `reference` is shown in the call confirmation, to be read out. */

@@ -3,10 +3,10 @@ import { listRoadContacts } from '@lajur/core/network';
 import type { Road } from '@lajur/core/schemas';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { promptCall } from '@/lib/feedback/callPrompt';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 
 export function CallNowNotice({ road }: { road?: Road }): ReactElement {

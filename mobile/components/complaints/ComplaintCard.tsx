@@ -2,10 +2,10 @@
 import type { Complaint } from '@lajur/core/complaints';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useTimestampFormat } from '@/lib/complaints/useTimestampFormat';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { ComplaintHeading } from './ComplaintHeading';
 import { NewReplyBadge } from './NewReplyBadge';
 

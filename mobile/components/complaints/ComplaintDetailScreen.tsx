@@ -4,7 +4,6 @@ import type { Complaint } from '@lajur/core/complaints';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { OfflineStrip } from '@/components/ui/OfflineStrip';
 import { RefreshButton } from '@/components/ui/RefreshButton';
@@ -16,6 +15,7 @@ import { useComplaint, useComplaintServices } from '@/lib/complaints/useComplain
 import { useRoadOperator } from '@/lib/complaints/useRoadOperator';
 import { useStatusRefresh } from '@/lib/complaints/useStatusRefresh';
 import { showToast } from '@/lib/feedback/toast';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { CallCentreCard } from './CallCentreCard';
 import { CallNowNotice } from './CallNowNotice';
 import { DeleteSheet } from './DeleteSheet';

@@ -1,7 +1,6 @@
 /** The first row of a complaint's card: km plate, category, road and status. */
 import type { Complaint } from '@lajur/core/complaints';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { KmPlate } from '@/components/ui/KmPlate';
@@ -9,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { TintedIcon } from '@/components/ui/TintedIcon';
 import { CATEGORY_ICONS, STATUS_STYLES } from '@/constants/complaints';
 import { useRoadOperator } from '@/lib/complaints/useRoadOperator';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
 export function ComplaintHeading({ complaint }: { complaint: Complaint }): ReactElement {
   const { t } = useTranslation();

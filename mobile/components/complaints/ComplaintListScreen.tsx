@@ -3,7 +3,6 @@ import type { Complaint } from '@lajur/core/complaints';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
@@ -18,6 +17,7 @@ import { GUTTER } from '@/constants/theme';
 import { useAreComplaintsLoaded, useComplaints, useComplaintServices } from '@/lib/complaints/useComplaints';
 import { useStatusRefresh } from '@/lib/complaints/useStatusRefresh';
 import { useScrollProps } from '@/lib/hooks/useScrollProps';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { ComplaintCard } from './ComplaintCard';
 
 function renderComplaint({ item }: { item: Complaint }): ReactElement {

@@ -1,10 +1,10 @@
 /** Shows on Home's tile that a complaint has a new reply or has not been sent. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { STATUS_STYLES } from '@/constants/complaints';
 import { useComplaints } from '@/lib/complaints/useComplaints';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { NewReplyBadge } from './NewReplyBadge';
 
 /** In order of urgency. */

@@ -1,9 +1,9 @@
 /** Asks before deleting a complaint, and says what happens to the operator's copy. */
 import type { Complaint } from '@lajur/core/complaints';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useIsConnected } from '@/lib/hooks/useDeviceState';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
 interface DeleteSheetProps {
   complaint: Complaint;

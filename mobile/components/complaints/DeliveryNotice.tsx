@@ -2,11 +2,11 @@
 import { MAX_POST_COUNT } from '@lajur/core/complaints';
 import type { Complaint } from '@lajur/core/complaints';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { describeFailure } from '@/lib/complaints/errorMessages';
 import { useRoadOperator } from '@/lib/complaints/useRoadOperator';
 import { useIsConnected } from '@/lib/hooks/useDeviceState';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
 export function DeliveryNotice({ complaint }: { complaint: Complaint }): ReactElement | null {
   const { t } = useTranslation();

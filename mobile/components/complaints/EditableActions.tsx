@@ -3,13 +3,13 @@ import { isValidInput } from '@lajur/core/complaints';
 import type { Complaint } from '@lajur/core/complaints';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { recordEvent } from '@/lib/complaints/complaintStore';
 import { useComplaintServices } from '@/lib/complaints/useComplaints';
 import { useRoadOperator } from '@/lib/complaints/useRoadOperator';
 import { showToast } from '@/lib/feedback/toast';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { PrivacyNotice } from './PrivacyNotice';
 
 export function EditableActions({ complaint }: { complaint: Complaint }): ReactElement | null {

@@ -1,7 +1,6 @@
 /** A complaint's statuses, newest first. */
 import type { Complaint } from '@lajur/core/complaints';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { GroupLabel } from '@/components/ui/GroupLabel';
 import { Icon } from '@/components/ui/Icon';
@@ -9,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { STATUS_STYLES } from '@/constants/complaints';
 import { useTimestampFormat } from '@/lib/complaints/useTimestampFormat';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
 const COMPLETED_STYLE = { icon: 'check-circle', tone: 'success' } as const;
 

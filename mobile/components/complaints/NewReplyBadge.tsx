@@ -1,8 +1,8 @@
 /** Marks a reply that the user has not read. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
 export function NewReplyBadge(): ReactElement {
   const { t } = useTranslation();

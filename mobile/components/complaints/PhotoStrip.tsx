@@ -1,10 +1,10 @@
 /** A row of photo thumbnails. Pressing one opens it at full size. */
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { StoredPhoto } from './StoredPhoto';
 
 interface PhotoStripProps {

@@ -2,10 +2,10 @@
 import { COMPLAINT_LIMITS } from '@lajur/core/complaints';
 import type { Operator } from '@lajur/core/schemas';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
 export function PrivacyNotice({ operator }: { operator?: Operator }): ReactElement {
   const { t } = useTranslation();

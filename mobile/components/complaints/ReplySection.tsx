@@ -3,7 +3,6 @@ import type { Complaint } from '@lajur/core/complaints';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { GroupLabel } from '@/components/ui/GroupLabel';
@@ -12,6 +11,7 @@ import { recordEvent } from '@/lib/complaints/complaintStore';
 import { useComplaintServices } from '@/lib/complaints/useComplaints';
 import { useRoadOperator } from '@/lib/complaints/useRoadOperator';
 import { useTimestampFormat } from '@/lib/complaints/useTimestampFormat';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
 export function ReplySection({ complaint }: { complaint: Complaint }): ReactElement {
   const { localId, roadId, reply, hasUnreadReply, history } = complaint;

@@ -2,19 +2,17 @@
 import type { Complaint } from '@lajur/core/complaints';
 import { formatKmMarker } from '@lajur/core/formats';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import type { IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useLanguage } from '@/lib/i18n/LanguageProvider';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { ComplaintHeading } from './ComplaintHeading';
 import { PhotoStrip } from './PhotoStrip';
 
 export function SubmissionCard({ complaint }: { complaint: Complaint }): ReactElement {
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const { t, language } = useTranslation();
   const { reference, kmMarker, contactPhone, photos } = complaint;
   const description = complaint.description.trim();
 

@@ -2,10 +2,10 @@
 import { VEHICLE_CLASSES } from '@lajur/core/schemas';
 import type { VehicleClass } from '@lajur/core/schemas';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { GroupLabel } from '@/components/ui/GroupLabel';
 import { RadioChipGroup } from '@/components/ui/RadioChipGroup';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
 interface ClassSelectorProps {
   value: VehicleClass | null;

@@ -1,11 +1,11 @@
 /** Show on map, Navigate and Save. An exit gate with no known position has no Navigate. */
 import { findPlacePosition } from '@lajur/core/fares';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SaveTripButton } from '@/components/trip/SaveTripButton';
 import { Button } from '@/components/ui/Button';
 import { useMapsNavigation } from '@/lib/hooks/useMapsNavigation';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 import { openTripScreen } from '@/lib/trips/tripParams';
 import type { PricedTrip } from '@/lib/trips/tripParams';

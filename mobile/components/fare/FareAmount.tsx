@@ -1,7 +1,7 @@
 /** An amount in rupiah, or the fallback label when `amountIdr` is null. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { formatTotal } from '@/lib/trips/tripText';
 
 interface FareAmountProps {

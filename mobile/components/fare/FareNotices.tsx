@@ -6,19 +6,17 @@ import { isClosure } from '@lajur/core/live';
 import { groupBy } from '@lajur/core/network';
 import { VEHICLE_CLASSES } from '@lajur/core/schemas';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { useNowMs } from '@/lib/hooks/useNowMs';
 import { formatCalendarDate } from '@/lib/i18n/dates';
-import { useLanguage } from '@/lib/i18n/LanguageProvider';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 import type { PricedTrip } from '@/lib/trips/tripParams';
 import { formatGatePair, formatTotal } from '@/lib/trips/tripText';
 import { useLiveStops } from '@/lib/trips/useLiveStops';
 
 export function ClosureNotices({ route }: { route: Route }): ReactElement[] {
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const { t, language } = useTranslation();
   return useLiveStops(route)
     .filter(({ liveItem }) => isClosure(liveItem))
     .map(({ leg, liveItem: { id, kmFrom, kmTo, text } }) => {
@@ -58,8 +56,7 @@ export function MissingTariffNotices({ fare }: { fare: RouteFare }): ReactElemen
 
 /** With all classes selected, each change is shown for the first class that it affects. */
 export function FareChangeNotices({ trip, fare }: PricedTrip): ReactElement[] {
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const { t, language } = useTranslation();
   const vehicleClasses = trip.vehicleClass ? [trip.vehicleClass] : VEHICLE_CLASSES;
   return listFareChanges(useTollNetwork(), fare, useNowMs()).flatMap(
     ({ effectiveFrom, previousTotals, totals }) => {

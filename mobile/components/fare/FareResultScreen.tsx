@@ -1,13 +1,14 @@
 /** The fare for one trip. A shared link opens this screen. */
 import { hasAnyTotal, hasRoadIds } from '@lajur/core/fares';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
+import { DeferredContent } from '@/components/ui/DeferredContent';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { TintedIcon } from '@/components/ui/TintedIcon';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { openTripScreen } from '@/lib/trips/tripParams';
 import type { PricedTrip } from '@/lib/trips/tripParams';
 import { usePrefetchForecasts } from '@/lib/trips/usePrefetchForecasts';
@@ -35,17 +36,19 @@ function FareResult({ trip, fare }: PricedTrip): ReactElement {
       <MissingTariffNotices fare={fare} />
       <FareChangeNotices trip={trip} fare={fare} />
       <FareActions trip={trip} fare={fare} />
-      <SectionsCard trip={trip} fare={fare} />
-      <Card>
-        <ListRow
-          title={t('trip.alongRoute')}
-          subtitle={t('trip.alongRouteHint')}
-          leading={<TintedIcon name="timeline-text-outline" />}
-          onPress={() => openTripScreen('/along-route', trip)}
-        />
-      </Card>
-      <RoutesCard trip={trip} fare={fare} />
-      <GatesCard route={fare.route} />
+      <DeferredContent>
+        <SectionsCard trip={trip} fare={fare} />
+        <Card>
+          <ListRow
+            title={t('trip.alongRoute')}
+            subtitle={t('trip.alongRouteHint')}
+            leading={<TintedIcon name="timeline-text-outline" />}
+            onPress={() => openTripScreen('/along-route', trip)}
+          />
+        </Card>
+        <RoutesCard trip={trip} fare={fare} />
+        <GatesCard route={fare.route} />
+      </DeferredContent>
     </ScrollBody>
   );
 }

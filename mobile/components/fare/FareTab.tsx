@@ -1,7 +1,6 @@
 /** The Fare tab: the fare form, the newest saved trips and the age of the tariffs. */
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SavedTripsCard } from '@/components/trip/SavedTripsCard';
 import { ContentBoundary } from '@/components/ui/ContentBoundary';
@@ -9,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { SavedDataCard } from '@/components/ui/SavedDataCard';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useReference } from '@/lib/offline/ReferenceProvider';
 import { FareForm } from './FareForm';
 

@@ -2,10 +2,10 @@
 import type { Gate } from '@lajur/core/schemas';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { GateSummary, TRIP_ENDS } from './GateSummary';
 import type { TripEnd } from './GateSummary';
 

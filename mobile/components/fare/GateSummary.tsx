@@ -1,10 +1,10 @@
 /** One end of a trip: its marker, its label, and the gate with its road and city. */
 import type { Gate } from '@lajur/core/schemas';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 import { formatGateLocation } from '@/lib/trips/tripText';
 

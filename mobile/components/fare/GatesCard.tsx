@@ -3,12 +3,12 @@ import { findPlacePosition } from '@lajur/core/fares';
 import type { Route } from '@lajur/core/fares';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useMapsNavigation } from '@/lib/hooks/useMapsNavigation';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 import { GateSummary, TRIP_ENDS } from './GateSummary';
 

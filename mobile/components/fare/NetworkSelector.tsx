@@ -1,10 +1,10 @@
 /** Chooses the road network. With only one network there is nothing to choose, and it renders nothing. */
 import { listNetworkNames, UNNAMED_NETWORK } from '@lajur/core/fares';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { GroupLabel } from '@/components/ui/GroupLabel';
 import { RadioChipGroup } from '@/components/ui/RadioChipGroup';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 
 interface NetworkSelectorProps {

@@ -2,10 +2,10 @@
 import type { RouteFailure } from '@lajur/core/fares';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useReference } from '@/lib/offline/ReferenceProvider';
 
 export function RouteFailureState({ failure }: { failure: RouteFailure }): ReactElement {

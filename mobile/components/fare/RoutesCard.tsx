@@ -4,14 +4,13 @@ import { formatDistance } from '@lajur/core/formats';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { CardTitleRow } from '@/components/ui/CardTitleRow';
 import { Text } from '@/components/ui/Text';
 import { useNowMs } from '@/lib/hooks/useNowMs';
-import { useLanguage } from '@/lib/i18n/LanguageProvider';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 import { getDisplayClass } from '@/lib/trips/tripParams';
 import type { PricedTrip } from '@/lib/trips/tripParams';
@@ -19,8 +18,7 @@ import { FareAmount } from './FareAmount';
 import { OptionRow } from './OptionRow';
 
 export function RoutesCard({ trip, fare }: PricedTrip): ReactElement | null {
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const { t, language } = useTranslation();
   const network = useTollNetwork();
   const nowMs = useNowMs();
   const { entryGateId, exitGateId } = trip;

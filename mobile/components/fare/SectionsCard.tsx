@@ -2,13 +2,13 @@
 import type { FareSection } from '@lajur/core/fares';
 import type { VehicleClass } from '@lajur/core/schemas';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { CardTitleRow } from '@/components/ui/CardTitleRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { getDisplayClass } from '@/lib/trips/tripParams';
 import type { PricedTrip } from '@/lib/trips/tripParams';
 import { formatGatePair } from '@/lib/trips/tripText';

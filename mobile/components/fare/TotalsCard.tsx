@@ -5,21 +5,20 @@ import { VEHICLE_CLASSES } from '@lajur/core/schemas';
 import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { CardTitleRow } from '@/components/ui/CardTitleRow';
 import { Text } from '@/components/ui/Text';
-import { useLanguage } from '@/lib/i18n/LanguageProvider';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { getDisplayClass } from '@/lib/trips/tripParams';
 import type { PricedTrip } from '@/lib/trips/tripParams';
 import { FareAmount } from './FareAmount';
 import { OptionRow } from './OptionRow';
 
 export function TotalsCard({ trip, fare }: PricedTrip): ReactElement {
-  const { t } = useTranslation();
-  const distance = formatDistance(fare.route.distanceKm, useLanguage());
+  const { t, language } = useTranslation();
+  const distance = formatDistance(fare.route.distanceKm, language);
   const displayClass = getDisplayClass(trip);
   return (
     <Card testID="fare-totals">

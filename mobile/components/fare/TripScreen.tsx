@@ -2,9 +2,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 import type { ComponentType, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ContentBoundary } from '@/components/ui/ContentBoundary';
 import { Screen } from '@/components/ui/Screen';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useReference } from '@/lib/offline/ReferenceProvider';
 import { parseTripParams } from '@/lib/trips/tripParams';
 import type { PricedTrip } from '@/lib/trips/tripParams';

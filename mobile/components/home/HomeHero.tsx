@@ -1,11 +1,11 @@
 /** The app's name over the road scene. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/ui/Text';
 import { GUTTER } from '@/constants/theme';
 import { useNowMs } from '@/lib/hooks/useNowMs';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { RoadScene, SCENE_HEIGHT } from './RoadScene';
 
 const MAX_HERO_FONT_SCALE = 1.2;

@@ -1,10 +1,10 @@
 /** Home's offline strip, or the request to connect when toll data was never loaded. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineStrip } from '@/components/ui/OfflineStrip';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useLiveQuery } from '@/lib/offline/feedQueries';
 import { useReference } from '@/lib/offline/ReferenceProvider';
 

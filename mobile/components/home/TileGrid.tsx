@@ -1,7 +1,6 @@
 /** Home's nine tiles. */
 import { router } from 'expo-router';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { ComplaintTileBadge } from '@/components/complaints/ComplaintTileBadge';
 import { Icon } from '@/components/ui/Icon';
@@ -9,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { SECTIONS } from '@/constants/sections';
 import { playHaptic } from '@/lib/feedback/haptics';
 import { usePalette } from '@/lib/hooks/usePalette';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
 function Tile({
   section,

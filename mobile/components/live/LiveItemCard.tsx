@@ -1,13 +1,13 @@
 /** One live item in full, readable without a tap. */
 import type { LiveItem } from '@lajur/core/schemas';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { KmPlate } from '@/components/ui/KmPlate';
 import { Text } from '@/components/ui/Text';
 import { LIVE_KIND_ICONS, SEVERITY_TONES } from '@/constants/live';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { openIncidentMap } from '@/lib/live/openIncidentMap';
 import { useLiveItemLabels } from '@/lib/live/useLiveItemLabels';
 import { SeverityBadge } from './SeverityBadge';

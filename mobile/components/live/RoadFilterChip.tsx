@@ -3,10 +3,10 @@ import { groupBy } from '@lajur/core/network';
 import type { LiveItem, Road } from '@lajur/core/schemas';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { RoadPickerSheet } from '@/components/ui/RoadPickerSheet';
 import { LIVE_KIND_ICONS } from '@/constants/live';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 
 interface RoadFilterChipProps {

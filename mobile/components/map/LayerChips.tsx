@@ -1,11 +1,11 @@
 /** The toggles for the map's layers. The count is under the label, so that all three fit a narrow phone. */
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { playHaptic } from '@/lib/feedback/haptics';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { toggleLayer, useLayerStore } from '@/lib/map/layerStore';
 import type { ToggleableLayer } from '@/lib/map/layerStore';
 

@@ -1,10 +1,10 @@
 /** What the colours of the lines mean. */
 import { roadStatusSchema } from '@lajur/core/schemas';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { ROAD_STATUS_TONES } from '@/lib/map/mapDrawing';
 
 export function MapLegend(): ReactElement {

@@ -1,10 +1,10 @@
 /** Lays the header, the round buttons (`children`) and the card over a map, in one column so that none overlap. */
 import { clsx } from 'clsx';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
 interface MapOverlayProps {
   header: ReactNode;

@@ -1,10 +1,10 @@
 /** The Map tab. The road list replaces the map in a build that has no map. */
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RoadListScreen } from '@/components/roads/RoadListScreen';
 import { ContentBoundary } from '@/components/ui/ContentBoundary';
 import { Screen } from '@/components/ui/Screen';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useReference } from '@/lib/offline/ReferenceProvider';
 import { useAdapters } from '@/lib/runtime/context';
 import { NetworkMap } from './NetworkMap';

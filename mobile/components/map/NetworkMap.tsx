@@ -4,11 +4,11 @@ import { getDensestBounds, getIncidentSites, getGateSites } from '@lajur/core/ma
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
 import { OfflineStrip } from '@/components/ui/OfflineStrip';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useLiveItems } from '@/lib/live/useLiveFeed';
 import { useLayerStore } from '@/lib/map/layerStore';
 import type { ToggleableLayer } from '@/lib/map/layerStore';

@@ -2,10 +2,10 @@
 import { listRoadContacts } from '@lajur/core/network';
 import type { Road } from '@lajur/core/schemas';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ContactRow } from '@/components/roads/ContactRow';
 import { RoadRow } from '@/components/roads/RoadRow';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useLiveItems } from '@/lib/live/useLiveFeed';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 

@@ -7,14 +7,13 @@ import { buildRouteOverlay } from '@lajur/core/map';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ContentBoundary } from '@/components/ui/ContentBoundary';
 import { ListRow } from '@/components/ui/ListRow';
 import { MissingRecord } from '@/components/ui/MissingRecord';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TintedIcon } from '@/components/ui/TintedIcon';
-import { useLanguage } from '@/lib/i18n/LanguageProvider';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useReference, useTollNetwork } from '@/lib/offline/ReferenceProvider';
 import { parseTripParams } from '@/lib/trips/tripParams';
 import { formatGatePair } from '@/lib/trips/tripText';
@@ -23,7 +22,7 @@ import { TollMap } from './TollMap';
 
 function RouteMap({ route }: { route: Route }): ReactElement {
   const network = useTollNetwork();
-  const language = useLanguage();
+  const { language } = useTranslation();
   const { coordinates, layers } = useMemo(() => buildRouteOverlay(network, route), [network, route]);
   const roadNames = new Set(route.legs.map((leg) => leg.road.name));
   return (

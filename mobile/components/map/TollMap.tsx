@@ -2,12 +2,12 @@
 import type { Bounds } from '@lajur/core/geo';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { LayoutChangeEvent, LayoutRectangle } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useAdapters } from '@/lib/runtime/context';
 import { MapSurface } from './MapSurface';
 import type { MapContent } from './MapSurface';

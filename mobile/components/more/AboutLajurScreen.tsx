@@ -1,7 +1,6 @@
 /** About: the version, what is stored and sent, and where the data comes from. */
 import { COMPLAINT_LIMITS } from '@lajur/core/complaints';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 import appIcon from '@/assets/icon.png';
 import { Card } from '@/components/ui/Card';
@@ -13,6 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import { TintedIcon } from '@/components/ui/TintedIcon';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useReference } from '@/lib/offline/ReferenceProvider';
 import { version } from '@/package.json';
 

@@ -2,7 +2,6 @@
 import { router } from 'expo-router';
 import { Fragment } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { GroupLabel } from '@/components/ui/GroupLabel';
 import { ListRow } from '@/components/ui/ListRow';
@@ -10,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { TintedIcon } from '@/components/ui/TintedIcon';
 import { SECTIONS } from '@/constants/sections';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
 const LINKS = [
   ...SECTIONS,

@@ -3,13 +3,13 @@ import { toDialUrl } from '@lajur/core/formats';
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Text } from '@/components/ui/Text';
 import { dismissCallPrompt } from '@/lib/feedback/callPrompt';
 import type { CallRequest } from '@/lib/feedback/callPrompt';
 import { playHaptic } from '@/lib/feedback/haptics';
 import { showToast } from '@/lib/feedback/toast';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useAdapters } from '@/lib/runtime/context';
 
 export function CallSheet({ request }: { request: CallRequest }): ReactElement {

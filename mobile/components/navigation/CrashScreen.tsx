@@ -2,13 +2,13 @@
 import { router } from 'expo-router';
 import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { ThemeScope } from '@/components/ui/ThemeScope';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 /** A stack navigator with the app's header. The root and every tab use it. */
 import { router, Stack } from 'expo-router';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { FONT_FAMILIES } from '@/constants/theme';
 import { usePalette } from '@/lib/hooks/usePalette';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
 function BackButton(): ReactElement {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 /** The five tabs. */
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/Icon';
 import { FONT_FAMILIES, TAB_BAR_HEIGHT } from '@/constants/theme';
 import { usePalette } from '@/lib/hooks/usePalette';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
 const TABS = [
   { routeName: '(home)', labelKey: 'home', icon: 'home-variant' },

@@ -1,11 +1,11 @@
 /** The target of a link that matches no route. */
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
 export function NotFoundScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 /** An article's publisher and age. */
 import type { NewsItem } from '@lajur/core/schemas';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/Text';
 import { useNowMs } from '@/lib/hooks/useNowMs';
 import { formatAge } from '@/lib/i18n/dates';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { getPublisherHost } from '@/lib/news/getPublisherHost';
 
 export function ArticleByline({ article }: { article: NewsItem }): ReactElement {

@@ -3,7 +3,6 @@ import { isHttpsUrl } from '@lajur/core/formats';
 import type { NewsItem } from '@lajur/core/schemas';
 import { useCallback, useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
@@ -11,6 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { READ_TIMEOUT_MS } from '@/constants/timing';
 import { useIsConnected } from '@/lib/hooks/useDeviceState';
 import { usePalette } from '@/lib/hooks/usePalette';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useAdapters } from '@/lib/runtime/context';
 import { ArticleSummary } from './ArticleSummary';
 

@@ -3,13 +3,13 @@ import { isHttpsUrl } from '@lajur/core/formats';
 import type { NewsItem } from '@lajur/core/schemas';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ContentBoundary } from '@/components/ui/ContentBoundary';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { ShareButton } from '@/components/ui/ShareButton';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useNewsQuery } from '@/lib/offline/feedQueries';
 import { ArticleReader } from './ArticleReader';
 

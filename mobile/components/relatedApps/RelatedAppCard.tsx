@@ -3,7 +3,6 @@ import { isHttpsUrl } from '@lajur/core/formats';
 import type { RelatedApp } from '@lajur/core/schemas';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -12,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { TintedIcon } from '@/components/ui/TintedIcon';
 import { playHaptic } from '@/lib/feedback/haptics';
 import { showToast } from '@/lib/feedback/toast';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 import { useAdapters } from '@/lib/runtime/context';
 

@@ -2,13 +2,13 @@
 import type { RelatedApp } from '@lajur/core/schemas';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CardGap } from '@/components/ui/CardGap';
 import { ContentBoundary } from '@/components/ui/ContentBoundary';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { RefreshButton } from '@/components/ui/RefreshButton';
 import { Screen } from '@/components/ui/Screen';
 import { useScrollProps } from '@/lib/hooks/useScrollProps';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useReference } from '@/lib/offline/ReferenceProvider';
 import { RelatedAppCard } from './RelatedAppCard';
 

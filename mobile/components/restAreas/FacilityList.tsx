@@ -3,12 +3,12 @@ import { getFacilityAvailability } from '@lajur/core/geo';
 import { FACILITIES } from '@lajur/core/schemas';
 import type { RestArea } from '@lajur/core/schemas';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { TintedIcon } from '@/components/ui/TintedIcon';
 import { FACILITY_ICONS } from '@/constants/facilities';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
 const AVAILABILITY_TONES = { present: 'success', absent: 'muted', unknown: 'warning' } as const;
 

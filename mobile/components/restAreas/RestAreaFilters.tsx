@@ -3,10 +3,10 @@ import type { RestAreaFilter } from '@lajur/core/geo';
 import { FACILITIES } from '@lajur/core/schemas';
 import type { Facility } from '@lajur/core/schemas';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { FACILITY_ICONS } from '@/constants/facilities';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
 interface RestAreaFiltersProps {
   filter: RestAreaFilter;

@@ -4,13 +4,13 @@ import type { ListedRestArea, RestAreaFilter, Travel } from '@lajur/core/geo';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { CardListItem } from '@/components/ui/CardListItem';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { useScrollProps } from '@/lib/hooks/useScrollProps';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { RestAreaFilters } from './RestAreaFilters';
 import { RestAreaRow } from './RestAreaRow';
 

@@ -4,14 +4,13 @@ import type { ListedRestArea } from '@lajur/core/geo';
 import type { RestArea } from '@lajur/core/schemas';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { KmPlate } from '@/components/ui/KmPlate';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useRoadLabels } from '@/lib/hooks/useRoadLabels';
-import { useLanguage } from '@/lib/i18n/LanguageProvider';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 import { FacilityIcons } from './FacilityIcons';
 
@@ -28,8 +27,7 @@ interface RestAreaRowProps extends Partial<ListedRestArea> {
 
 export function RestAreaRow(props: RestAreaRowProps): ReactElement {
   const { restArea, distanceKm = null, relation, showsName, showsRoad, hasDivider } = props;
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const { t, language } = useTranslation();
   const { describeDirection } = useRoadLabels();
   const road = useTollNetwork().roadsById.get(restArea.roadId);
   const [title = '', ...details] = [

@@ -2,11 +2,11 @@
 import type { Road } from '@lajur/core/schemas';
 import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ContentBoundary } from '@/components/ui/ContentBoundary';
 import { IconButton } from '@/components/ui/IconButton';
 import { RoadPickerSheet } from '@/components/ui/RoadPickerSheet';
 import { Screen } from '@/components/ui/Screen';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useReference, useTollNetwork } from '@/lib/offline/ReferenceProvider';
 import { RestAreaFinder } from './RestAreaFinder';
 

@@ -3,11 +3,11 @@ import { listRoadRestAreas } from '@lajur/core/geo';
 import type { Carriageway, Road } from '@lajur/core/schemas';
 import { useState } from 'react';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DirectionChips } from '@/components/roads/DirectionChips';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 import { RestAreaList } from './RestAreaList';
 

@@ -1,10 +1,10 @@
 /** A call centre number under another row of a card. It opens the call confirmation. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { promptCall } from '@/lib/feedback/callPrompt';
 import type { CallRequest } from '@/lib/feedback/callPrompt';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
 export function ContactRow({ contact }: { contact: CallRequest }): ReactElement {
   const { t } = useTranslation();

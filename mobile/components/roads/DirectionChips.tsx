@@ -2,9 +2,9 @@
 import { carriagewaySchema } from '@lajur/core/schemas';
 import type { Carriageway, Road } from '@lajur/core/schemas';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RadioChipRow } from '@/components/ui/RadioChipRow';
 import { useRoadLabels } from '@/lib/hooks/useRoadLabels';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
 interface DirectionChipsProps {
   road: Road;

@@ -2,11 +2,11 @@
 import { getGatePosition } from '@lajur/core/geo';
 import type { Gate } from '@lajur/core/schemas';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { KmPlate } from '@/components/ui/KmPlate';
 import { ListRow } from '@/components/ui/ListRow';
 import { useMapsNavigation } from '@/lib/hooks/useMapsNavigation';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
 export function GateRow({ gate, hasDivider }: { gate: Gate; hasDivider?: boolean }): ReactElement {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 /** Shows the location `status`, and the action that enables location. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import type { UnlocatedStatus } from '@/lib/location/watchLocation';
 
 export function LocationNotice({

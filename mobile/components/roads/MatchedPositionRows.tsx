@@ -1,11 +1,11 @@
 /** The matched road, km, direction and operator, with a selector for each value that is ambiguous. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { RadioChipRow } from '@/components/ui/RadioChipRow';
 import { useRoadLabels } from '@/lib/hooks/useRoadLabels';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { chooseRoad, setLastDirection } from '@/lib/location/useMatchedPosition';
 import type { MatchedPosition } from '@/lib/location/useMatchedPosition';
 import { DirectionChips } from './DirectionChips';

@@ -2,13 +2,13 @@
 import type { Road } from '@lajur/core/schemas';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ContentBoundary } from '@/components/ui/ContentBoundary';
 import { MissingRecord } from '@/components/ui/MissingRecord';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import { RoadWeatherCard } from '@/components/weather/RoadWeatherCard';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useReference } from '@/lib/offline/ReferenceProvider';
 import { RoadLiveCard } from './RoadLiveCard';
 import { RoadOverview } from './RoadOverview';

@@ -1,8 +1,8 @@
 /** Every road as a list: the way to a road's detail with a screen reader, or without a map. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ContentBoundary } from '@/components/ui/ContentBoundary';
 import { Screen } from '@/components/ui/Screen';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useReference } from '@/lib/offline/ReferenceProvider';
 import { RoadRow } from './RoadRow';
 import { RoadSearchList } from './RoadSearchList';

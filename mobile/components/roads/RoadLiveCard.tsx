@@ -1,12 +1,12 @@
 /** The live items on one road. */
 import type { Road } from '@lajur/core/schemas';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LiveItemRow } from '@/components/live/LiveItemRow';
 import { Card } from '@/components/ui/Card';
 import { CardTitleRow } from '@/components/ui/CardTitleRow';
 import { FreshnessPill } from '@/components/ui/FreshnessPill';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useLiveFeed } from '@/lib/live/useLiveFeed';
 import { useNoReportsText } from '@/lib/live/useNoReportsText';
 import { describeMissingData } from '@/lib/offline/describeMissingData';

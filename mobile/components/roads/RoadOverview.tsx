@@ -4,7 +4,6 @@ import { getBounds } from '@lajur/core/geo';
 import { listRoadContacts, listTollGates } from '@lajur/core/network';
 import type { Road } from '@lajur/core/schemas';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StaticMap } from '@/components/map/StaticMap';
 import { Badge } from '@/components/ui/Badge';
@@ -12,7 +11,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { useLanguage } from '@/lib/i18n/LanguageProvider';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { ROAD_STATUS_TONES } from '@/lib/map/mapDrawing';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 import { ContactRow } from './ContactRow';
@@ -30,8 +29,7 @@ function StatTile({ label, value }: { label: string; value: string | number }): 
 }
 
 export function RoadOverview({ road }: { road: Road }): ReactElement {
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const { t, language } = useTranslation();
   const network = useTollNetwork();
   const { coordinates } = road.geometry;
   const contacts = listRoadContacts(network, road);

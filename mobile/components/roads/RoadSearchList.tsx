@@ -4,12 +4,12 @@ import type { Road } from '@lajur/core/schemas';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CardListItem } from '@/components/ui/CardListItem';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
 import { useScrollProps } from '@/lib/hooks/useScrollProps';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
 interface RoadSearchListProps {
   roads: readonly Road[];

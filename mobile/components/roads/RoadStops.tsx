@@ -2,11 +2,11 @@
 import { listRoadStops } from '@lajur/core/geo';
 import type { Road } from '@lajur/core/schemas';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RestAreaRow } from '@/components/restAreas/RestAreaRow';
 import { Card } from '@/components/ui/Card';
 import { CardTitleRow } from '@/components/ui/CardTitleRow';
 import { Notice } from '@/components/ui/Notice';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 import { GateRow } from './GateRow';
 

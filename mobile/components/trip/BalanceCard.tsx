@@ -2,11 +2,11 @@
 import { isTotalApproximate } from '@lajur/core/fares';
 import type { TripBalance } from '@lajur/core/trips';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FareAmount } from '@/components/fare/FareAmount';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { getDisplayClass } from '@/lib/trips/tripParams';
 import type { PricedTrip } from '@/lib/trips/tripParams';
 import { formatGatePair } from '@/lib/trips/tripText';

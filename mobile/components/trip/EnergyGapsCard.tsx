@@ -3,17 +3,15 @@ import { formatDistance } from '@lajur/core/formats';
 import { ENERGY_FACILITIES } from '@lajur/core/trips';
 import type { FacilityGap, TripSheet } from '@lajur/core/trips';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { TintedIcon } from '@/components/ui/TintedIcon';
 import { FACILITY_ICONS } from '@/constants/facilities';
-import { useLanguage } from '@/lib/i18n/LanguageProvider';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
 export function EnergyGapsCard({ longestGaps }: Pick<TripSheet, 'longestGaps'>): ReactElement {
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const { t, language } = useTranslation();
 
   function describeGapStart({ lastStop, nextStop }: FacilityGap): string {
     if (!lastStop) return t(nextStop ? 'trip.gap.fromEntry' : 'trip.gap.wholeRoute');

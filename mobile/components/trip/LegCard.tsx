@@ -5,7 +5,6 @@ import { listRoadContacts, toKmMarker } from '@lajur/core/network';
 import type { RoadContact } from '@lajur/core/network';
 import type { TripSheet, TripStop } from '@lajur/core/trips';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LiveItemRow } from '@/components/live/LiveItemRow';
 import { Card } from '@/components/ui/Card';
@@ -15,7 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { WeatherPill } from '@/components/weather/WeatherPill';
 import { promptCall } from '@/lib/feedback/callPrompt';
 import { useRoadLabels } from '@/lib/hooks/useRoadLabels';
-import { useLanguage } from '@/lib/i18n/LanguageProvider';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 import { RestStopRow } from './RestStopRow';
 
@@ -40,7 +39,7 @@ function CallPill({ contact }: { contact: RoadContact }): ReactElement {
 }
 
 export function LegCard({ leg, stops, longestGaps }: LegCardProps): ReactElement {
-  const language = useLanguage();
+  const { language } = useTranslation();
   const { describeDirection } = useRoadLabels();
   const { road } = leg;
   const [contact] = listRoadContacts(useTollNetwork(), road);

@@ -4,20 +4,18 @@ import { ENERGY_FACILITIES } from '@lajur/core/trips';
 import type { RestStop, TripSheet } from '@lajur/core/trips';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FacilityIcons } from '@/components/restAreas/FacilityIcons';
 import { Badge } from '@/components/ui/Badge';
 import { KmPlate } from '@/components/ui/KmPlate';
 import { ListRow } from '@/components/ui/ListRow';
-import { useLanguage } from '@/lib/i18n/LanguageProvider';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
 export function RestStopRow({
   stop,
   longestGaps,
 }: Pick<TripSheet, 'longestGaps'> & { stop: RestStop }): ReactElement {
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const { t, language } = useTranslation();
   const { restArea, distanceKm } = stop;
   return (
     <ListRow

@@ -2,8 +2,8 @@
 import type { Route } from '@lajur/core/fares';
 import { useQueries } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { getForecastQueryOptions } from '@/lib/offline/feedQueries';
 import { useAdapters } from '@/lib/runtime/context';
 import { formatSources } from '@/lib/weather/formatSources';

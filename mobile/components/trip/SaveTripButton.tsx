@@ -4,9 +4,9 @@ import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { showToast } from '@/lib/feedback/toast';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import type { Trip } from '@/lib/trips/tripParams';
 import { useSavedTrips } from '@/lib/trips/useSavedTrips';
 

@@ -3,12 +3,11 @@ import { isClosure } from '@lajur/core/live';
 import type { SavedTrip } from '@lajur/core/schemas';
 import { formatDistance } from '@lajur/core/formats';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FareAmount } from '@/components/fare/FareAmount';
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
-import { useLanguage } from '@/lib/i18n/LanguageProvider';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 import { getDisplayClass, openTripScreen } from '@/lib/trips/tripParams';
 import { formatTripTitle } from '@/lib/trips/tripText';
@@ -22,8 +21,7 @@ interface SavedTripRowProps {
 }
 
 export function SavedTripRow({ trip, ...rowProps }: SavedTripRowProps): ReactElement {
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const { t, language } = useTranslation();
   const network = useTollNetwork();
   const { status, route, totals } = useFareQuote(trip);
   const liveStops = useLiveStops(route);

@@ -1,10 +1,10 @@
 /** The newest saved trips, on Home and under the fare form. */
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useReference } from '@/lib/offline/ReferenceProvider';
 import { useSavedTrips } from '@/lib/trips/useSavedTrips';
 import { SavedTripRow } from './SavedTripRow';

@@ -1,7 +1,7 @@
 /** Asks before an action that leaves the app or deletes something. It is open while it is mounted. */
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { Sheet } from './Sheet';

@@ -1,6 +1,6 @@
 /** Renders the loading, never-loaded and offline states of a screen around its data. */
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import type { ContentState } from '@/lib/offline/useContentQuery';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';

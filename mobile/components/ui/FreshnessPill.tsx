@@ -1,9 +1,9 @@
 /** The age of the data on screen: a green dot while current, a cloud-off icon for a saved copy. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useNowMs } from '@/lib/hooks/useNowMs';
 import { formatAge } from '@/lib/i18n/dates';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import type { ContentState } from '@/lib/offline/useContentQuery';
 import { Icon } from './Icon';
 import { Text } from './Text';

@@ -1,7 +1,7 @@
 /** Shown when a link names a road, rest area, route or report that no longer exists. */
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { ScrollBody } from './ScrollBody';

@@ -1,17 +1,15 @@
 /** Shows, while offline, when the data on this screen was saved. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useNowMs } from '@/lib/hooks/useNowMs';
 import { formatTimestamp } from '@/lib/i18n/dates';
-import { useLanguage } from '@/lib/i18n/LanguageProvider';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import type { ContentState } from '@/lib/offline/useContentQuery';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 export function OfflineStrip({ state }: { state: ContentState<unknown> }): ReactElement | null {
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const { t, language } = useTranslation();
   const nowMs = useNowMs();
   if (!state.isOffline || state.data === undefined) return null;
   return (

@@ -1,7 +1,7 @@
 /** The skeleton shown during a first load. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { Card } from './Card';
 
 export function PlaceholderRows({ rowCount = 5 }: { rowCount?: number }): ReactElement {

@@ -1,6 +1,6 @@
 /** The header action that refreshes a screen, for users who cannot pull. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import type { ContentState } from '@/lib/offline/useContentQuery';
 import { IconButton } from './IconButton';
 

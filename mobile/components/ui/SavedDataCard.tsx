@@ -1,20 +1,19 @@
 /** What the saved copy of the toll data holds, and when it was last confirmed. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { RefreshButton } from '@/components/ui/RefreshButton';
 import { TintedIcon } from '@/components/ui/TintedIcon';
 import { useNowMs } from '@/lib/hooks/useNowMs';
 import { formatTimestamp } from '@/lib/i18n/dates';
-import { useLanguage } from '@/lib/i18n/LanguageProvider';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { describeMissingData } from '@/lib/offline/describeMissingData';
 import { useReference } from '@/lib/offline/ReferenceProvider';
 
 function useSavedDataStatus(): string {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const { data, fetchedAtMs, isLoading } = useReference();
-  const time = formatTimestamp(fetchedAtMs, useNowMs(), useLanguage());
+  const time = formatTimestamp(fetchedAtMs, useNowMs(), language);
   if (!data) return describeMissingData(isLoading, t);
   const roadCount = t('about.roadCount', { count: data.roads.length });
   return fetchedAtMs === 0 ? roadCount : `${roadCount} · ${t('about.updatedAt', { time })}`;

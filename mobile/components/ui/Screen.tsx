@@ -1,7 +1,8 @@
-/** The root of every screen: sets the header's title and actions. */
+/** The root of every screen: sets the header, and starts the transition without waiting for the body. */
 import { Stack } from 'expo-router';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { DeferredContent } from './DeferredContent';
 
 interface ScreenProps {
   title: string;
@@ -15,7 +16,7 @@ export function Screen({ title, actions, testID, children }: PropsWithChildren<S
   return (
     <View testID={testID} className="flex-1 bg-background">
       <Stack.Screen options={{ title, headerRight: actions ? renderActions : undefined }} />
-      {children}
+      <DeferredContent>{children}</DeferredContent>
     </View>
   );
 }

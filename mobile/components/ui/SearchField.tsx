@@ -1,8 +1,8 @@
 /** A search box with a clear button. */
 import type { ReactElement, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { usePalette } from '@/lib/hooks/usePalette';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 

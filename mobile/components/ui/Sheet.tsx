@@ -1,13 +1,13 @@
 /** A bottom sheet for a confirmation or a picker. It is open while it is mounted. */
 import { clsx } from 'clsx';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '@/constants/theme';
 import { useSheetDrag } from '@/lib/hooks/useSheetDrag';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { ThemeScope } from './ThemeScope';

@@ -4,7 +4,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { PALETTES } from '@/constants/theme';
 import type { Palette } from '@/constants/theme';
-import { useThemeName } from '@/lib/hooks/usePalette';
+import { PaletteContext, useThemeName } from '@/lib/hooks/usePalette';
 
 function toColorVariables(palette: Palette): ReturnType<typeof vars> {
   return vars(
@@ -15,9 +15,10 @@ function toColorVariables(palette: Palette): ReturnType<typeof vars> {
 const COLOR_VARIABLES = { light: toColorVariables(PALETTES.light), dark: toColorVariables(PALETTES.dark) };
 
 export function ThemeScope({ children }: PropsWithChildren): ReactElement {
+  const themeName = useThemeName();
   return (
-    <View className="flex-1" style={COLOR_VARIABLES[useThemeName()]}>
-      {children}
+    <View className="flex-1" style={COLOR_VARIABLES[themeName]}>
+      <PaletteContext value={PALETTES[themeName]}>{children}</PaletteContext>
     </View>
   );
 }

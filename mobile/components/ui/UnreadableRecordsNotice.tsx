@@ -1,7 +1,7 @@
 /** Tells the user that some stored records could not be read, and offers to read them again. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import type { RecordStore } from '@/lib/storage/recordStore';
 import { Button } from './Button';
 import { Notice } from './Notice';

@@ -2,11 +2,11 @@
 import type { TimeZone } from '@lajur/core/schemas';
 import type { ForecastStep } from '@lajur/core/weather';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { FreshnessPill } from '@/components/ui/FreshnessPill';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import type { ContentState } from '@/lib/offline/useContentQuery';
 import { formatTemperature } from '@/lib/weather/formatTemperature';
 import { ConditionIcon } from './ConditionIcon';

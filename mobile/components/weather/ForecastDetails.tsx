@@ -2,12 +2,11 @@
 import type { TimeZone } from '@lajur/core/schemas';
 import { isHazardous } from '@lajur/core/weather';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GroupLabel } from '@/components/ui/GroupLabel';
 import { Notice } from '@/components/ui/Notice';
-import { useLanguage } from '@/lib/i18n/LanguageProvider';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { formatZonedTimestamp } from '@/lib/i18n/zonedTimes';
 import type { RoadForecastState } from '@/lib/weather/useRoadForecast';
 import { useStepStartLabel } from '@/lib/weather/useStepStartLabel';
@@ -22,8 +21,7 @@ interface ForecastDetailsProps {
 
 export function ForecastDetails({ roadForecast, timeZone = 'WIB' }: ForecastDetailsProps): ReactElement {
   const { state, segment, forecastWindow, nowMs } = roadForecast;
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const { t, language } = useTranslation();
   const describeStart = useStepStartLabel(timeZone, nowMs);
   if (!segment) {
     return (

@@ -4,12 +4,11 @@ import type { TimeZone } from '@lajur/core/schemas';
 import type { ForecastStep } from '@lajur/core/weather';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { formatCalendarDate } from '@/lib/i18n/dates';
-import { useLanguage } from '@/lib/i18n/LanguageProvider';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { formatTemperature } from '@/lib/weather/formatTemperature';
 import { ConditionIcon } from './ConditionIcon';
 
@@ -24,8 +23,7 @@ interface ForecastStepRowProps {
 
 /** Returns nothing for a step later today. */
 function useDayLabel({ step, timeZone, nowMs }: ForecastStepRowProps): string | undefined {
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const { t, language } = useTranslation();
   const date = toZonedDate(step.startMs, timeZone);
   if (step.startMs <= nowMs) return t('weather.now');
   if (date === toZonedDate(nowMs, timeZone)) return undefined;
@@ -47,9 +45,9 @@ function RainChance({ percent }: { percent: number }): ReactElement {
 
 export function ForecastStepRow(props: ForecastStepRowProps): ReactElement {
   const { step, timeZone, hasDivider } = props;
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const dayLabel = useDayLabel(props);
-  const clock = formatZonedClock(step.startMs, timeZone, useLanguage());
+  const clock = formatZonedClock(step.startMs, timeZone, language);
   const condition = t(`weather.conditions.${step.condition}`);
   const temperature = formatTemperature(step.tempC);
   const rainChance = step.rainProb !== null && t('weather.rainChance', { percent: step.rainProb });

@@ -2,7 +2,6 @@
 import type { Road } from '@lajur/core/schemas';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ContentBoundary } from '@/components/ui/ContentBoundary';
 import { RadioChipRow } from '@/components/ui/RadioChipRow';
 import { RefreshButton } from '@/components/ui/RefreshButton';
@@ -10,6 +9,7 @@ import { RoadPickerSheet } from '@/components/ui/RoadPickerSheet';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { UnreadableRecordsNotice } from '@/components/ui/UnreadableRecordsNotice';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 import { useRoadForecast } from '@/lib/weather/useRoadForecast';
 import type { SegmentChoice } from '@/lib/weather/useRoadForecast';

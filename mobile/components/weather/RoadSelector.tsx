@@ -1,13 +1,13 @@
 /** The selected road with its star, and one-tap chips for the starred and current roads. */
 import type { Road } from '@lajur/core/schemas';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { RadioChipGroup } from '@/components/ui/RadioChipGroup';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { StarButton } from './StarButton';
 
 export interface RoadShortcut {

@@ -2,12 +2,12 @@
 import type { Road } from '@lajur/core/schemas';
 import { getForecastWindow } from '@lajur/core/weather';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { CardTitleRow } from '@/components/ui/CardTitleRow';
 import { FreshnessPill } from '@/components/ui/FreshnessPill';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { describeMissingForecast } from '@/lib/weather/describeMissingForecast';
 import { formatTemperature } from '@/lib/weather/formatTemperature';
 import { openRoadWeather } from '@/lib/weather/openRoadWeather';

@@ -1,8 +1,8 @@
 /** Credits the publishers of the steps on screen. */
 import type { ForecastStep } from '@lajur/core/weather';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { formatSources } from '@/lib/weather/formatSources';
 
 interface SourceCreditProps {

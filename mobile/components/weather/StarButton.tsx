@@ -1,10 +1,10 @@
 /** Stars a road or removes its star. The icon changes only once the write has finished. */
 import type { Road } from '@lajur/core/schemas';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { playHaptic } from '@/lib/feedback/haptics';
 import { showToast } from '@/lib/feedback/toast';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useStarredRoads } from '@/lib/weather/useStarredRoads';
 
 export function StarButton({ road }: { road: Road }): ReactElement {

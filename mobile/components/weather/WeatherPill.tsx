@@ -2,9 +2,9 @@
 import type { Road } from '@lajur/core/schemas';
 import { FORECAST_STEP_MS } from '@lajur/core/weather';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PillButton } from '@/components/ui/PillButton';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { formatTemperature } from '@/lib/weather/formatTemperature';
 import { openRoadWeather } from '@/lib/weather/openRoadWeather';
 import { useRoadForecast } from '@/lib/weather/useRoadForecast';

@@ -2,9 +2,9 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { showToast } from '@/lib/feedback/toast';
 import { useIsConnected, useIsInForeground } from '@/lib/hooks/useDeviceState';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useAdapters } from '@/lib/runtime/context';
 import type { DraftEditor } from './draftEditor';
 import { startOutbox } from './outbox';

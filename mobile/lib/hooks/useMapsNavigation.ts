@@ -1,8 +1,8 @@
 /** Opens a destination in the device's maps app. */
 import type { Position } from '@lajur/core/schemas';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { showToast } from '@/lib/feedback/toast';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useAdapters } from '@/lib/runtime/context';
 
 function toMapsUrl({ lat, lng }: Position, label: string): string {

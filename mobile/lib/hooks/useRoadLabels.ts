@@ -2,7 +2,7 @@
 import type { RoadLocation } from '@lajur/core/geo';
 import { getDestination } from '@lajur/core/network';
 import type { Direction, Road } from '@lajur/core/schemas';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
 interface RoadLabels {
   /** Returns "towards X", or "side A" for a road that names no destination. */

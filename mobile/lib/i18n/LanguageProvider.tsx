@@ -2,11 +2,11 @@
 import type { Language } from '@lajur/core/formats';
 import { useLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
-import type { i18n } from 'i18next';
 import { useMemo } from 'react';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { I18nextProvider, useTranslation } from 'react-i18next';
 import * as messages from './messages';
+import { TranslatorContext } from './useTranslation';
+import type { Translator } from './useTranslation';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -14,27 +14,23 @@ declare module 'i18next' {
   }
 }
 
-function createTranslator(language: Language): i18n {
+function createTranslator(language: Language): Translator {
   const entries = Object.entries(messages).map(([feature, translations]) => [
     feature,
     translations[language],
   ]);
-  const translator = createInstance();
-  void translator.init({
+  const instance = createInstance();
+  void instance.init({
     lng: language,
     resources: { [language]: { translation: Object.fromEntries(entries) } },
     // Values come from content and users, so they are neither HTML-escaped nor interpolated again.
     interpolation: { escapeValue: false, skipOnVariables: true },
   });
-  return translator;
+  return { t: instance.t, language };
 }
 
 export function LanguageProvider({ children }: PropsWithChildren): ReactElement {
   const language = useLocales()[0]?.languageCode === 'en' ? 'en' : 'id';
   const translator = useMemo(() => createTranslator(language), [language]);
-  return <I18nextProvider i18n={translator}>{children}</I18nextProvider>;
-}
-
-export function useLanguage(): Language {
-  return useTranslation().i18n.language as Language;
+  return <TranslatorContext value={translator}>{children}</TranslatorContext>;
 }

@@ -1,11 +1,10 @@
 /** The labels of a live item, shared by every view of it. */
 import { formatKmRange } from '@lajur/core/formats';
 import type { LiveItem } from '@lajur/core/schemas';
-import { useTranslation } from 'react-i18next';
 import { useNowMs } from '@/lib/hooks/useNowMs';
 import { useRoadLabels } from '@/lib/hooks/useRoadLabels';
 import { formatAge } from '@/lib/i18n/dates';
-import { useLanguage } from '@/lib/i18n/LanguageProvider';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { formatZonedTimestamp } from '@/lib/i18n/zonedTimes';
 import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 
@@ -19,8 +18,7 @@ interface LiveItemLabels {
 }
 
 export function useLiveItemLabels(item: LiveItem): LiveItemLabels {
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const { t, language } = useTranslation();
   const nowMs = useNowMs();
   const { describeDirection } = useRoadLabels();
   const road = useTollNetwork().roadsById.get(item.roadId);

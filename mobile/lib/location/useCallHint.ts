@@ -1,6 +1,6 @@
 /** The position to read out during a call. */
-import { useTranslation } from 'react-i18next';
 import { useRoadLabels } from '@/lib/hooks/useRoadLabels';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import type { MatchedPosition } from './useMatchedPosition';
 
 export function useCallHint({ roadLocation: location, isCertain }: MatchedPosition): string | undefined {

@@ -1,9 +1,9 @@
 /** Watches the position while the calling screen is focused and the app is in the foreground. */
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { showToast } from '@/lib/feedback/toast';
 import { useIsInForeground } from '@/lib/hooks/useDeviceState';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useAdapters } from '@/lib/runtime/context';
 import { watchLocation } from './watchLocation';
 import type { LocationState } from './watchLocation';

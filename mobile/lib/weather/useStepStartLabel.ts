@@ -1,8 +1,7 @@
 /** The label for a forecast step's start time. */
 import type { TimeZone } from '@lajur/core/schemas';
 import type { ForecastStep } from '@lajur/core/weather';
-import { useTranslation } from 'react-i18next';
-import { useLanguage } from '@/lib/i18n/LanguageProvider';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { formatZonedTimestamp } from '@/lib/i18n/zonedTimes';
 
 /** The returned function gives "Now" for a step that has started, else "From 16:00 WIB". */
@@ -10,8 +9,7 @@ export function useStepStartLabel(
   timeZone: TimeZone | undefined,
   nowMs: number,
 ): (step: ForecastStep) => string {
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const { t, language } = useTranslation();
   return ({ startMs }) =>
     startMs <= nowMs
       ? t('weather.now')

@@ -2,9 +2,9 @@
 import { complaintCategorySchema } from '@lajur/core/complaints';
 import type { ComplaintCategory } from '@lajur/core/complaints';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RadioChipGroup } from '@/components/ui/RadioChipGroup';
 import { CATEGORY_ICONS } from '@/constants/complaints';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { FormField } from './FormField';
 
 interface CategoryFieldProps {

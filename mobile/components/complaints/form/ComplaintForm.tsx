@@ -2,7 +2,6 @@
 import { EMPTY_COMPLAINT_INPUT, isSameInput } from '@lajur/core/complaints';
 import { useRef, useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -13,6 +12,7 @@ import { useComplaintForm } from '@/lib/complaints/useComplaintForm';
 import type { ComplaintFormOptions } from '@/lib/complaints/useComplaintForm';
 import { useComplaint } from '@/lib/complaints/useComplaints';
 import { useRoadOperator } from '@/lib/complaints/useRoadOperator';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { CallCentreCard } from '../CallCentreCard';
 import { CallNowNotice } from '../CallNowNotice';
 import { PrivacyNotice } from '../PrivacyNotice';

@@ -1,10 +1,10 @@
 /** A form control with its label above, and its error or hint below. */
 import { use } from 'react';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import type { complaintForm } from '@/lib/i18n/messages';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { FieldRegistryContext } from './FormScrollView';
 
 export interface FormFieldProps {

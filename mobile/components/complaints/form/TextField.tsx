@@ -2,10 +2,10 @@
 import { clsx } from 'clsx';
 import { use, useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import type { TextInputProps } from 'react-native';
 import { usePalette } from '@/lib/hooks/usePalette';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { FormField } from './FormField';
 import type { FormFieldProps } from './FormField';
 import { FieldRegistryContext } from './FormScrollView';

@@ -3,11 +3,10 @@ import { COMPLAINT_LIMITS, countCharacters } from '@lajur/core/complaints';
 import { formatKmRange } from '@lajur/core/formats';
 import type { Road } from '@lajur/core/schemas';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useMaskedInputProps } from 'react-native-mask-input';
 import { getPhoneMask } from '@/lib/complaints/phoneMask';
-import { useLanguage } from '@/lib/i18n/LanguageProvider';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { TextField } from './TextField';
 
 /** Far above the valid lengths, so that a long paste gets an error and is not truncated. They bound the stored row. */
@@ -20,8 +19,7 @@ interface TextValueProps {
 }
 
 export function KmField({ road, ...props }: TextValueProps & { road?: Road }): ReactElement {
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const { t, language } = useTranslation();
   const hint =
     road?.kmStart === undefined || road.kmEnd === undefined
       ? undefined

@@ -4,10 +4,10 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import type { NavigationAction } from 'expo-router/react-navigation';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
 export function UnsavedInputGuard(): ReactElement {
   const { t } = useTranslation();
