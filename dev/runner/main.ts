@@ -7,7 +7,7 @@ import { migrateDatabase } from '../../service/src/lib/db/migrate';
 import { createPool } from '../../service/src/lib/db/pool';
 import { createSamples } from '../samples';
 import { STAFF_LOGINS } from '../staffLogins';
-import { ensureDatabase } from '../testing/localDatabase';
+import { ensureDatabase, getDevelopmentDatabaseName } from '../testing/localDatabase';
 import { loadStarterContent } from '../testing/starterContent';
 import { toSettingsScript } from './previewSettings';
 import type { PreviewSettings } from './previewSettings';
@@ -21,7 +21,6 @@ import {
 } from './processes';
 import { seedDatabase } from './seedDatabase';
 
-const DATABASE_NAME = 'lajur_dev';
 const children: ChildProcess[] = [];
 
 async function stopAll(exitCode: number): Promise<void> {
@@ -36,9 +35,8 @@ async function superviseProcess(child: ChildProcess, readinessUrl: string): Prom
   await waitUntilServing(child, readinessUrl);
 }
 
-async function startService(): Promise<string> {
+async function startService(databaseUrl: string): Promise<string> {
   const port = await getFreePort(Number(process.env.PORT ?? 3000));
-  const databaseUrl = await ensureDatabase(DATABASE_NAME);
   const pool = createPool(databaseUrl);
   await migrateDatabase(pool);
   await seedDatabase(pool);
@@ -66,13 +64,15 @@ async function runOnFake(): Promise<void> {
 }
 
 async function runOnService(): Promise<void> {
-  const serviceUrl = await startService();
+  const databaseUrl = new URL(await ensureDatabase(getDevelopmentDatabaseName()));
+  const serviceUrl = await startService(databaseUrl.href);
   const previewUrl = await startPreview({ serviceUrl });
   console.log('\nLajur is running. Ctrl-C stops it.');
   console.log(`  App          ${previewUrl}`);
   console.log(`  Service      ${serviceUrl}`);
   console.log(`  Back office  ${serviceUrl}/admin`);
-  console.log(`  Database     ${DATABASE_NAME}\nTest logins`);
+  databaseUrl.password = '';
+  console.log(`  Database     ${databaseUrl.href}\nTest logins`);
   for (const { email, password } of Object.values(STAFF_LOGINS)) console.log(`  ${email}  ${password}`);
 }
 

@@ -1,6 +1,7 @@
 /** Chooses one vehicle class or all of them, and says what the choice means. */
 import { VEHICLE_CLASSES } from '@lajur/core/schemas';
 import type { VehicleClass } from '@lajur/core/schemas';
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { GroupLabel } from '@/components/ui/GroupLabel';
 import { RadioChipGroup } from '@/components/ui/RadioChipGroup';
@@ -12,7 +13,10 @@ interface ClassSelectorProps {
   onChange: (value: VehicleClass | null) => void;
 }
 
-export function ClassSelector({ value, onChange }: ClassSelectorProps): ReactElement {
+export const ClassSelector = memo(function ClassSelector({
+  value,
+  onChange,
+}: ClassSelectorProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -34,4 +38,4 @@ export function ClassSelector({ value, onChange }: ClassSelectorProps): ReactEle
       </Text>
     </>
   );
-}
+});

@@ -43,7 +43,8 @@ export function FareForm({ network }: { network: TollNetwork }): ReactElement {
         vehicleClass,
       }),
   });
-  const { values, canSubmit } = useStore(form.store, (state) => state);
+  const values = useStore(form.store, (state) => state.values);
+  const isValid = useStore(form.store, (state) => state.isValid);
   const { gateIds } = values;
   const networkName = values.networkName ?? listNetworkNames(network)[0] ?? UNNAMED_NETWORK;
   const gates = { entry: network.gatesById.get(gateIds.entry), exit: network.gatesById.get(gateIds.exit) };
@@ -91,7 +92,7 @@ export function FareForm({ network }: { network: TollNetwork }): ReactElement {
       </form.Field>
       <Button
         label={t('fare.calculate')}
-        disabled={!canSubmit || !gates.entry || !gates.exit}
+        disabled={!isValid || !gates.entry || !gates.exit}
         onPress={form.handleSubmit}
         className="mt-1"
       />

@@ -1,6 +1,7 @@
 /** The row of icons for what a rest area is known to have. */
 import { FACILITIES } from '@lajur/core/schemas';
 import type { RestArea } from '@lajur/core/schemas';
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
@@ -8,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { FACILITY_ICONS } from '@/constants/facilities';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
-export function FacilityIcons({ restArea }: { restArea: RestArea }): ReactElement {
+export const FacilityIcons = memo(function FacilityIcons({ restArea }: { restArea: RestArea }): ReactElement {
   const { t } = useTranslation();
   const facilities = FACILITIES.filter((facility) => restArea.facilities.includes(facility));
   const labels = facilities.map((facility) => t(`restAreas.facility.${facility}`));
@@ -26,4 +27,4 @@ export function FacilityIcons({ restArea }: { restArea: RestArea }): ReactElemen
       )}
     </View>
   );
-}
+});

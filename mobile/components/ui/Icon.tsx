@@ -1,5 +1,6 @@
 /** A decorative icon. The control or row around it carries the accessible name. */
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { Text as NativeText } from 'react-native';
 import type { ColorToken } from '@/constants/theme';
@@ -16,7 +17,7 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ name, tone = 'foreground', size = 20 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, tone = 'foreground', size = 20 }: IconProps): ReactElement {
   const names = Array.isArray(name) ? name : [name];
   const style = {
     fontFamily: MaterialCommunityIcons.getFontFamily(),
@@ -29,4 +30,4 @@ export function Icon({ name, tone = 'foreground', size = 20 }: IconProps): React
       {String.fromCodePoint(...names.map((iconName) => Number(MaterialCommunityIcons.glyphMap[iconName])))}
     </NativeText>
   );
-}
+});

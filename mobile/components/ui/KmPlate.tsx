@@ -1,6 +1,7 @@
 /** The roadside kilometre plate: green for a point on the road, blue for a rest area. */
 import type { Direction } from '@lajur/core/schemas';
 import { clsx } from 'clsx';
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from './Text';
@@ -13,7 +14,11 @@ interface KmPlateProps {
   kind?: 'road' | 'restArea';
 }
 
-export function KmPlate({ kmMarker, direction = 'both', kind = 'road' }: KmPlateProps): ReactElement {
+export const KmPlate = memo(function KmPlate({
+  kmMarker,
+  direction = 'both',
+  kind = 'road',
+}: KmPlateProps): ReactElement {
   const marker = `${Math.floor(kmMarker)}${direction === 'both' ? '' : ` ${direction}`}`;
   return (
     <View
@@ -33,4 +38,4 @@ export function KmPlate({ kmMarker, direction = 'both', kind = 'road' }: KmPlate
       </Text>
     </View>
   );
-}
+});

@@ -1,12 +1,12 @@
 /** Watches the position while the calling screen is focused and the app is in the foreground. */
-import { useIsFocused } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
 import { showToast } from '@/lib/feedback/toast';
 import { useIsInForeground } from '@/lib/hooks/useDeviceState';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 import { useAdapters } from '@/lib/runtime/context';
 import { watchLocation } from './watchLocation';
-import type { LocationState } from './watchLocation';
+import type { LocationState, LocationWatch } from './watchLocation';
 
 /** After a shorter absence the last fix stays until the next one, so a list keeps its scroll position. */
 const FIX_RETENTION_MS = 60_000;
@@ -19,23 +19,26 @@ export type DeviceLocation = LocationState & {
 export function useDeviceLocation(): DeviceLocation {
   const { t } = useTranslation();
   const adapter = useAdapters().location;
-  const isFocused = useIsFocused();
   const isInForeground = useIsInForeground();
   const [state, setState] = useState<LocationState>({ status: 'searching', fix: null });
-  const [promptCount, setPromptCount] = useState(0);
+  const activeWatch = useRef<LocationWatch>(null);
   const stoppedAtMs = useRef(0);
 
-  useEffect(() => {
-    if (!isFocused || !isInForeground) return undefined;
-    const canKeepFix = Date.now() - stoppedAtMs.current < FIX_RETENTION_MS;
-    const stopWatching = watchLocation(adapter, (next) =>
-      setState((previous) => (canKeepFix && previous.fix && next.status === 'searching' ? previous : next)),
-    );
-    return () => {
-      stoppedAtMs.current = Date.now();
-      stopWatching();
-    };
-  }, [adapter, isFocused, isInForeground, promptCount]);
+  // Unlike `useIsFocused`, this does not render the calling screen again while the next one opens.
+  useFocusEffect(
+    useCallback(() => {
+      if (!isInForeground) return undefined;
+      const canKeepFix = Date.now() - stoppedAtMs.current < FIX_RETENTION_MS;
+      const watch = watchLocation(adapter, (next) =>
+        setState((previous) => (canKeepFix && previous.fix && next.status === 'searching' ? previous : next)),
+      );
+      activeWatch.current = watch;
+      return () => {
+        stoppedAtMs.current = Date.now();
+        watch.stop();
+      };
+    }, [adapter, isInForeground]),
+  );
 
   async function enableLocation(): Promise<boolean> {
     try {
@@ -44,8 +47,8 @@ export function useDeviceLocation(): DeviceLocation {
         return false;
       }
       const permission = await adapter.requestPermission();
-      // Restarts the watch, which would otherwise read the permission only at its next poll.
-      setPromptCount((count) => count + 1);
+      // The watch would otherwise read the permission only at its next poll.
+      await activeWatch.current?.checkAccess();
       return permission === 'granted';
     } catch {
       showToast(t('location.useSettings'), 'warning');

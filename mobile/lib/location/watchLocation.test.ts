@@ -9,7 +9,7 @@ afterEach(() => jest.clearAllTimers());
 async function startWatch(overrides = {}) {
   const adapter = Object.assign(createFakeLocation(), { permission: 'granted' }, overrides);
   const statuses = [];
-  const stopWatching = watchLocation(adapter, ({ status }) => statuses.push(status));
+  const { stop: stopWatching } = watchLocation(adapter, ({ status }) => statuses.push(status));
   await jest.advanceTimersByTimeAsync(0);
   return { adapter, statuses, stopWatching };
 }

@@ -44,8 +44,13 @@ function watchFixes(adapter: LocationAdapter, listener: StateListener): () => vo
   };
 }
 
-/** Never prompts. Returns the function that stops watching. */
-export function watchLocation(adapter: LocationAdapter, listener: StateListener): () => void {
+export interface LocationWatch {
+  checkAccess(): Promise<void>;
+  stop(): void;
+}
+
+/** Never prompts. */
+export function watchLocation(adapter: LocationAdapter, listener: StateListener): LocationWatch {
   let isStopped = false;
   let lastAccess: LocationAccess | undefined;
   let stopFixes: (() => void) | undefined;
@@ -61,9 +66,12 @@ export function watchLocation(adapter: LocationAdapter, listener: StateListener)
 
   void checkAccess();
   const pollTimer = setInterval(checkAccess, ACCESS_POLL_MS);
-  return () => {
-    isStopped = true;
-    clearInterval(pollTimer);
-    stopFixes?.();
+  return {
+    checkAccess,
+    stop() {
+      isStopped = true;
+      clearInterval(pollTimer);
+      stopFixes?.();
+    },
   };
 }

@@ -12,7 +12,10 @@ import { PUBLIC_API_HEADERS } from '../headers';
 /** Phones always revalidate. A CDN may cache for 15 seconds, which also bounds how long revisions can be mixed. */
 const CACHE_CONTROL = 'public, max-age=0, s-maxage=15';
 /** Higher qualities take seconds on the tariffs, and a publish must be served within one. */
-const BROTLI_PARAMETERS = { [zlib.constants.BROTLI_PARAM_QUALITY]: 5, [zlib.constants.BROTLI_PARAM_LGWIN]: 18 };
+const BROTLI_PARAMETERS = {
+  [zlib.constants.BROTLI_PARAM_QUALITY]: 5,
+  [zlib.constants.BROTLI_PARAM_LGWIN]: 18,
+};
 const ENCODINGS_BY_PREFERENCE = ['br', 'gzip'] as const;
 
 const compressGzip = promisify(zlib.gzip);
@@ -96,7 +99,11 @@ function selectEncoding(request: IncomingMessage): Encoding {
   return encoding;
 }
 
-export function sendPreparedResponse(prepared: PreparedResponse, request: IncomingMessage, response: ServerResponse): void {
+export function sendPreparedResponse(
+  prepared: PreparedResponse,
+  request: IncomingMessage,
+  response: ServerResponse,
+): void {
   if (request.headers['if-none-match']?.includes(prepared.opaqueTag)) {
     response.writeHead(304, prepared.notModifiedHeaders).end();
     return;

@@ -30,15 +30,20 @@ async function prepareRecords(records: readonly object[]): Promise<PreparedRespo
 async function buildReference(stored: ReferenceData, timeMs: number): Promise<ResponsesByUrl> {
   const reference = { ...addStarterLines(stored), tariffs: selectTariffs(stored.tariffs, timeMs) };
   const bodies = new Map<string, Buffer>();
-  for (const kind of REFERENCE_KINDS) bodies.set(CONTENT_PATHS[kind], await serializeRecords(reference[kind]));
+  for (const kind of REFERENCE_KINDS)
+    bodies.set(CONTENT_PATHS[kind], await serializeRecords(reference[kind]));
 
   const revision = hashBodies(bodies.values());
-  const entries = [...bodies].map(async ([path, body]) => [path, await prepareResponse(body, revision)] as const);
+  const entries = [...bodies].map(
+    async ([path, body]) => [path, await prepareResponse(body, revision)] as const,
+  );
   return new Map(await Promise.all(entries));
 }
 
 async function buildLive(stored: Pick<Content, 'liveItems'>, timeMs: number): Promise<ResponsesByUrl> {
-  return new Map([[CONTENT_PATHS.liveItems, await prepareRecords(selectLiveItems(stored.liveItems, timeMs))]]);
+  return new Map([
+    [CONTENT_PATHS.liveItems, await prepareRecords(selectLiveItems(stored.liveItems, timeMs))],
+  ]);
 }
 
 async function buildNews(stored: Pick<Content, 'news'>): Promise<ResponsesByUrl> {

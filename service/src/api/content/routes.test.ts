@@ -16,8 +16,10 @@ afterEach(() => vi.restoreAllMocks());
 const fetchPath = (path, headers = {}) => fetch(service.url + path, { headers });
 const fetchJson = async (path) => (await fetchPath(path)).json();
 const fetchHeader = async (path, name) => (await fetchPath(path)).headers.get(name);
-const fetchReferenceHeaders = (name) => Promise.all(REFERENCE_KINDS.map((kind) => fetchHeader(CONTENT_PATHS[kind], name)));
-const renameOperator = (name) => service.publish({ operators: { upserts: [{ ...MINIMAL_CONTENT.operators[0], name }] } });
+const fetchReferenceHeaders = (name) =>
+  Promise.all(REFERENCE_KINDS.map((kind) => fetchHeader(CONTENT_PATHS[kind], name)));
+const renameOperator = (name) =>
+  service.publish({ operators: { upserts: [{ ...MINIMAL_CONTENT.operators[0], name }] } });
 
 describe('bodies', () => {
   test.each(CONTENT_KINDS)('%s is a plain array of the published records', async (kind) => {
@@ -26,10 +28,19 @@ describe('bodies', () => {
 
   test('a road without a surveyed line is drawn through its gates', async () => {
     const [{ geometry }] = await fetchJson('/roads');
-    expect(geometry.coordinates).toEqual(expect.arrayContaining([[107, -6.2], [107.15, -6.3]]));
+    expect(geometry.coordinates).toEqual(
+      expect.arrayContaining([
+        [107, -6.2],
+        [107.15, -6.3],
+      ]),
+    );
   });
 
-  test.each([['north', 1], ['south', 0], ['__proto__', 0]])('/forecasts?roadId=%s has %i steps', async (roadId, count) => {
+  test.each([
+    ['north', 1],
+    ['south', 0],
+    ['__proto__', 0],
+  ])('/forecasts?roadId=%s has %i steps', async (roadId, count) => {
     expect(await fetchJson(`/forecasts?roadId=${roadId}`)).toHaveLength(count);
   });
 
@@ -46,9 +57,15 @@ describe('bodies', () => {
   });
 
   test('tariffs published in any order are served without the superseded versions', async () => {
-    const versions = ['2099-01-01', '2020-01-01'].map((effectiveFrom) => ({ ...MINIMAL_CONTENT.tariffs[0], effectiveFrom }));
+    const versions = ['2099-01-01', '2020-01-01'].map((effectiveFrom) => ({
+      ...MINIMAL_CONTENT.tariffs[0],
+      effectiveFrom,
+    }));
     await service.publish({ tariffs: { upserts: versions } });
-    expect(await fetchJson('/tariffs')).toMatchObject([{ effectiveFrom: '2025-01-01' }, { effectiveFrom: '2099-01-01' }]);
+    expect(await fetchJson('/tariffs')).toMatchObject([
+      { effectiveFrom: '2025-01-01' },
+      { effectiveFrom: '2099-01-01' },
+    ]);
   });
 
   test('an unknown query parameter is ignored', async () => {

@@ -20,14 +20,20 @@ const SUMMARIES: Record<ContentKind, string> = {
   forecasts: 'Weather forecasts of one road, or of all roads',
 };
 
-export async function contentRoutes(scope: FastifyInstance, { cache }: { cache: ResponseCache }): Promise<void> {
+export async function contentRoutes(
+  scope: FastifyInstance,
+  { cache }: { cache: ResponseCache },
+): Promise<void> {
   const emptyResponse = await prepareResponse(Buffer.from('[]'));
 
   for (const kind of CONTENT_KINDS) {
     const schema = {
       summary: SUMMARIES[kind],
       ...(kind === 'forecasts' && { querystring: z.object({ roadId: z.string().optional() }) }),
-      response: { 200: z.array(RECORD_SCHEMAS[kind]), 304: z.null().describe('`If-None-Match` holds the current ETag') },
+      response: {
+        200: z.array(RECORD_SCHEMAS[kind]),
+        304: z.null().describe('`If-None-Match` holds the current ETag'),
+      },
     };
     scope.get<{ Querystring: { roadId?: string } }>(CONTENT_PATHS[kind], { schema }, (request, reply) => {
       const { roadId } = request.query;

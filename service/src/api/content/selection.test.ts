@@ -13,7 +13,10 @@ test.each([
   ['a version that was superseded last week', ['2024-01-01', '2026-06-08'], ['2024-01-01', '2026-06-08']],
   ['no version that was superseded long ago', ['2020-01-01', '2022-01-01', '2024-01-01'], ['2024-01-01']],
 ])('tariffs include %s', (_name, storedDates, expectedDates) => {
-  const selected = selectTariffs(storedDates.map((effectiveFrom) => ({ ...tariff, effectiveFrom })), NOW_MS);
+  const selected = selectTariffs(
+    storedDates.map((effectiveFrom) => ({ ...tariff, effectiveFrom })),
+    NOW_MS,
+  );
   expect(selected.map(({ effectiveFrom }) => effectiveFrom)).toEqual(expectedDates);
 });
 
@@ -32,7 +35,9 @@ test('live items come newest first, without those that expired long ago', () => 
 });
 
 test('news is limited to the newest 100', () => {
-  const items = Array.from({ length: 150 }, (_, index) => ({ publishedAt: new Date(index * 1000).toISOString() }));
+  const items = Array.from({ length: 150 }, (_, index) => ({
+    publishedAt: new Date(index * 1000).toISOString(),
+  }));
   expect(selectNews(items)).toEqual(items.slice(50).reverse());
 });
 

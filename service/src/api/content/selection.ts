@@ -14,7 +14,9 @@ export function getSelectionTimeMs(nowMs: number): number {
 }
 
 function isSameGatePair(left: Tariff, right: Tariff): boolean {
-  return left.toGateId === right.toGateId && left.fromGateId === right.fromGateId && left.roadId === right.roadId;
+  return (
+    left.toGateId === right.toGateId && left.fromGateId === right.fromGateId && left.roadId === right.roadId
+  );
 }
 
 /**

@@ -25,13 +25,19 @@ export default async function ContentKindsPage(): Promise<ReactNode> {
         {EDITOR_KINDS.filter((kind) => canEditKind(staff, kind)).map((kind) => {
           const Icon = SECTION_ICONS[kind];
           return (
-            <Link key={kind} href={CONTENT_PATHS[kind]} className="rounded-[14px] border border-t-2 border-t-primary bg-card p-4 transition hover:bg-muted/50 active:bg-muted">
+            <Link
+              key={kind}
+              href={CONTENT_PATHS[kind]}
+              className="rounded-[14px] border border-t-2 border-t-primary bg-card p-4 transition hover:bg-muted/50 active:bg-muted"
+            >
               <span className="flex flex-wrap items-center gap-x-2.5">
                 <Icon className="size-5 shrink-0 text-accent" />
                 <span className="flex-1 font-semibold">{messages.subjects[kind]}</span>
                 <span className="text-xl font-bold tabular-nums">{content[kind].length}</span>
               </span>
-              <span className="mt-2 block text-sm text-muted-foreground">{messages.sections[kind].description}</span>
+              <span className="mt-2 block text-sm text-muted-foreground">
+                {messages.sections[kind].description}
+              </span>
             </Link>
           );
         })}
