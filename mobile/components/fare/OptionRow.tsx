@@ -1,11 +1,8 @@
-/** A row of a radio group inside a card, with an amount at its trailing edge. */
+/** A row of a radio group inside a card, with a trailing amount that wraps under large text. */
 import { clsx } from 'clsx';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { playHaptic } from '@/lib/feedback/haptics';
-
-/** With larger text, the amount goes under the label. */
-const MAX_INLINE_FONT_SCALE = 1.3;
 
 interface OptionRowProps {
   isSelected: boolean;
@@ -19,7 +16,6 @@ export function OptionRow({
   onSelect,
   children,
 }: PropsWithChildren<OptionRowProps>): ReactElement {
-  const isInline = useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE;
   return (
     <Pressable
       role="radio"
@@ -28,15 +24,12 @@ export function OptionRow({
         playHaptic('selection');
         onSelect();
       }}
-      className={clsx(
-        'min-h-11 gap-x-3 border-t border-line px-4 py-2.5 active:bg-raised',
-        isInline && 'flex-row items-center',
-      )}
+      className="min-h-11 flex-row flex-wrap content-center items-center gap-x-3 border-t border-line px-4 py-2.5 active:bg-raised"
     >
       <View
         className={clsx('absolute inset-y-2 left-0 w-1 rounded-r-full', isSelected ? 'bg-accent' : 'bg-card')}
       />
-      <View className={clsx(isInline && 'flex-1')}>{children}</View>
+      <View className="shrink grow basis-[42%]">{children}</View>
       {amount}
     </Pressable>
   );

@@ -17,7 +17,8 @@ export function OnRoadCard(): ReactElement | null {
   const matchedPosition = useMatchedPosition(fix);
   const callHint = useCallHint(matchedPosition);
   const { roadLocation } = matchedPosition;
-  if (!fix || !roadLocation) return null;
+  // Without a direction the user is probably beside the road, and not driving on it.
+  if (!fix || !roadLocation?.direction) return null;
 
   const nextRestArea = listNearbyRestAreas(network, fix, roadLocation).find(
     (row) => row.relation === 'ahead',

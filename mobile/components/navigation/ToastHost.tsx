@@ -24,7 +24,7 @@ export function ToastHost(): ReactElement | null {
   return (
     <View
       testID="toast"
-      className="absolute inset-x-4 flex-row items-center gap-3 rounded-card border border-line bg-raised p-4 shadow-md"
+      className="absolute inset-x-4 flex-row items-center gap-3 rounded-card border border-muted bg-raised p-4 shadow-md"
       style={{ bottom: bottom + TAB_BAR_HEIGHT + GUTTER, pointerEvents: 'none' }}
     >
       {toast.kind === 'success' ? (

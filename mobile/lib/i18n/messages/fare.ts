@@ -12,13 +12,13 @@ export const fare = defineMessages({
     vehicleClass: 'Golongan kendaraan',
     all: 'Semua',
     classLabel: 'Gol. {{vehicleClass}}',
-    allClassesHint: 'Tarif kelima golongan ditampilkan. Bus termasuk Gol. I.',
+    allClassesHint: 'Gol. I sampai V. Bus termasuk Gol. I.',
     classMeaning: {
       I: 'Mobil, pikap, truk kecil, bus',
       II: 'Truk 2 gandar',
       III: 'Truk 3 gandar',
       IV: 'Truk 4 gandar',
-      V: 'Truk 5 gandar atau lebih',
+      V: 'Truk 5+ gandar',
     },
     calculate: 'Hitung tarif',
     picker: {
@@ -73,7 +73,7 @@ export const fare = defineMessages({
       II: 'Truck, 2 axles',
       III: 'Truck, 3 axles',
       IV: 'Truck, 4 axles',
-      V: 'Truck, 5 or more axles',
+      V: 'Truck, 5+ axles',
     },
     calculate: 'Calculate',
     picker: {
