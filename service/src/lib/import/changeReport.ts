@@ -6,7 +6,7 @@ import { toSnakeCase } from '../db/tables';
 import { formatCell } from './exportContent';
 import { countChanges } from './preview';
 import type { ImportPreview, RecordPreview, TariffPreview } from './preview';
-import { COLUMNS } from './tables/columns';
+import { listExportedColumns } from './tables/columns';
 
 function getKindName(kind: ContentKind): string {
   return CONTENT_PATHS[kind].slice(1);
@@ -15,7 +15,7 @@ function getKindName(kind: ContentKind): string {
 /** Returns the record's cells by heading, as the export writes them. */
 function formatCells(kind: ContentKind, record: ContentRecord): Map<string, string> {
   const cells = new Map(
-    COLUMNS[kind]
+    listExportedColumns(kind)
       .filter(({ field }) => field !== 'updatedAt')
       .map((column) => [toSnakeCase(column.field), String(formatCell(record, column) ?? '')]),
   );

@@ -3,7 +3,7 @@ import { packTariffs } from '@lajur/core/network';
 import { CONTENT_KINDS, CONTENT_PATHS, VEHICLE_CLASSES } from '@lajur/core/schemas';
 import type { Content, ContentKind, ContentRecord, Road, Tariff } from '@lajur/core/schemas';
 import { getFieldValue, toSnakeCase } from '../db/tables';
-import { COLUMNS } from './tables/columns';
+import { listExportedColumns } from './tables/columns';
 import type { Column } from './tables/columns';
 import { formatCsv } from './tables/csv';
 import type { CsvValue } from './tables/csv';
@@ -41,8 +41,8 @@ function formatTariffTable(tariffs: Tariff[]): string {
 function formatTable(kind: ContentKind, content: Content): string {
   if (kind === 'tariffs') return formatTariffTable(content.tariffs);
   return formatCsv(
-    COLUMNS[kind].map(({ field }) => toSnakeCase(field)),
-    content[kind].map((record) => COLUMNS[kind].map((column) => formatCell(record, column))),
+    listExportedColumns(kind).map(({ field }) => toSnakeCase(field)),
+    content[kind].map((record) => listExportedColumns(kind).map((column) => formatCell(record, column))),
   );
 }
 

@@ -1,6 +1,6 @@
 /** How each type of field is read from a cell and written to one. */
-import { callCentreNumberSchema, httpsUrlSchema, idSchema } from '@lajur/core/schemas';
-import type { Road, TimeZone } from '@lajur/core/schemas';
+import { callCentreNumberSchema, httpsUrlSchema, idSchema, roadSchema } from '@lajur/core/schemas';
+import type { LineString, Road, TimeZone } from '@lajur/core/schemas';
 import type { ZodType } from 'zod';
 import { splitWords } from '../names';
 import type { ProblemCode } from '../problemMessages';
@@ -70,6 +70,14 @@ function parseCoordinate(text: string): number | null {
   return parseDecimal(text.replace(/°$/, ''));
 }
 
+function parseLineString(text: string): LineString | null {
+  try {
+    return roadSchema.shape.geometry.parse(JSON.parse(text));
+  } catch {
+    return null;
+  }
+}
+
 const BOOLEAN_CHOICE = defineChoice({ true: 'ya, y, yes, benar, 1', false: 'tidak, n, no, salah, 0' });
 
 export const TEXT = defineType('invalid_value', (text) => text);
@@ -86,6 +94,7 @@ export const MEASUREMENT = defineType('invalid_number', (text) =>
   parseDecimal(text.replace(/\s?(?:%|°C?)$/i, '')),
 );
 export const COORDINATE = defineType('invalid_number', parseCoordinate);
+export const LINE_STRING = defineType('invalid_line_string', parseLineString);
 export const KM = defineType('invalid_km', parseKm);
 export const DATE = defineType('invalid_date', parseDate);
 export const DATE_TIME = defineType('invalid_date_time', parseDateTime);

@@ -17,6 +17,10 @@ export const CELL_PROBLEM_MESSAGES = {
     en: '{column}: "{value}" is not an id. Use up to 100 letters, digits, ".", "_" or "-".',
     id: '{column}: "{value}" bukan id. Gunakan maksimal 100 huruf, angka, ".", "_" atau "-".',
   },
+  invalid_line_string: {
+    en: '{column}: "{value}" is not a GeoJSON LineString of [longitude, latitude] positions.',
+    id: '{column}: "{value}" bukan LineString GeoJSON berisi posisi [bujur, lintang].',
+  },
   invalid_amount: {
     en: '{column}: "{value}" is not a whole rupiah amount such as 12500 or Rp 12.500.',
     id: '{column}: "{value}" bukan jumlah rupiah bulat seperti 12500 atau Rp 12.500.',

@@ -57,6 +57,9 @@ export const COLUMNS: Record<ContentKind, Column[]> = {
     defineColumn('towardsA', cells.TEXT, 'arah a'),
     defineColumn('towardsB', cells.TEXT, 'arah b'),
     defineColumn('fareGroup', cells.TEXT, 'kelompok tarif'),
+    defineColumn('geometry', cells.LINE_STRING, 'geometri', {
+      emptyValue: { type: 'LineString', coordinates: [] },
+    }),
     defineColumn('updatedAt', cells.DATE_TIME, 'diperbarui'),
   ],
   gates: [
@@ -95,7 +98,7 @@ export const COLUMNS: Record<ContentKind, Column[]> = {
     defineColumn(
       'amountIdr',
       cells.AMOUNT,
-      'amount, fare, tariff, tarif, tarif tol, besaran tarif, besarnya tarif, harga',
+      'amount, fare, tariff, tarif, tarif tol, tarif baru, besaran tarif, besarnya tarif, harga',
     ),
     defineColumn('approximate', cells.BOOLEAN, 'perkiraan'),
   ],
@@ -160,3 +163,8 @@ export const COLUMNS: Record<ContentKind, Column[]> = {
     defineColumn('source', cells.TEXT, 'sumber'),
   ],
 };
+
+/** Omits `geometry`, which is exported as GeoJSON because a surveyed line does not fit in a cell. */
+export function listExportedColumns(kind: ContentKind): Column[] {
+  return COLUMNS[kind].filter(({ field }) => field !== 'geometry');
+}

@@ -90,3 +90,28 @@ test.each([
 ])('reports %s', async (code, lines) => {
   expect((await planCsv(lines)).errors).toMatchObject([{ code, line: lines.length }]);
 });
+
+test("reads a geometry column as the road's surveyed line", async () => {
+  const plan = await planCsv([
+    'id,geometry',
+    'coast,"{""type"":""LineString"",""coordinates"":[[107,-6],[107.5,-6]]}"',
+  ]);
+  expect(plan.changes).toMatchObject([
+    {
+      after: {
+        surveyed: true,
+        geometry: {
+          coordinates: [
+            [107, -6],
+            [107.5, -6],
+          ],
+        },
+      },
+    },
+  ]);
+});
+
+test('refuses a geometry that is not GeoJSON', async () => {
+  const plan = await planCsv(['id,geometry', 'coast,LINESTRING EMPTY']);
+  expect(plan.errors).toMatchObject([{ code: 'invalid_line_string', line: 2 }]);
+});

@@ -1,5 +1,5 @@
 /** Reads a table that has a row per record. A column that the table lacks leaves its field as it was. */
-import type { ContentKind, ContentRecord, TimeZone } from '@lajur/core/schemas';
+import type { ContentKind, ContentRecord, LineString, TimeZone } from '@lajur/core/schemas';
 import { forEachInBatches } from '../../batches';
 import { getRecordKey } from '../../db/records';
 import { parseEach } from '../cells/lists';
@@ -21,12 +21,7 @@ function getEmptyFields(columns: Column[]): Fields {
 
 function getNewRecordFields(kind: ContentKind, nowMs: number): Fields {
   const fields = getEmptyFields(COLUMNS[kind].filter(({ emptyValue }) => emptyValue !== undefined));
-  if (kind !== 'roads') return fields;
-  return {
-    ...fields,
-    geometry: { type: 'LineString', coordinates: [] },
-    updatedAt: new Date(nowMs).toISOString(),
-  };
+  return kind === 'roads' ? { ...fields, updatedAt: new Date(nowMs).toISOString() } : fields;
 }
 
 /**
@@ -70,7 +65,9 @@ export async function readRecordTable(
       );
     }
     if (Object.values(fields).includes(null)) return null;
-    return { ...getEmptyFields(columns), ...fields };
+    const allFields = { ...getEmptyFields(columns), ...fields };
+    const geometry = allFields.geometry as LineString | undefined;
+    return geometry ? { ...allFields, surveyed: geometry.coordinates.length > 1 } : allFields;
   }
 
   await forEachInBatches(table.rows, (row) => {

@@ -6,6 +6,7 @@ import type { ProblemLog } from '../problemLog';
 import type { SourceLocation } from '../types';
 import { isCaptionRow, listHeadingFields, toHeadingKey } from './header';
 import type { Header, Row } from './header';
+import { fillMergedCells } from './mergedCells';
 import { TableRow } from './tableRow';
 import type { TableColumn } from './tableRow';
 
@@ -45,16 +46,24 @@ function mapColumns(
   return columns;
 }
 
+/** A table that was copied from a PDF repeats its headings on every page. */
+function isHeadingRow(row: Row, header: Header): boolean {
+  return (
+    isCaptionRow(row) ||
+    header.rows.some(({ cells }) => cells.every((cell, index) => cell === row.cells[index]))
+  );
+}
+
+function isNoteRow(row: Row, header: Header): boolean {
+  return header.knownCount > 2 && row.cells.filter(Boolean).length <= 1;
+}
+
 function isDataRow(row: Row, header: Header, location: SourceLocation, log: ProblemLog): boolean {
   if (row.cells.some((cell) => cell.length > IMPORT_LIMITS.maxCellLength)) {
     throw new FileError(location, 'cell_too_long', { limit: IMPORT_LIMITS.maxCellLength });
   }
-  // A table that was copied from a PDF repeats its headings on every page.
-  if (header.rows.some(({ cells }) => cells.every((cell, index) => cell === row.cells[index]))) return false;
-  if (isCaptionRow(row)) return false;
-  const [value = '', ...otherValues] = row.cells.filter(Boolean);
-  if (!otherValues.length && header.knownCount > 2) {
-    log.addWarning(location, 'ignored_note', { value });
+  if (isNoteRow(row, header)) {
+    log.addWarning(location, 'ignored_note', { value: row.cells.join('') });
     return false;
   }
   if (row.cells.slice(header.headings.length).some(Boolean)) {
@@ -75,8 +84,18 @@ export function buildTable(source: SourceLocation, sheetRows: Row[], header: Hea
     throw new FileError(headerLocation, 'too_many_columns', { limit: IMPORT_LIMITS.maxColumnCount });
   }
   const columns = mapColumns(kind, header.headings, headerLocation, log);
-  const rows = sheetRows
-    .filter((row) => row.line > headerLine && isDataRow(row, header, { ...source, line: row.line }, log))
+  const bodyRows = sheetRows.filter((row) => row.line > headerLine && !isHeadingRow(row, header));
+  const filledRows =
+    kind === 'tariffs'
+      ? fillMergedCells(bodyRows, {
+          columns,
+          isNoteRow: (row) => isNoteRow(row, header),
+          onFill: ({ line }, { heading }) =>
+            log.addWarning({ ...source, line }, 'filled_down', { column: heading }),
+        })
+      : bodyRows;
+  const rows = filledRows
+    .filter((row) => isDataRow(row, header, { ...source, line: row.line }, log))
     .map((row) => new TableRow({ ...source, line: row.line }, row.cells, columns, log));
   if (sheetRows.at(-1)?.line === headerLine) log.addWarning(headerLocation, 'no_rows');
   return { kind, location: headerLocation, columns, rows };

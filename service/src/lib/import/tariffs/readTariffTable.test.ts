@@ -28,11 +28,6 @@ describe('amounts', () => {
     const plan = await planCsv(['asal,tujuan,gol_II_III', 'Anyer,Dadap,9000', 'Anyer,Dadap,9500'], OPTIONS);
     expect(plan.errors).toMatchObject([{ code: 'conflicting_row', line: 3, values: { otherLine: 2 } }]);
   });
-
-  test('repeats a merged entry gate down its rows', async () => {
-    const plan = await planCsv([...ONE_ROW, ',Cikande,9000'], OPTIONS);
-    expect(listPlannedAmounts(plan)).toContain('coast-0>coast-40 I 9000');
-  });
 });
 
 describe('road and date', () => {

@@ -34,23 +34,13 @@ export async function readTariffTable(table: Table, context: ImportContext): Pro
   }
   const resolver = new NameResolver(context);
   const resolvePair = createPairResolver(context, resolver);
-  const previousTextsByField = new Map<string, string>();
-
-  /** A merged cell holds its value in the first of its rows only. */
-  function getMergedText(row: TableRow, field: string): string {
-    const text = row.getText(field) || (previousTextsByField.get(field) ?? '');
-    if (text !== row.getText(field))
-      log.addWarning(row.location, 'filled_down', { column: row.getHeading(field) });
-    previousTextsByField.set(field, text);
-    return text;
-  }
 
   function readRoad(row: TableRow): Road | null {
     const { location } = row;
     const chosenRoad = options.road
       ? resolver.resolveName({ kind: 'roads', name: options.road, location })
       : null;
-    const name = getMergedText(row, 'roadId');
+    const name = row.getText('roadId');
     if (!name) {
       if (!options.road) log.addError(location, 'road_required');
       return chosenRoad;
@@ -64,7 +54,7 @@ export async function readTariffTable(table: Table, context: ImportContext): Pro
   await forEachInBatches(table.rows, (row) => {
     const road = readRoad(row);
     const toName = row.getText('toGateId');
-    const fromName = toName ? getMergedText(row, 'fromGateId') : row.getText('fromGateId');
+    const fromName = row.getText('fromGateId');
     if (!hasAmount(row)) {
       log.addWarning(row.location, 'row_without_amounts');
       return;
