@@ -91,3 +91,20 @@ test.describe('in Indonesian', () => {
     await expect(page.getByRole('button', { name: 'Terbitkan' })).toBeHidden();
   });
 });
+
+test('staff decide whether an omitted trip follows the listed trip of its fare', async ({
+  page,
+  service,
+}) => {
+  const upserts = ['coast-0', 'coast-20'].map((fromGateId) =>
+    buildTariff({ fromGateId, toGateId: 'coast-40', amountIdr: 30_000 }),
+  );
+  await publishTestChanges(service.pool, { tariffs: { upserts } });
+  await uploadFile(page, `${HEADINGS}\nPesisir;Anyer;Cikande;2025-01-01;33.000`);
+  await page.getByLabel('Only the listed directions').check();
+  await expect(page.getByText('Decide on the opposite direction')).toBeHidden();
+  await expect(page.getByRole('button', { name: 'Publish' })).toBeDisabled();
+  await page.getByLabel('Follow the new fare').check();
+  await expect(page.getByRole('row', { name: 'Bojong Barat → Cikande' })).toContainText('33.000');
+  await expect(page.getByRole('button', { name: 'Publish' })).toBeEnabled();
+});

@@ -56,6 +56,7 @@ export function registerImportCommand(program: Command): void {
     .option('--dry-run', 'show what would change, old beside new, and publish nothing')
     .option('--effective-from <date>', 'effective date of tariff rows that have none', parseDateArgument)
     .option('--same-both-ways', 'copy each tariff to the opposite direction, unless the file lists it')
+    .option('--fill-omitted', 'for fare zones: omitted pairs follow the listed pairs that had the same fare')
     .option('--road <road>', 'id, name or alias of the road, for rows and files that name none')
     .option('--segment <name>', 'the road segment that a BMKG forecast is for')
     .option(

@@ -18,7 +18,7 @@ import { ExampleCard } from './ExampleCard';
 import { importMessages } from './messages';
 import { NameQuestionsCard } from './NameQuestionsCard';
 import { ProblemAlerts } from './ProblemAlerts';
-import type { ImportReport, NameQuestion } from './report';
+import type { ImportReport, NameQuestion, TariffChoice } from './report';
 import { UploadCard } from './UploadCard';
 
 interface ImportFormProps {
@@ -30,14 +30,14 @@ interface ImportFormProps {
 /** A report lists only open questions. Answered ones stay in the form, which submits their answers. */
 interface Questions {
   names: NameQuestion[];
-  asksDirections: boolean;
+  choices: TariffChoice[];
 }
 
-const NO_QUESTIONS: Questions = { names: [], asksDirections: false };
+const NO_QUESTIONS: Questions = { names: [], choices: [] };
 
-function addQuestions({ names, asksDirections }: Questions, report: ImportReport): Questions {
+function addQuestions({ names, choices }: Questions, report: ImportReport): Questions {
   const newNames = report.nameQuestions.filter(({ key }) => !names.some((question) => question.key === key));
-  return { names: [...names, ...newNames], asksDirections: asksDirections || report.needsDirectionChoice };
+  return { names: [...names, ...newNames], choices: [...new Set([...choices, ...report.openChoices])] };
 }
 
 async function uploadImport(formData: FormData): Promise<ActionResult<ImportReport>> {
@@ -92,12 +92,7 @@ export function ImportForm(props: ImportFormProps): ReactNode {
       onChange={() => setEditCount(editCount + 1)}
     >
       {files.length > 0 && <AutoSubmit editCount={editCount} />}
-      <UploadCard
-        {...props}
-        files={files}
-        asksDirections={questions.asksDirections}
-        onChooseFiles={chooseFiles}
-      />
+      <UploadCard {...props} files={files} choices={questions.choices} onChooseFiles={chooseFiles} />
       {files.length === 0 && <ExampleCard />}
       {questions.names.length > 0 && <NameQuestionsCard questions={questions.names} />}
       {report && <ProblemAlerts report={report} />}
@@ -107,7 +102,7 @@ export function ImportForm(props: ImportFormProps): ReactNode {
           <SubmitButton
             name="fingerprint"
             value={report.changes.fingerprint}
-            disabled={report.editCount !== editCount || report.needsDirectionChoice}
+            disabled={report.editCount !== editCount || report.openChoices.length > 0}
           >
             <Send />
             {messages.publish}

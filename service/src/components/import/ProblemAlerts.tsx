@@ -35,7 +35,9 @@ export function ProblemAlerts({ report }: { report: ImportReport }): ReactNode {
       {omittedProblemCount > 0 && (
         <Alert tone="neutral" title={messages.omittedProblems(omittedProblemCount)} />
       )}
-      {report.needsDirectionChoice && <Alert tone="info" title={messages.chooseDirections} />}
+      {report.openChoices.map((choice) => (
+        <Alert key={choice} tone="info" title={messages.choices[choice].reminder} />
+      ))}
       {report.isOutdated && <Alert tone="danger" title={messages.previewOutdated} />}
     </>
   );

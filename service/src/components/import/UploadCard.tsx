@@ -10,12 +10,13 @@ import type { SelectOption } from '@/components/ui/Input';
 import { FileField } from './FileField';
 import type { FileFieldProps } from './FileField';
 import { importMessages } from './messages';
+import type { TariffChoice } from './report';
 
 interface UploadCardProps extends FileFieldProps {
   roadOptions: SelectOption[];
   defaultRoadId?: string;
   defaultSegment?: string;
-  asksDirections: boolean;
+  choices: TariffChoice[];
 }
 
 export function UploadCard({
@@ -23,7 +24,7 @@ export function UploadCard({
   roadOptions,
   defaultRoadId,
   defaultSegment,
-  asksDirections,
+  choices,
   onChooseFiles,
 }: UploadCardProps): ReactNode {
   const messages = useMessages(importMessages);
@@ -56,19 +57,20 @@ export function UploadCard({
             />
           )}
         </div>
-        {asksDirections && (
+        {choices.map((choice) => (
           <ChipsField
+            key={choice}
             type="radio"
-            name="sameBothWays"
-            label={messages.directions}
-            hint={messages.directionsHint}
+            name={choice}
+            label={messages.choices[choice].label}
+            hint={messages.choices[choice].hint}
             defaultValues={[]}
             options={[
-              { value: 'true', label: messages.sameBothWays },
-              { value: 'false', label: messages.listedDirections },
+              { value: 'true', label: messages.choices[choice].yes },
+              { value: 'false', label: messages.choices[choice].no },
             ]}
           />
-        )}
+        ))}
         <SubmitButton variant="outline" className="self-start">
           <Eye />
           {messages.preview}

@@ -12,7 +12,7 @@ import { rejectFields } from '@/lib/actions/rejectFields';
 import { buildReport } from './buildReport';
 import { importMessages } from './messages';
 import { SKIP_CHOICE } from './report';
-import type { ImportReport } from './report';
+import type { ImportReport, TariffChoice } from './report';
 
 function readFiles(formData: FormData): Promise<ImportFile[]> {
   // An input with no file chosen still submits an empty one.
@@ -33,13 +33,18 @@ function readNameChoices(formData: FormData): NameChoice[] {
   });
 }
 
+function readChoice(formData: FormData, choice: TariffChoice): boolean | undefined {
+  const text = readText(formData, choice);
+  return text ? text === 'true' : undefined;
+}
+
 function readOptions(formData: FormData): ImportOptions {
-  const sameBothWays = readText(formData, 'sameBothWays');
   return {
     road: readText(formData, 'road') || undefined,
     segment: readText(formData, 'segment').trim() || undefined,
     effectiveFrom: parseDate(readText(formData, 'effectiveFrom')) ?? undefined,
-    sameBothWays: sameBothWays ? sameBothWays === 'true' : undefined,
+    sameBothWays: readChoice(formData, 'sameBothWays'),
+    fillOmitted: readChoice(formData, 'fillOmitted'),
     nameChoices: readNameChoices(formData),
   };
 }

@@ -18,10 +18,23 @@ import type { ImportResult } from '@/lib/import/runImport';
 import type { Problem, UnknownName } from '@/lib/import/types';
 import { importMessages } from './messages';
 import { SKIP_CHOICE } from './report';
-import type { ImportReport, NameQuestion, ReportedChanges, ReportedProblem, ReportedRecord } from './report';
+import type {
+  ImportReport,
+  NameQuestion,
+  ReportedChanges,
+  ReportedProblem,
+  ReportedRecord,
+  TariffChoice,
+} from './report';
 
 const MAX_LISTED_CHANGE_COUNT = 500;
 const COMMAND_FLAG_PATTERN = / \(--[a-z-]+\)/g;
+
+/** The page shows these warnings as questions. */
+const CHOICES_BY_WARNING: Partial<Record<Problem['code'], TariffChoice>> = {
+  one_direction: 'sameBothWays',
+  equal_pairs_omitted: 'fillOmitted',
+};
 
 function reportProblem(problem: Problem, language: Language): ReportedProblem {
   return {
@@ -88,8 +101,7 @@ function reportChanges({ plan, current }: ImportResult, language: Language): Rep
 /** `visibleContent` supplies the records that the user may choose for an unknown name. */
 export function buildReport(result: ImportResult, visibleContent: Content, language: Language): ImportReport {
   const { plan, isAccepted } = result;
-  // The page asks about directions with a control of its own.
-  const warnings = plan.warnings.filter(({ code }) => code !== 'one_direction');
+  const warnings = plan.warnings.filter(({ code }) => !CHOICES_BY_WARNING[code]);
   return {
     errors: plan.errors.map((problem) => reportProblem(problem, language)),
     warnings: warnings.map((problem) => reportProblem(problem, language)),
@@ -97,7 +109,7 @@ export function buildReport(result: ImportResult, visibleContent: Content, langu
     nameQuestions: plan.unknownNames.map((unknownName) =>
       toNameQuestion(unknownName, visibleContent, language),
     ),
-    needsDirectionChoice: warnings.length < plan.warnings.length,
+    openChoices: [...new Set(plan.warnings.flatMap(({ code }) => CHOICES_BY_WARNING[code] ?? []))],
     changes: isPublishable(plan) ? reportChanges(result, language) : null,
     isOutdated: isPublishable(plan) && !isAccepted,
   };

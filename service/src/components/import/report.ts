@@ -5,6 +5,8 @@ import type { TariffPreview } from '@/lib/import/preview';
 /** The choice that omits a name's rows. No id can start with a dash. */
 export const SKIP_CHOICE = '-';
 
+export type TariffChoice = 'sameBothWays' | 'fillOmitted';
+
 export interface ReportedProblem {
   location: string;
   message: string;
@@ -37,7 +39,8 @@ export interface ImportReport {
   warnings: ReportedProblem[];
   omittedProblemCount: number;
   nameQuestions: NameQuestion[];
-  needsDirectionChoice: boolean;
+  /** The options that staff must set before publishing. */
+  openChoices: TariffChoice[];
   /** Null while an error or an unknown name blocks publishing. */
   changes: ReportedChanges | null;
   /** True when publishing was refused because these changes differ from the previewed ones. */

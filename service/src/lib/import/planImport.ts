@@ -9,9 +9,10 @@ import type { ImportContext } from './staging';
 import { readRecordTable } from './tables/readRecordTable';
 import type { Table } from './tables/table';
 import { checkCoverage } from './tariffs/coverage';
+import { handleOmittedPairs } from './tariffs/omittedPairs';
 import { checkPlausibility } from './tariffs/plausibility';
 import { readTariffTable } from './tariffs/readTariffTable';
-import { handleReverseDirections } from './tariffs/reverseDirections';
+import { checkReverseDirections, copyReverseDirections } from './tariffs/reverseDirections';
 import type { ImportFile, ImportOptions, ImportPlan } from './types';
 
 /** Reads in dependency order, whatever the order of the files. */
@@ -39,7 +40,9 @@ export async function planImport(
   if (sources) {
     await readTables(sources.tables, context);
     for (const jsonSource of sources.jsonSources) readJsonSource(jsonSource, context);
-    handleReverseDirections(context);
+    copyReverseDirections(context);
+    handleOmittedPairs(context);
+    checkReverseDirections(context);
     checkCoverage(context);
     await checkPlausibility(context);
   }

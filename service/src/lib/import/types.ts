@@ -23,6 +23,8 @@ export interface ImportOptions {
   effectiveFrom?: string;
   /** Copies each tariff to the opposite direction, unless the files list that direction. */
   sameBothWays?: boolean;
+  /** Gives an omitted pair the new amount of the listed pairs that had the same fare, marked approximate. */
+  fillOmitted?: boolean;
   /** A road's id, name or alias, for rows and files that name no road. */
   road?: string;
   /** The segment that a BMKG forecast is for. */

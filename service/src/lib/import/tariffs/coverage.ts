@@ -1,20 +1,12 @@
 /** Warns about a new version that prices only some of its road's pairs, as a truncated file would. */
 import { groupBy } from '@lajur/core/network';
 import type { ImportContext } from '../staging';
+import { listStagedVersions } from './stagedTariffs';
 import { getPairKey } from './tariffHistory';
 
 export function checkCoverage({ draft, log }: ImportContext): void {
   const storedByRoadId = groupBy(draft.current.tariffs, ({ roadId }) => roadId);
-  const stagedByVersion = groupBy(
-    draft.listStaged('tariffs'),
-    ({ after }) => `${after.roadId} ${after.effectiveFrom}`,
-  );
-  for (const staged of stagedByVersion.values()) {
-    const [first] = staged;
-    const road = first && draft.getRecord('roads', first.after.roadId);
-    if (!road || road.fareGroup) continue;
-
-    const { effectiveFrom } = first.after;
+  for (const { road, effectiveFrom, location, staged } of listStagedVersions(draft)) {
     const stored = storedByRoadId.get(road.id) ?? [];
     const isCorrection = stored.some((tariff) => tariff.effectiveFrom === effectiveFrom);
     const omittedPairs = new Set(
@@ -22,7 +14,7 @@ export function checkCoverage({ draft, log }: ImportContext): void {
     );
     for (const { after } of staged) omittedPairs.delete(getPairKey(after));
     if (!isCorrection && omittedPairs.size > 0) {
-      log.addWarning(first.location, 'pairs_omitted', { road: road.name, count: omittedPairs.size });
+      log.addWarning(location, 'pairs_omitted', { road: road.name, count: omittedPairs.size });
     }
   }
 }

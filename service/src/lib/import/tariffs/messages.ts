@@ -68,6 +68,10 @@ export const TARIFF_PROBLEM_MESSAGES = {
     en: '{road}: gate pairs that are not in this version and keep their earlier tariff: {count}.',
     id: '{road}: {count} pasangan gerbang tidak ada dalam versi ini dan tetap memakai tarif sebelumnya.',
   },
+  equal_pairs_omitted: {
+    en: '{road}: gate pairs that are not in the file but cost the same as a pair that changes: {count}. If the road charges by zone, let them follow (--fill-omitted).',
+    id: '{road}: {count} pasangan gerbang tidak ada dalam berkas, tetapi bertarif sama dengan pasangan yang berubah. Jika ruas bertarif per wilayah, ikutkan pasangan itu (--fill-omitted).',
+  },
   one_direction: {
     en: '{road}: gate pairs given in one direction only: {count}. The opposite direction stays as it is, unless you choose same both ways (--same-both-ways).',
     id: '{road}: {count} pasangan gerbang hanya diberikan satu arah. Arah sebaliknya tidak berubah, kecuali Anda memilih sama dua arah (--same-both-ways).',

@@ -15,6 +15,10 @@ export function getPairKey({ fromGateId, toGateId }: TariffQuery): string {
   return `${fromGateId} ${toGateId}`;
 }
 
+export function reverseTariff(tariff: Tariff): Tariff {
+  return { ...tariff, fromGateId: tariff.toGateId, toGateId: tariff.fromGateId };
+}
+
 function getSeriesKey(query: TariffQuery): string {
   return `${getPairKey(query)} ${query.class}`;
 }
