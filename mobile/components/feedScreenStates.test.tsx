@@ -12,7 +12,7 @@ const STATE_TEXTS = {
   },
   id: {
     loading: 'Memuat…',
-    neverLoaded: 'Sambungkan sekali untuk memuat data tol',
+    neverLoaded: 'Sambungkan ke internet sekali untuk memuat data tol',
     saved: /^Offline – menampilkan data tersimpan dari/,
   },
 };

@@ -1,5 +1,5 @@
 /** The call centre directory: every road and operator with its numbers, and search over it. */
-import { listRoadContacts, memoizeByObject, toSearchText } from '../network';
+import { listRoadCities, listRoadContacts, memoizeByObject, normalizeQuery, toSearchText } from '../network';
 import type { RoadContact, TollNetwork } from '../network';
 import type { Operator, Road } from '../schemas';
 
@@ -16,20 +16,21 @@ interface IndexedEntry extends DirectoryEntry {
   searchText: string;
 }
 
-function indexEntry(entry: DirectoryEntry, aliases: readonly string[] = []): IndexedEntry {
+function indexEntry(entry: DirectoryEntry, extraTerms: readonly string[] = []): IndexedEntry {
   const contactTerms = entry.contacts.flatMap(({ label, number }) => [
     label,
     number,
     number.replace(/\D/g, ''),
   ]);
-  const terms = [entry.name, entry.operatorName, ...aliases, ...contactTerms];
+  const terms = [entry.name, entry.operatorName, ...extraTerms, ...contactTerms];
   return { ...entry, searchText: toSearchText(terms.join(' ')).toLowerCase() };
 }
 
 function createRoadEntry(network: TollNetwork, road: Road): IndexedEntry {
   const operatorName = network.operatorsById.get(road.operatorId)?.name;
   const contacts = listRoadContacts(network, road);
-  return indexEntry({ key: `road:${road.id}`, name: road.name, operatorName, contacts }, road.aliases);
+  const extraTerms = [...(road.aliases ?? []), ...listRoadCities(road, network.gatesByRoadId.get(road.id))];
+  return indexEntry({ key: `road:${road.id}`, name: road.name, operatorName, contacts }, extraTerms);
 }
 
 function createOperatorEntry(network: TollNetwork, { id, name }: Operator): IndexedEntry {
@@ -56,10 +57,7 @@ const getDirectory = memoizeByObject((network: TollNetwork) => {
 
 /** Returns the entries that hold every word of `query`: name prefix matches first, then by name. */
 export function searchCallDirectory(network: TollNetwork, query: string): DirectoryEntry[] {
-  // Drivers type "tol Cipali", and road names omit that word.
-  const phrase = toSearchText(query)
-    .toLowerCase()
-    .replace(/^(jalan )?tol /, '');
+  const phrase = normalizeQuery(query);
   const words = phrase.split(' ');
   const matches = getDirectory(network).filter(({ searchText }) =>
     words.every((word) => searchText.includes(word)),

@@ -41,6 +41,8 @@ describe('searchGates', () => {
     ['road alias, in km order', 'japek', ['Jakarta IC', 'Bekasi Barat', 'Kalihurip']],
     ['road name typed with a hyphen', 'jakarta-cikampek', ['Jakarta IC', 'Bekasi Barat', 'Kalihurip']],
     ['words from several fields', 'japek barat', ['Bekasi Barat']],
+    ['part of a word', 'kali hurip', ['Kalihurip']],
+    ['name as drivers say it', 'pintu tol Bekasi', ['Bekasi Barat']],
     ['name as signs write it', 'GT Pasteur', ['Pasteur']],
   ])('finds gates by %s', (_, query, expectedIds) => {
     expect(searchGateIds(query)).toEqual(expectedIds);
@@ -58,8 +60,12 @@ describe('searchGates', () => {
     expect(searchGateIds(query)).toEqual([]);
   });
 
-  it('searches only the given road network', () => {
+  it('omits other road networks when the preferred one has a match', () => {
     expect(searchGateIds('be', 'Bali')).toEqual(['Benoa']);
+  });
+
+  it('prefers a word prefix on another road network to a substring on the preferred one', () => {
+    expect(searchGateIds('m', 'Jawa')).toEqual(['Benoa']);
   });
 
   it('treats pattern characters as text', () => {

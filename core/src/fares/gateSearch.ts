@@ -1,5 +1,5 @@
 /** The gates that a driver can choose, listed by road or found by name, alias, city or road. */
-import { groupBy, listTollGates, memoizeByObject, toSearchText } from '../network';
+import { groupBy, listTollGates, memoizeByObject, normalizeQuery, toSearchText } from '../network';
 import type { TollNetwork } from '../network';
 import type { Gate, Road } from '../schemas';
 import { getPlaceId } from './places';
@@ -71,25 +71,44 @@ function rankEntry(entry: SearchEntry, queryText: string): number {
   return entry.allText.includes(queryText) ? 5 : 6;
 }
 
+function filterEntries(
+  network: TollNetwork,
+  networkNames: readonly string[],
+  terms: readonly string[],
+): SearchEntry[] {
+  return networkNames
+    .flatMap((networkName) => listGatesByRoad(network, networkName))
+    .flatMap((roadGates) => {
+      let entries = listSearchEntries(roadGates);
+      for (const term of terms) entries = entries.filter((entry) => entry.allText.includes(term));
+      return entries;
+    });
+}
+
+/** Word prefixes on any road network come before substrings, so that "Medan" does not find Sumedang. */
+function findEntries(network: TollNetwork, words: readonly string[], preferredName?: string): SearchEntry[] {
+  const allNames = listNetworkNames(network);
+  const scopes = preferredName === undefined ? [allNames] : [[preferredName], allNames];
+  for (const terms of [words.map((word) => ` ${word}`), words]) {
+    for (const networkNames of scopes) {
+      const entries = filterEntries(network, networkNames, terms);
+      if (entries.length > 0) return entries;
+    }
+  }
+  return [];
+}
+
 /**
  * Returns one gate per place that has every word of `query` in its name, aliases, city or road, best match
- * first. It searches every road network unless `networkName` is given.
+ * first. Other road networks are searched only when `preferredNetworkName` has no match.
  */
-export function searchGates(network: TollNetwork, query: string, networkName?: string): Gate[] {
-  // Signs and maps write "GT Pasteur" or "Gerbang Tol Pasteur"; gate names omit the prefix.
-  const queryText = toWordText(query).replace(/^ (?:gt|gerbang tol|gerbang|tol)(?= )/, '');
-  const words = queryText.split(' ').filter(Boolean);
+export function searchGates(network: TollNetwork, query: string, preferredNetworkName?: string): Gate[] {
+  const queryText = toWordText(normalizeQuery(query));
   const gatesByRank: Gate[][] = [];
-  for (const name of networkName === undefined ? listNetworkNames(network) : [networkName]) {
-    for (const roadGates of listGatesByRoad(network, name)) {
-      let entries = listSearchEntries(roadGates);
-      for (const word of words) entries = entries.filter((entry) => entry.allText.includes(word));
-      for (const entry of entries) {
-        const rank = rankEntry(entry, queryText);
-        gatesByRank[rank] ??= [];
-        gatesByRank[rank].push(entry.gate);
-      }
-    }
+  for (const entry of findEntries(network, queryText.split(' ').filter(Boolean), preferredNetworkName)) {
+    const rank = rankEntry(entry, queryText);
+    gatesByRank[rank] ??= [];
+    gatesByRank[rank].push(entry.gate);
   }
 
   const seenPlaceIds = new Set<string>();

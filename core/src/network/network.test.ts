@@ -71,10 +71,13 @@ test('listRoadContacts lists distinct numbers, most specific first', () => {
   expect(listRoadContacts(network, RENUMBERED_ROAD).map((contact) => contact.number)).toEqual(['111', '133']);
 });
 
-test.each(['japek', 'jakarta cikampek', 'Jakarta - Cik'])(
+test.each(['japek', 'jakarta cikampek', 'Jakarta - Cik', 'jalan tol japek', 'cirebon'])(
   'searchRoads finds Jakarta–Cikampek by "%s"',
   (query) => {
-    const roads = [{ name: 'Jagorawi' }, { name: 'Jakarta–Cikampek', aliases: ['Japek'] }];
+    const roads = [
+      { name: 'Jagorawi' },
+      { name: 'Jakarta–Cikampek', aliases: ['Japek'], towardsA: 'Cirebon' },
+    ];
     expect(searchRoads(roads, query)).toEqual([roads[1]]);
   },
 );

@@ -40,10 +40,35 @@ export function toSearchText(text: string): string {
   return text.replace(/[\s–—-]+/g, ' ').trim();
 }
 
-/** Returns the roads whose name or alias contains `query`, best match first; all of them by name if it is blank. */
-export function searchRoads(roads: readonly Road[], query: string): Road[] {
-  return matchSorter(roads, toSearchText(query), {
-    keys: [(road) => toSearchText(road.name), (road) => (road.aliases ?? []).map(toSearchText)],
+/** Lower-cases `query` and drops the prefixes that signs use and names omit, as in "GT Pasteur" or "tol Cipali". */
+export function normalizeQuery(query: string): string {
+  return toSearchText(query)
+    .toLowerCase()
+    .replace(/^(?:(?:gt|gerbang|pintu|exit|jalan|tol) )+/, '');
+}
+
+/** Returns the road's two destinations and the cities of its gates. */
+export function listRoadCities(road: Road, gates: readonly Gate[] = []): string[] {
+  return [road.towardsA, road.towardsB, ...gates.map((gate) => gate.city)].filter(
+    (city) => city !== undefined,
+  );
+}
+
+/** Returns the roads whose name, alias or city contains `query`, best match first; all by name if it is blank. */
+export function searchRoads(
+  roads: readonly Road[],
+  query: string,
+  gatesByRoadId?: TollNetwork['gatesByRoadId'],
+): Road[] {
+  return matchSorter(roads, normalizeQuery(query), {
+    keys: [
+      (road) => toSearchText(road.name),
+      (road) => (road.aliases ?? []).map(toSearchText),
+      {
+        key: (road) => listRoadCities(road, gatesByRoadId?.get(road.id)),
+        maxRanking: matchSorter.rankings.CONTAINS,
+      },
+    ],
     threshold: matchSorter.rankings.CONTAINS,
     keepDiacritics: true,
     baseSort: (left, right) => (left.item.name < right.item.name ? -1 : 1),

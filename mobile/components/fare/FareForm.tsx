@@ -1,5 +1,5 @@
 /** The fare form: a road network, two gates and a vehicle class. */
-import { getNetworkName, isSamePlace, listNetworkNames, UNNAMED_NETWORK } from '@lajur/core/fares';
+import { findRoute, getNetworkName, isSamePlace, listNetworkNames, UNNAMED_NETWORK } from '@lajur/core/fares';
 import type { TollNetwork } from '@lajur/core/network';
 import type { Gate, VehicleClass } from '@lajur/core/schemas';
 import { useForm, useStore } from '@tanstack/react-form';
@@ -30,6 +30,14 @@ const DEFAULT_VALUES: FareFormValues = {
   vehicleClass: null,
 };
 
+function areOnSeparateNetworks(network: TollNetwork, entryGateId: string, exitGateId: string): boolean {
+  const [entryRoad, exitRoad] = [entryGateId, exitGateId].map((gateId) =>
+    network.roadsById.get(network.gatesById.get(gateId)?.roadId ?? ''),
+  );
+  if (!entryRoad || !exitRoad || entryRoad.network === exitRoad.network) return false;
+  return findRoute(network, { entryGateId, exitGateId }) === null;
+}
+
 export function FareForm({ network }: { network: TollNetwork }): ReactElement {
   const { t } = useTranslation();
   const [pickerEnd, setPickerEnd] = useState<TripEnd | null>(null);
@@ -54,7 +62,9 @@ export function FareForm({ network }: { network: TollNetwork }): ReactElement {
   }: {
     value: FareFormValues['gateIds'];
   }): string | undefined {
-    return entry !== '' && isSamePlace(network, entry, exit) ? t('fare.sameGate') : undefined;
+    if (entry === '' || exit === '') return undefined;
+    if (isSamePlace(network, entry, exit)) return t('fare.sameGate');
+    return areOnSeparateNetworks(network, entry, exit) ? t('fare.separateNetworks') : undefined;
   }
 
   function selectNetwork(nextNetworkName: string): void {
@@ -65,7 +75,7 @@ export function FareForm({ network }: { network: TollNetwork }): ReactElement {
 
   function selectGate(end: TripEnd, gate: Gate): void {
     const road = network.roadsById.get(gate.roadId);
-    if (road) selectNetwork(getNetworkName(road));
+    if (road) form.setFieldValue('networkName', getNetworkName(road));
     form.setFieldValue('gateIds', (currentIds) => ({ ...currentIds, [end]: gate.id }));
     playHaptic('selection');
     setPickerEnd(null);

@@ -37,6 +37,7 @@ function FareResult({ trip, fare }: PricedTrip): ReactElement {
       <FareChangeNotices trip={trip} fare={fare} />
       <FareActions trip={trip} fare={fare} />
       <DeferredContent>
+        <RoutesCard trip={trip} fare={fare} />
         <SectionsCard trip={trip} fare={fare} />
         <Card>
           <ListRow
@@ -46,7 +47,6 @@ function FareResult({ trip, fare }: PricedTrip): ReactElement {
             onPress={() => openTripScreen('/along-route', trip)}
           />
         </Card>
-        <RoutesCard trip={trip} fare={fare} />
         <GatesCard route={fare.route} />
       </DeferredContent>
     </ScrollBody>

@@ -28,7 +28,6 @@ function toGateRow(gate: Gate): PickerRow {
   return { kind: 'gate', record: gate };
 }
 
-/** A query with no match in `networkName` is tried on the other road networks. */
 function listRows(network: TollNetwork, networkName: string, query: string): PickerRow[] {
   if (query.trim() === '') {
     return listGatesByRoad(network, networkName).flatMap(({ road, gates }): PickerRow[] => [
@@ -36,8 +35,7 @@ function listRows(network: TollNetwork, networkName: string, query: string): Pic
       ...gates.map(toGateRow),
     ]);
   }
-  const gates = searchGates(network, query, networkName);
-  return (gates.length > 0 ? gates : searchGates(network, query)).map(toGateRow);
+  return searchGates(network, query, networkName).map(toGateRow);
 }
 
 export const GateList = memo(function GateList(props: GateListProps): ReactElement {

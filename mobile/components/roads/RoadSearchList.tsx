@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
 import { useScrollProps } from '@/lib/hooks/useScrollProps';
 import { useTranslation } from '@/lib/i18n/useTranslation';
+import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 
 interface RoadSearchListProps {
   roads: readonly Road[];
@@ -23,7 +24,8 @@ export function RoadSearchList({
 }: PropsWithChildren<RoadSearchListProps>): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const matches = useMemo(() => searchRoads(roads, query), [roads, query]);
+  const { gatesByRoadId } = useTollNetwork();
+  const matches = useMemo(() => searchRoads(roads, query, gatesByRoadId), [roads, query, gatesByRoadId]);
   return (
     <FlashList
       {...useScrollProps()}

@@ -23,6 +23,8 @@ import { EnergyGapsCard } from './EnergyGapsCard';
 import { LegCard } from './LegCard';
 import { RouteWeatherCredit } from './RouteWeatherCredit';
 
+const MIN_REFUELLING_TRIP_KM = 20;
+
 function ReportSummary({
   liveFeed,
   count,
@@ -69,7 +71,9 @@ function TripSheetList({ trip, fare }: PricedTrip): ReactElement {
           <ClosureNotices route={fare.route} />
           <BalanceCard trip={trip} fare={fare} balance={sheet.balance} />
           <FareChangeNotices trip={trip} fare={fare} />
-          <EnergyGapsCard longestGaps={sheet.longestGaps} />
+          {fare.route.distanceKm >= MIN_REFUELLING_TRIP_KM && (
+            <EnergyGapsCard longestGaps={sheet.longestGaps} />
+          )}
           <ReportSummary liveFeed={liveFeed} count={reportCount} />
           <RestAreaFilters filter={filter} aheadLabel={null} onChange={setFilter} />
           {hasNoMatch && <Notice message={t('trip.noMatchingStop')} />}

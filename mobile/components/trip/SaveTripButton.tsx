@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { showToast } from '@/lib/feedback/toast';
 import { useTranslation } from '@/lib/i18n/useTranslation';
+import { getDisplayClass } from '@/lib/trips/tripParams';
 import type { Trip } from '@/lib/trips/tripParams';
 import { useSavedTrips } from '@/lib/trips/useSavedTrips';
 
@@ -14,7 +15,7 @@ function isSameTrip(trip: Trip, otherTrip: Trip): boolean {
   return (
     trip.entryGateId === otherTrip.entryGateId &&
     trip.exitGateId === otherTrip.exitGateId &&
-    trip.vehicleClass === otherTrip.vehicleClass &&
+    getDisplayClass(trip) === getDisplayClass(otherTrip) &&
     hasRoadIds(trip, otherTrip.roadIds)
   );
 }

@@ -35,6 +35,12 @@ describe('a saved trip', () => {
     ).toHaveLength(1);
   });
 
+  test('with all classes also counts as saved for class I', async () => {
+    await saveTrip();
+    await pressControl(/^Class I$/, 'radio');
+    expect(screen.getByRole('button', { name: 'Saved' })).toBeVisible();
+  });
+
   test('is not shown as saved when the write fails', async () => {
     const device = createTestDevice();
     device.storage.shouldRejectWrite = () => true;
@@ -92,7 +98,7 @@ describe('along the route', () => {
   test('gives the balance for one way and for the return trip', async () => {
     await launchApp(createTestDevice(), SHEET_URL);
     expect(screen.getByTestId('trip-balance')).toHaveTextContent(
-      /Rp 75\.500Use the same card.*Return tripRp 151\.000/,
+      /Rp 75\.500Use the same card.*Round tripRp 151\.000/,
     );
   });
 

@@ -1,4 +1,5 @@
 /** Renders the loading, never-loaded and offline states of a screen around its data. */
+import { useEffect, useEffectEvent } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 import type { ContentState } from '@/lib/offline/useContentQuery';
@@ -21,6 +22,12 @@ export function ContentBoundary<Data>({
   fallbackHeader,
 }: ContentBoundaryProps<Data>): ReactElement {
   const { t } = useTranslation();
+  // Opening a screen retries a failed first load, ahead of the scheduled retry.
+  const retryFirstLoad = useEffectEvent(() => {
+    if (state.data === undefined) void state.refresh();
+  });
+  useEffect(() => retryFirstLoad(), []);
+
   if (state.data !== undefined) {
     return (
       <>

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { playHaptic } from '@/lib/feedback/haptics';
 import { useTranslation } from '@/lib/i18n/useTranslation';
+import { useTollNetwork } from '@/lib/offline/ReferenceProvider';
 import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
@@ -30,6 +31,7 @@ interface RoadPickerSheetProps {
 export function RoadPickerSheet(props: RoadPickerSheetProps): ReactElement {
   const { roads, selectedRoadId, pinnedRoads = [], describeRoad, onSelect, onSelectAll, onClose } = props;
   const { t } = useTranslation();
+  const { gatesByRoadId } = useTollNetwork();
   const [query, setQuery] = useState('');
 
   function getPinRank(road: Road): number {
@@ -62,7 +64,9 @@ export function RoadPickerSheet(props: RoadPickerSheetProps): ReactElement {
         <SearchField label={t('common.roadPicker.search')} value={query} onChangeText={setQuery} />
       </View>
       <FlashList
-        data={searchRoads(roads, query).sort((left, right) => getPinRank(left) - getPinRank(right))}
+        data={searchRoads(roads, query, gatesByRoadId).sort(
+          (left, right) => getPinRank(left) - getPinRank(right),
+        )}
         keyExtractor={(road) => road.id}
         renderItem={({ item }) => renderOption(item, () => onSelect(item))}
         keyboardShouldPersistTaps="handled"

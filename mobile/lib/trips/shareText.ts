@@ -1,5 +1,5 @@
 /** A trip as plain text for a chat, with the link that opens the same fare. */
-import { hasRoadIds, isTotalApproximate, listRoutes, listViaRoads } from '@lajur/core/fares';
+import { hasAnyTotal, hasRoadIds, isTotalApproximate, listRoutes, listViaRoads } from '@lajur/core/fares';
 import type { Route } from '@lajur/core/fares';
 import { formatDistance } from '@lajur/core/formats';
 import type { Language } from '@lajur/core/formats';
@@ -43,8 +43,7 @@ export function formatShareText(
     `${formatGatePair(route.entryGate, route.exitGate)} (${formatDistance(route.distanceKm, language)})`,
     t('fare.via', { roads: listMainRoadNames(route, listViaRoads(route, routes)).join(', ') }),
     '',
-    t('fare.estimate'),
-    ...totalLines,
+    ...(hasAnyTotal(fare) ? [t('fare.estimate'), ...totalLines] : [t('fare.noFare')]),
     '',
     t('trip.sameCard'),
     t('fare.shareLink', { url: toTripUrl({ ...trip, roadIds }) }),

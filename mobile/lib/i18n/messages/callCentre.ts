@@ -5,7 +5,7 @@ export const callCentre = defineMessages({
     search: 'Cari ruas, operator, atau nomor',
     currentRoad: 'Ruas yang Anda lalui',
     readOut: 'Sebutkan posisi Anda: {{position}}.',
-    readOutLikely: 'Anda kemungkinan di {{position}}. Cocokkan dengan pelat KM terdekat.',
+    readOutLikely: 'Anda kemungkinan di {{position}}. Cocokkan dengan patok KM terdekat.',
     emergency: 'Nomor darurat',
     services: { police: 'Polisi', ambulance: 'Ambulans', rescue: 'Basarnas' },
     directory: 'Ruas dan operator',

@@ -33,7 +33,7 @@ export const complaintForm = defineMessages({
     unsaved: { title: 'Keluar tanpa menyimpan?', confirm: 'Buang perubahan' },
     errors: {
       roadId: 'Pilih ruas tol.',
-      kmMarker: 'Tulis kilometer seperti 57, 57,2 atau 57+200.',
+      kmMarker: 'Tulis kilometer seperti 57 atau 57+200.',
       category: 'Pilih satu kategori.',
       unknown: 'Periksa isian ini.',
       unknown_road: 'Ruas ini tidak terdaftar lagi. Pilih ruas lain.',

@@ -1,3 +1,4 @@
+import { ENUM_LABELS } from '@lajur/core/labels';
 import { defineMessages } from '../defineMessages';
 
 export const complaints = defineMessages({
@@ -33,14 +34,7 @@ export const complaints = defineMessages({
       answered: 'Dijawab',
       closed: 'Selesai',
     },
-    categories: {
-      road_damage: 'Jalan rusak',
-      fare_payment: 'Tarif dan pembayaran',
-      rest_area: 'Rest area',
-      staff_service: 'Layanan petugas',
-      safety: 'Keselamatan',
-      other: 'Lainnya',
-    },
+    categories: ENUM_LABELS.id.complaintCategory,
     delivery: {
       draft: 'Belum dikirim. Draf ini hanya ada di ponsel Anda.',
       offline: 'Tersimpan di ponsel. Dikirim otomatis begitu ada sinyal dan Lajur terbuka.',
@@ -118,14 +112,7 @@ export const complaints = defineMessages({
       answered: 'Answered',
       closed: 'Closed',
     },
-    categories: {
-      road_damage: 'Road damage',
-      fare_payment: 'Fare and payment',
-      rest_area: 'Rest area',
-      staff_service: 'Staff service',
-      safety: 'Safety',
-      other: 'Other',
-    },
+    categories: ENUM_LABELS.en.complaintCategory,
     delivery: {
       draft: 'Not sent yet. This draft is only on your phone.',
       offline: 'Saved on your phone. It is sent by itself once you have signal and Lajur is open.',

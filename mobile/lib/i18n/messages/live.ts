@@ -1,23 +1,16 @@
+import { ENUM_LABELS } from '@lajur/core/labels';
 import { defineMessages } from '../defineMessages';
 
 export const live = defineMessages({
   id: {
     title: 'Kondisi Terkini',
-    kinds: {
-      congestion: 'Macet',
-      accident: 'Kecelakaan',
-      roadworks: 'Perbaikan jalan',
-      contraflow: 'Contraflow',
-      flooding: 'Banjir',
-      closure: 'Penutupan',
-      other: 'Kejadian lain',
-    },
-    severities: { info: 'Info', warning: 'Waspada', closure: 'Ditutup' },
+    kinds: ENUM_LABELS.id.liveKind,
+    severities: ENUM_LABELS.id.severity,
     unknownRoad: 'Ruas belum dimuat',
     notLoaded: 'Laporan belum dimuat',
     until: 'hingga {{time}}',
     showOnMap: 'Lihat di peta',
-    filter: 'Saring ruas: {{road}}',
+    filter: 'Filter ruas: {{road}}',
     reportCount_one: '{{count}} laporan',
     reportCount_other: '{{count}} laporan',
     noReportsAsOf: 'Tidak ada laporan per {{time}}',
@@ -26,16 +19,8 @@ export const live = defineMessages({
   },
   en: {
     title: 'Live Conditions',
-    kinds: {
-      congestion: 'Congestion',
-      accident: 'Accident',
-      roadworks: 'Roadworks',
-      contraflow: 'Contraflow',
-      flooding: 'Flooding',
-      closure: 'Closure',
-      other: 'Other incident',
-    },
-    severities: { info: 'Info', warning: 'Caution', closure: 'Closed' },
+    kinds: ENUM_LABELS.en.liveKind,
+    severities: ENUM_LABELS.en.severity,
     unknownRoad: 'Road not loaded yet',
     notLoaded: 'Reports not loaded yet',
     until: 'until {{time}}',

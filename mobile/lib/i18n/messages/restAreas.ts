@@ -1,18 +1,11 @@
+import { ENUM_LABELS } from '@lajur/core/labels';
 import { defineMessages } from '../defineMessages';
 
 export const restAreas = defineMessages({
   id: {
     title: 'Rest Area',
     detailTitle: 'Rest Area',
-    facility: {
-      fuel: 'SPBU',
-      ev_charging: 'SPKLU',
-      mosque: 'Masjid',
-      food: 'Tempat makan',
-      toilets: 'Toilet',
-      atm: 'ATM',
-      workshop: 'Bengkel',
-    },
+    facility: ENUM_LABELS.id.facility,
     facilities: 'Fasilitas',
     availability: { present: 'Ada', absent: 'Tidak ada', unknown: 'Belum ada data' },
     incomplete: 'Data belum lengkap',
@@ -40,15 +33,7 @@ export const restAreas = defineMessages({
   en: {
     title: 'Rest Areas',
     detailTitle: 'Rest Area',
-    facility: {
-      fuel: 'Fuel',
-      ev_charging: 'EV charging',
-      mosque: 'Mosque',
-      food: 'Food',
-      toilets: 'Toilets',
-      atm: 'ATM',
-      workshop: 'Workshop',
-    },
+    facility: ENUM_LABELS.en.facility,
     facilities: 'Facilities',
     availability: { present: 'Available', absent: 'Not available', unknown: 'Unknown' },
     incomplete: 'List incomplete',

@@ -1,17 +1,10 @@
+import { ENUM_LABELS } from '@lajur/core/labels';
 import { defineMessages } from '../defineMessages';
 
 export const weather = defineMessages({
   id: {
     title: 'Cuaca',
-    conditions: {
-      clear: 'Cerah',
-      cloudy: 'Berawan',
-      rain: 'Hujan',
-      heavy_rain: 'Hujan lebat',
-      storm: 'Hujan petir',
-      fog: 'Kabut',
-      unknown: 'Cuaca lain',
-    },
+    conditions: ENUM_LABELS.id.weatherCondition,
     advice: {
       heavy_rain: '{{when}}: hujan lebat. Kurangi kecepatan, jaga jarak, dan waspadai genangan.',
       storm:
@@ -34,22 +27,14 @@ export const weather = defineMessages({
     rainChance: 'Peluang hujan {{percent}}%',
     source: 'Sumber: {{sources}}',
     truncated: 'Prakiraan hanya tersedia sampai {{time}}.',
-    ended: 'Prakiraan sudah habis',
+    ended: 'Prakiraan sudah kedaluwarsa',
     endedHint: 'Prakiraan terakhir berlaku sampai {{time}}. Muat ulang saat ada sinyal.',
     empty: 'Belum ada prakiraan untuk ruas ini',
     emptyHint: 'Coba ruas di dekatnya, atau muat ulang nanti.',
   },
   en: {
     title: 'Weather',
-    conditions: {
-      clear: 'Clear',
-      cloudy: 'Cloudy',
-      rain: 'Rain',
-      heavy_rain: 'Heavy rain',
-      storm: 'Thunderstorm',
-      fog: 'Fog',
-      unknown: 'Other weather',
-    },
+    conditions: ENUM_LABELS.en.weatherCondition,
     advice: {
       heavy_rain: '{{when}}: heavy rain. Slow down, keep your distance and watch for standing water.',
       storm:

@@ -1,4 +1,5 @@
 /** Text of the complaint inbox. */
+import { ENUM_LABELS } from '@lajur/core/labels';
 import { defineMessages } from '../../lib/i18n/defineMessages';
 
 export const complaintMessages = defineMessages({
@@ -14,14 +15,7 @@ export const complaintMessages = defineMessages({
       closed: 'Selesai',
       all: 'Semua',
     },
-    categories: {
-      road_damage: 'Jalan rusak',
-      fare_payment: 'Tarif dan pembayaran',
-      rest_area: 'Rest area',
-      staff_service: 'Layanan petugas',
-      safety: 'Keselamatan',
-      other: 'Lainnya',
-    },
+    categories: ENUM_LABELS.id.complaintCategory,
     fields: {
       reference: 'Nomor',
       createdAt: 'Diterima',
@@ -84,14 +78,7 @@ export const complaintMessages = defineMessages({
       closed: 'Closed',
       all: 'All',
     },
-    categories: {
-      road_damage: 'Road damage',
-      fare_payment: 'Fare and payment',
-      rest_area: 'Rest area',
-      staff_service: 'Staff service',
-      safety: 'Safety',
-      other: 'Other',
-    },
+    categories: ENUM_LABELS.en.complaintCategory,
     fields: {
       reference: 'Reference',
       createdAt: 'Received',
