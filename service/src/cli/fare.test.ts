@@ -52,8 +52,8 @@ function runFare(...commandArguments) {
 }
 
 describe.concurrent('lajur fare', () => {
-  it('prints the totals for a gate given by alias', async () => {
-    const { stdout } = await runFare('halim', 'exit');
+  it.each(['halim', 'GT Jakarta IC'])('prints the totals for the gate "%s"', async (entry) => {
+    const { stdout } = await runFare(entry, 'exit');
     expect(stdout).toMatch(/^Estimated total +Rp 12\.500 +Rp 13\.000 +- +- +-$/m);
   });
 
@@ -66,8 +66,8 @@ describe.concurrent('lajur fare', () => {
     });
   });
 
-  it('uses the tariffs of --date', async () => {
-    const { stdout } = await runFare('entry', 'split', '--date', '2099-01-01', '--json');
+  it.each(['2099-01-01', '1 Januari 2099'])('uses the tariffs of --date %s', async (date) => {
+    const { stdout } = await runFare('entry', 'split', '--date', date, '--json');
     expect(JSON.parse(stdout).totals.I).toBe(9000);
   });
 
@@ -78,9 +78,10 @@ describe.concurrent('lajur fare', () => {
       /several gates[^]*exit +\(Waru, east\)[^]*w +\(Waru, west\)/,
     ],
     ['an unknown name', ['Jakarta', 'exit'], /No gate has.*\n +entry +\(Jakarta IC, west\)/],
+    ['a misspelt name', ['Jakrata IC', 'exit'], /Similar gates:\n +entry /],
     ['one gate twice', ['entry', 'Halim'], /must differ/],
     ['a pair without a fare', ['split', 'entry'], /No fare found for this pair.*west: split → Jakarta IC/],
-    ['an impossible date', ['entry', 'exit', '--date', '2026-02-30'], /YYYY-MM-DD/],
+    ['an impossible date', ['entry', 'exit', '--date', '2026-02-30'], /Expected a date/],
   ])('refuses %s', async (_, commandArguments, expectedError) => {
     expect(await runFare(...commandArguments)).toMatchObject({
       exitCode: 1,

@@ -1,25 +1,21 @@
 /** `lajur fare`: the fare that the app shows for two gates, from the published content. */
 import { listRoutes, getPlaceId, priceRoute, quoteFare, searchGates, toMiddayMs } from '@lajur/core/fares';
-import { buildTollNetwork, groupBy, packReference, toSearchText } from '@lajur/core/network';
+import { buildTollNetwork, groupBy, packReference } from '@lajur/core/network';
 import type { TollNetwork } from '@lajur/core/network';
-import { dateSchema } from '@lajur/core/schemas';
 import type { Gate } from '@lajur/core/schemas';
-import { InvalidArgumentError } from 'commander';
 import type { Command } from 'commander';
 import { loadContent } from '../lib/db/content';
+import { findSimilar, normalizeName } from '../lib/import/names';
 import { describeMissingFare, formatFareText, toFareJson } from './fareOutput';
 import { runWithDatabase } from './database';
+import { parseDateArgument } from './dateArgument';
 
 const MAX_SUGGESTION_COUNT = 8;
+const MIN_SUGGESTION_SIMILARITY = 0.7;
 
 interface FareOptions {
   date?: string;
   json?: boolean;
-}
-
-function parseDate(text: string): string {
-  if (!dateSchema.safeParse(text).success) throw new InvalidArgumentError('Expected a date as YYYY-MM-DD.');
-  return text;
 }
 
 function formatCandidates(network: TollNetwork, gates: readonly Gate[]): string {
@@ -30,8 +26,8 @@ function formatCandidates(network: TollNetwork, gates: readonly Gate[]): string 
 
 /** An id takes precedence over a name, a name over an alias, and a toll gate over a junction. */
 function listMatchingGates(network: TollNetwork, text: string): Gate[] {
-  const expectedName = toSearchText(text).toLowerCase();
-  const isMatch = (name: string): boolean => toSearchText(name).toLowerCase() === expectedName;
+  const expectedName = normalizeName(text);
+  const isMatch = (name: string): boolean => normalizeName(name) === expectedName;
   const matchesByPrecedence = [
     network.gates.filter((gate) => gate.id === text),
     network.gates.filter((gate) => isMatch(gate.name) && gate.placement !== 'junction'),
@@ -49,7 +45,11 @@ function resolveGateId(network: TollNetwork, text: string): string {
     );
   }
   if (matches[0]) return matches[0].id;
-  const suggestions = formatCandidates(network, searchGates(network, text).slice(0, MAX_SUGGESTION_COUNT));
+  const similarGates = new Set([
+    ...searchGates(network, text),
+    ...findSimilar(text, network.gates, MIN_SUGGESTION_SIMILARITY),
+  ]);
+  const suggestions = formatCandidates(network, [...similarGates].slice(0, MAX_SUGGESTION_COUNT));
   throw new Error(
     `No gate has the id, name or alias "${text}".${suggestions && ` Similar gates:${suggestions}`}`,
   );
@@ -79,9 +79,9 @@ export function registerFareCommand(program: Command): void {
     .argument('<entry>', "the entry gate's id, name or alias")
     .argument('<exit>', "the exit gate's id, name or alias")
     .option(
-      '--date <YYYY-MM-DD>',
-      "use the tariffs of this date (default: today in each road's time zone)",
-      parseDate,
+      '--date <date>',
+      "use the tariffs of this date, such as 2026-03-20 (default: today in each road's time zone)",
+      parseDateArgument,
     )
     .option('--json', 'print totals, sections and alternatives as JSON')
     .action(printFare);

@@ -1,7 +1,6 @@
 /** `lajur import`. */
 import { InvalidArgumentError } from 'commander';
 import type { Command } from 'commander';
-import { parseDate } from '../lib/import/cells/dates';
 import { describeChanges, describeCounts } from '../lib/import/changeReport';
 import { importPath } from '../lib/import/importPath';
 import { IMPORT_LIMITS, MEGABYTE } from '../lib/import/limits';
@@ -9,16 +8,11 @@ import { buildPreview } from '../lib/import/preview';
 import { describeErrors, describeWarnings } from '../lib/import/problemReport';
 import type { ImportOptions, NameChoice } from '../lib/import/types';
 import { runWithDatabase } from './database';
+import { parseDateArgument } from './dateArgument';
 
 interface ImportFlags extends Omit<ImportOptions, 'nameChoices'> {
   dryRun?: boolean;
   match?: NameChoice[];
-}
-
-function parseDateArgument(text: string): string {
-  const date = parseDate(text);
-  if (!date) throw new InvalidArgumentError('Expected a date such as 2026-03-20.');
-  return date;
 }
 
 function collectNameChoice(text: string, choices: NameChoice[] = []): NameChoice[] {

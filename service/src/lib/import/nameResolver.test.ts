@@ -69,3 +69,10 @@ test('warns about a gate that it found on an adjoining road', async () => {
 test('does not take a gate of the same name on an unconnected road', async () => {
   expect((await planTrip('Walet')).unknownNames).toMatchObject([{ name: 'Walet' }]);
 });
+
+test.each(['Jalan Tol Ruas Anyer - Dadap', 'PT Jalan Tol Pesisir'])(
+  'ignores every prefix of "%s"',
+  async (road) => {
+    expect(listPlannedAmounts(await planTrip('Dadap', { road }))).toEqual(['coast-0>coast-60 I 12500']);
+  },
+);

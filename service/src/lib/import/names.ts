@@ -1,7 +1,7 @@
 /** Compares names as staff write them: in any case, with any spacing and punctuation. */
 import { distance } from 'fastest-levenshtein';
 
-const GENERIC_PREFIX = /^(?:gerbang tol|pintu tol|gt|ruas jalan tol|ruas tol|jalan tol|ruas|tol|pt) /;
+const GENERIC_PREFIXES = /^(?:(?:gerbang tol|pintu tol|gt|jalan tol|ruas|tol|pt) )+/;
 const COMPANY_SUFFIX = /(?: persero)?(?: tbk)?$/;
 const MAX_COMPARED_LENGTH = 200;
 /** An id has at most 100 characters, and a slug may get a numeric suffix. */
@@ -22,7 +22,7 @@ export function splitWords(text: string): string[] {
 export function normalizeName(name: string): string {
   return splitWords(name)
     .join(' ')
-    .replace(GENERIC_PREFIX, '')
+    .replace(GENERIC_PREFIXES, '')
     .replace(COMPANY_SUFFIX, '')
     .replaceAll(' ', '');
 }
