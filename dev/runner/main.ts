@@ -12,7 +12,7 @@ import { loadStarterContent } from '../testing/starterContent';
 import { toSettingsScript } from './previewSettings';
 import type { PreviewSettings } from './previewSettings';
 import {
-  getFreePort,
+  getConfiguredPort,
   PREVIEW_DIRECTORY,
   spawnExpo,
   spawnService,
@@ -36,7 +36,7 @@ async function superviseProcess(child: ChildProcess, readinessUrl: string): Prom
 }
 
 async function startService(databaseUrl: string): Promise<string> {
-  const port = await getFreePort(Number(process.env.PORT ?? 3000));
+  const port = await getConfiguredPort('PORT', 3000);
   const pool = createPool(databaseUrl);
   await migrateDatabase(pool);
   await seedDatabase(pool);
@@ -48,7 +48,7 @@ async function startService(databaseUrl: string): Promise<string> {
 }
 
 async function startPreview(settings: PreviewSettings): Promise<string> {
-  const port = await getFreePort(Number(process.env.PREVIEW_PORT ?? 8081));
+  const port = await getConfiguredPort('PREVIEW_PORT', 8081);
   await writeFile(path.join(PREVIEW_DIRECTORY, 'public/settings.js'), toSettingsScript(settings));
   const previewUrl = `http://localhost:${port}`;
   await superviseProcess(spawnExpo(['start', '--localhost', '--port', String(port)]), previewUrl);

@@ -64,6 +64,17 @@ export async function getFreePort(port = 0): Promise<number> {
   return address.port;
 }
 
+/** Returns the port that the environment variable `variableName` sets, or `defaultPort`, if it is free. */
+export async function getConfiguredPort(variableName: string, defaultPort: number): Promise<number> {
+  try {
+    return await getFreePort(Number(process.env[variableName] ?? defaultPort));
+  } catch (error) {
+    throw new Error(`${(error as Error).message}\nFree the port, or set ${variableName} to another one.`, {
+      cause: error,
+    });
+  }
+}
+
 function isRunning(child: ChildProcess): boolean {
   return child.exitCode === null && child.signalCode === null;
 }
