@@ -10,6 +10,7 @@ import type { SelectOption } from '@/components/ui/Input';
 import { FileField } from './FileField';
 import type { FileFieldProps } from './FileField';
 import { importMessages } from './messages';
+import { TARIFF_CHOICES } from './report';
 import type { TariffChoice } from './report';
 
 interface UploadCardProps extends FileFieldProps {
@@ -57,7 +58,7 @@ export function UploadCard({
             />
           )}
         </div>
-        {choices.map((choice) => (
+        {TARIFF_CHOICES.filter((choice) => choices.includes(choice)).map((choice) => (
           <ChipsField
             key={choice}
             type="radio"

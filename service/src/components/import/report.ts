@@ -5,7 +5,8 @@ import type { TariffPreview } from '@/lib/import/preview';
 /** The choice that omits a name's rows. No id can start with a dash. */
 export const SKIP_CHOICE = '-';
 
-export type TariffChoice = 'sameBothWays' | 'fillOmitted';
+export const TARIFF_CHOICES = ['sameBothWays', 'fillOmitted'] as const;
+export type TariffChoice = (typeof TARIFF_CHOICES)[number];
 
 export interface ReportedProblem {
   location: string;
