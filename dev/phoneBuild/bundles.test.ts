@@ -1,6 +1,3 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { exportBundle, PLATFORMS } from './expoCommands';
 import type { PhoneBundle } from './expoCommands';
@@ -12,9 +9,7 @@ describe.each(PLATFORMS)('the %s bundle', (platform) => {
   let bundle: PhoneBundle;
 
   beforeAll(async () => {
-    const outputDirectory = await mkdtemp(path.join(tmpdir(), 'lajur-export-'));
-    bundle = await exportBundle(platform, outputDirectory);
-    await rm(outputDirectory, { recursive: true });
+    bundle = await exportBundle(platform);
   }, EXPORT_TIMEOUT_MS);
 
   test('is Hermes bytecode', () => {

@@ -1,6 +1,7 @@
 /** Runs the Expo CLI on the phone app with release settings that name no real service or key. */
 import { execFile } from 'node:child_process';
-import { readFile } from 'node:fs/promises';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { EXPO_CLI_PATH, EXPO_ENVIRONMENT, ROOT_DIRECTORY } from '../runner/processes';
@@ -33,13 +34,15 @@ export interface PhoneBundle {
   sourcePaths: string[];
 }
 
-export async function exportBundle(
-  platform: (typeof PLATFORMS)[number],
-  outputDirectory: string,
-): Promise<PhoneBundle> {
-  await runExpo(['export', '--platform', platform, '--source-maps', '--output-dir', outputDirectory]);
-  const metadata = JSON.parse(await readFile(path.join(outputDirectory, 'metadata.json'), 'utf8'));
-  const bundlePath = path.join(outputDirectory, metadata.fileMetadata[platform].bundle);
-  const sourceMap = JSON.parse(await readFile(`${bundlePath}.map`, 'utf8'));
-  return { bytecode: await readFile(bundlePath), sourcePaths: sourceMap.sources };
+export async function exportBundle(platform: (typeof PLATFORMS)[number]): Promise<PhoneBundle> {
+  const outputDirectory = await mkdtemp(path.join(tmpdir(), 'lajur-export-'));
+  try {
+    await runExpo(['export', '--platform', platform, '--source-maps', '--output-dir', outputDirectory]);
+    const metadata = JSON.parse(await readFile(path.join(outputDirectory, 'metadata.json'), 'utf8'));
+    const bundlePath = path.join(outputDirectory, metadata.fileMetadata[platform].bundle);
+    const sourceMap = JSON.parse(await readFile(`${bundlePath}.map`, 'utf8'));
+    return { bytecode: await readFile(bundlePath), sourcePaths: sourceMap.sources };
+  } finally {
+    await rm(outputDirectory, { recursive: true });
+  }
 }

@@ -30,8 +30,9 @@ export function HomeTab(): ReactElement {
       <ScrollView>
         <HomeHero />
         <View className="-mt-8 gap-3 px-4 pb-4">
-          <HomeOfflineNotice />
+          {/* The first child overlaps the scene, so it must be opaque. */}
           <LiveBanner />
+          <HomeOfflineNotice />
           <TileGrid />
           <OnRoadCard />
           <SavedTripsCard showsEmptyHint />
