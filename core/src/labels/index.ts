@@ -56,7 +56,7 @@ export const ENUM_LABELS = {
       closure: 'Closure',
       other: 'Other incident',
     },
-    severity: { info: 'Info', warning: 'Caution', closure: 'Closed' },
+    severity: { info: 'Info', warning: 'Caution', closure: 'Road closed' },
     weatherCondition: {
       clear: 'Clear',
       cloudy: 'Cloudy',

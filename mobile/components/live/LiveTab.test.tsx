@@ -31,7 +31,7 @@ describe('an item', () => {
     expect(screen.getByLabelText('KM 25 B')).toBeVisible();
     for (const text of [
       'Flooding',
-      'Closed',
+      'Road closed',
       'Jakarta–Cikampek · towards Jakarta',
       'flood',
       'KM 25–24 · 38 min ago · until 11:00 WIB',

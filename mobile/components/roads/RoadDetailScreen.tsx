@@ -3,6 +3,7 @@ import type { Road } from '@lajur/core/schemas';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ContentBoundary } from '@/components/ui/ContentBoundary';
+import { DeferredContent } from '@/components/ui/DeferredContent';
 import { MissingRecord } from '@/components/ui/MissingRecord';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
@@ -20,14 +21,16 @@ function RoadDetail({ road }: { road: Road | undefined }): ReactElement {
   return (
     <ScrollBody>
       <RoadOverview road={road} />
-      <RoadLiveCard road={road} />
-      <RoadWeatherCard road={road} />
-      <RoadStops road={road} />
-      {!road.surveyed && road.geometry.coordinates.length > 0 && (
-        <Text variant="caption" tone="muted">
-          {t('roads.approximateLine')}
-        </Text>
-      )}
+      <DeferredContent>
+        <RoadLiveCard road={road} />
+        <RoadWeatherCard road={road} />
+        <RoadStops road={road} />
+        {!road.surveyed && road.geometry.coordinates.length > 0 && (
+          <Text variant="caption" tone="muted">
+            {t('roads.approximateLine')}
+          </Text>
+        )}
+      </DeferredContent>
     </ScrollBody>
   );
 }
