@@ -1,3 +1,4 @@
+import { connect } from 'node:net';
 import Fastify from 'fastify';
 import { afterAll, expect, test } from 'vitest';
 import { backOfficeProxyRoutes } from './backOfficeProxy';
@@ -42,6 +43,16 @@ test("an untrusted client's forwarded address is replaced", async () => {
 
 test('a refusal that comes before the end of the body reaches the client', async () => {
   expect((await fetch(`${url}/admin/refuse`, { method: 'POST', body: Buffer.alloc(30e6) })).status).toBe(413);
+});
+
+// Browsers read the response only after they have sent the whole body.
+test('the rest of a refused body is consumed', async () => {
+  const body = Buffer.alloc(30e6);
+  const socket = connect(Number(new URL(url).port), '127.0.0.1');
+  socket.write(`POST /admin/refuse HTTP/1.1\r\nHost: localhost\r\nContent-Length: ${body.length}\r\n\r\n`);
+  const writeError = await new Promise((resolve) => socket.write(body, resolve));
+  socket.destroy();
+  expect(writeError).toBeFalsy();
 });
 
 test('a crashed worker is restarted', async () => {

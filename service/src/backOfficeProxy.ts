@@ -21,13 +21,27 @@ export interface BackOfficeWorkerData {
 }
 
 function ignoreDisconnect(): void {
-  // Browsers abort requests routinely, and `pipeline` has already closed both sides.
+  // Browsers abort requests routinely, and both sides are then closed.
 }
 
 function omitHopByHopHeaders(headers: http.IncomingHttpHeaders): http.IncomingHttpHeaders {
   return Object.fromEntries(
     Object.entries(headers).filter(([name]) => !/^(connection|keep-alive|upgrade)$/.test(name)),
   );
+}
+
+function forwardBody(
+  request: http.IncomingMessage,
+  workerRequest: http.ClientRequest,
+  response: http.ServerResponse,
+): void {
+  request.pipe(workerRequest).on('error', ignoreDisconnect);
+  // After an early refusal the worker stops reading, and a browser would wait forever to finish its upload.
+  response.once('close', () => {
+    if (workerRequest.writableEnded) return;
+    request.unpipe().resume();
+    workerRequest.destroy();
+  });
 }
 
 export async function backOfficeProxyRoutes(
@@ -63,7 +77,7 @@ export async function backOfficeProxyRoutes(
         'x-forwarded-proto': request.protocol,
       },
     });
-    pipeline(request.raw, workerRequest, ignoreDisconnect);
+    forwardBody(request.raw, workerRequest, reply.raw);
     const [response] = (await once(workerRequest, 'response')) as [http.IncomingMessage];
     reply.hijack();
     reply.raw.writeHead(response.statusCode ?? 502, omitHopByHopHeaders(response.headers));
