@@ -51,7 +51,7 @@ export function useDeviceLocation(): DeviceLocation {
       await activeWatch.current?.checkAccess();
       return permission === 'granted';
     } catch {
-      showToast(t('location.useSettings'), 'warning');
+      showToast(t('location.settingsHint'), 'warning');
       return false;
     }
   }
