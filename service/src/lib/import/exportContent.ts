@@ -40,9 +40,10 @@ function formatTariffTable(tariffs: Tariff[]): string {
 
 function formatTable(kind: ContentKind, content: Content): string {
   if (kind === 'tariffs') return formatTariffTable(content.tariffs);
+  const columns = listExportedColumns(kind);
   return formatCsv(
-    listExportedColumns(kind).map(({ field }) => toSnakeCase(field)),
-    content[kind].map((record) => listExportedColumns(kind).map((column) => formatCell(record, column))),
+    columns.map(({ field }) => toSnakeCase(field)),
+    content[kind].map((record) => columns.map((column) => formatCell(record, column))),
   );
 }
 
